@@ -1,0 +1,5 @@
+export const languages = ['en', 'fi', 'sv'] as const;
+export type Language = (typeof languages)[number];
+
+/** One sentence in every language, so that none can be forgotten. */
+export type Wording = Readonly<Record<Language, string>>;
