@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import { endpoint } from './endpoint';
+import { id, name, version } from './fields';
+import { changesTo, resourceEndpoints } from './resource';
+import { targetType } from './targets';
+
+const fields = {
+  name,
+  /** In ringing order. Members who have left are not listed, but get their place back when they join again. */
+  memberIds: z.array(id).max(limits.groupMembers),
+  strategy: z.enum(['simultaneous', 'in_order', 'round_robin']),
+  ringTimeoutSec: z.int().min(10).max(60),
+  /** How long a caller may wait while the members are in calls. */
+  waitSec: z.int().min(0).max(limits.groupWaitSec),
+  overflowTargetType: targetType,
+  overflowTargetId: id,
+};
+
+const group = z.object({ id, orgId: id, ...fields, version });
+export type Group = z.infer<typeof group>;
+
+export const groupEndpoints = {
+  ...resourceEndpoints({
+    path: '/groups',
+    readers: 'member',
+    item: group,
+    create: z
+      .object({
+        ...fields,
+        memberIds: fields.memberIds.default([]),
+        strategy: fields.strategy.default('simultaneous'),
+        ringTimeoutSec: fields.ringTimeoutSec.default(20),
+        waitSec: fields.waitSec.default(0),
+      })
+      .partial({ overflowTargetType: true, overflowTargetId: true }),
+    update: changesTo(fields),
+  }),
+  setMembership: endpoint({
+    method: 'put',
+    path: '/groups/:id/membership',
+    access: 'member',
+    body: z.object({ joined: z.boolean() }),
+    reply: group,
+  }),
+};

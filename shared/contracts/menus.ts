@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { id, listOf, name, version } from './fields';
+import { changesTo, resourceEndpoints } from './resource';
+import { targetType } from './targets';
+
+export const digits = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '*', '0', '#'] as const;
+export type Digit = (typeof digits)[number];
+const digit = z.enum(digits);
+
+const menuOption = z.discriminatedUnion('targetType', [
+  z.object({ digit, targetType, targetId: id }),
+  z.object({ digit, targetType: z.enum(['repeat', 'back']), targetId: z.null().default(null) }),
+]);
+export type MenuOption = z.infer<typeof menuOption>;
+
+const fields = {
+  name,
+  greetingMessageId: id,
+  options: z.array(menuOption).max(digits.length),
+  timeoutSec: z.int().min(3).max(15),
+  timeoutTargetType: targetType,
+  timeoutTargetId: id,
+  invalidTargetType: targetType,
+  invalidTargetId: id,
+  maxRetries: z.int().min(1).max(3),
+};
+
+const voiceMenu = z.object({ id, orgId: id, ...fields, version });
+export type VoiceMenu = z.infer<typeof voiceMenu>;
+
+/** What callers did in one menu over the last 30 days. */
+const menuUsage = z.object({
+  menuId: id,
+  visits: z.int(),
+  keys: z.array(z.object({ digit, presses: z.int() })),
+  timeouts: z.int(),
+  wrongKeys: z.int(),
+  hangUps: z.int(),
+});
+export type MenuUsage = z.infer<typeof menuUsage>;
+
+export const menuEndpoints = {
+  usage: endpoint({ method: 'get', path: '/menus/usage', access: 'admin', reply: listOf(menuUsage) }),
+  ...resourceEndpoints({
+    path: '/menus',
+    readers: 'admin',
+    item: voiceMenu,
+    create: z
+      .object({ ...fields, timeoutSec: fields.timeoutSec.default(5), maxRetries: fields.maxRetries.default(2) })
+      .partial({ timeoutTargetType: true, timeoutTargetId: true, invalidTargetType: true, invalidTargetId: true }),
+    update: changesTo(fields),
+  }),
+};
