@@ -1,0 +1,7 @@
+export * from './audit';
+export * from './calls';
+export * from './contacts';
+export * from './members';
+export * from './organisations';
+export * from './routing';
+export * from './sign-ins';
