@@ -5,13 +5,23 @@ import { namedTarget } from './targets';
 // Entries carry names as they were, so that a timeline still reads after a member or a menu is gone.
 
 const ringOutcome = z.enum(['declined', 'busy', 'no_answer', 'not_accepted', 'unreachable', 'network', 'cancelled']);
+export type RingOutcome = z.infer<typeof ringOutcome>;
+
+export const routeReason = z.enum([
+  'entry',
+  'closed',
+  'key',
+  'timeout',
+  'invalid',
+  'overflow',
+  'fallback',
+  'returned',
+  'dead_end',
+]);
+export type RouteReason = z.infer<typeof routeReason>;
 
 const timelineEntry = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('route'),
-    target: namedTarget,
-    reason: z.enum(['entry', 'closed', 'key', 'timeout', 'invalid', 'overflow', 'fallback', 'returned', 'dead_end']),
-  }),
+  z.object({ type: z.literal('route'), target: namedTarget, reason: routeReason }),
   z.object({ type: z.literal('menu_digit'), menu: named, digit: z.string(), valid: z.boolean() }),
   z.object({ type: z.literal('menu_timeout'), menu: named }),
   z.object({ type: z.literal('unavailable'), target: namedTarget }),
