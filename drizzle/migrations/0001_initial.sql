@@ -228,7 +228,6 @@ CREATE TABLE "sign_in_codes" (
 CREATE TABLE "sign_ins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
-	"generation" integer DEFAULT 1 NOT NULL,
 	"received_generation" integer DEFAULT 1 NOT NULL,
 	"device_token" text,
 	"expires_at" timestamp (3) with time zone NOT NULL

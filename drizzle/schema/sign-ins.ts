@@ -11,14 +11,13 @@ export const signInCodes = pgTable('sign_in_codes', {
   sentCount: integer().notNull().default(1),
 });
 
-/** One device's sign-in. Its refresh token is derived from the id and the generation, and is never stored. */
+/** One device's sign-in. Its tokens are signed, and never stored. */
 export const signIns = pgTable(
   'sign_ins',
   {
     id: primaryId(),
     email: text().notNull(),
-    generation: integer().notNull().default(1),
-    /** The newest generation that the device has shown that it received. */
+    /** Each refresh issues the next generation of tokens. This is the newest that the device has used. */
     receivedGeneration: integer().notNull().default(1),
     deviceToken: text(),
     expiresAt: moment().notNull(),
