@@ -1,4 +1,8 @@
 import type { Language } from '@shared/language';
+import { limits } from '@shared/limits';
+
+/** Speech and conversion stop here: just far enough past the limit to show that it was passed. */
+export const cutOffSec = limits.messageSec + 2;
 
 export interface Speech {
   /** WAV at the engine's own sample rate. */
