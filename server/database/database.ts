@@ -1,0 +1,37 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { Client, Pool } from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: Pool };
+/** The database or a transaction in it. */
+export type Queries = PgDatabase<NodePgQueryResultHKT>;
+
+export const connectionOptions = (url: string) => ({
+  connectionString: url,
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  application_name: 'luuri',
+});
+
+export function openDatabase(url: string, log: Logger, connections = 10): Database {
+  const pool = new Pool({ ...connectionOptions(url), max: connections, idleTimeoutMillis: 0 });
+  pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
+  // A connection that breaks while lent out fails its next query. Without a listener it would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+export async function migrateDatabase(url: string): Promise<void> {
+  const client = new Client(connectionOptions(url));
+  await client.connect();
+  try {
+    // Servers that start together take turns. The lock goes with the connection.
+    await client.query("select pg_advisory_lock(hashtext('luuri migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: 'drizzle/migrations' });
+  } finally {
+    await client.end();
+  }
+}

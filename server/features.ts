@@ -1,0 +1,17 @@
+import { authRoutes } from './auth/routes';
+import { healthRoutes } from './health/routes';
+import type { Route } from './http/route';
+import type { Services } from './services';
+
+export const featureRoutes = (services: Services): Route[] => [
+  // Every feature's routes. Their order does not matter.
+  ...authRoutes(services),
+  ...healthRoutes(services),
+];
+
+/** Starts work that runs without a request, and returns a way to stop it. */
+type Job = (services: Services) => () => unknown;
+
+export const featureJobs: Job[] = [
+  // Every server process runs each of these.
+];

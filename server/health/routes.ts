@@ -1,0 +1,25 @@
+import { healthEndpoints } from '@shared/contracts/health';
+import { sql } from 'drizzle-orm';
+import { setTimeout as wait } from 'node:timers/promises';
+import { route } from '../http/route';
+import type { Services } from '../services';
+
+const patienceMs = 3000;
+
+async function statusOf(probe: Promise<unknown>) {
+  const answered = await Promise.race([probe.catch(() => false), wait(patienceMs, false, { ref: false })]);
+  return answered ? 'up' : 'down';
+}
+
+export const healthRoutes = ({ db, telephony }: Services) => [
+  route(healthEndpoints.get, async ({ response }) => {
+    const [database, asterisk] = await Promise.all([
+      statusOf(db.execute(sql`select 1`)),
+      statusOf(telephony.isReachable()),
+    ]);
+    const silent = [database === 'down' && 'the database', asterisk === 'down' && 'Asterisk'].filter(Boolean);
+    if (silent.length === 0) return { database, asterisk };
+    response.status(503);
+    return { database, asterisk, code: 'unhealthy', message: `No answer from ${silent.join(' or ')}.` };
+  }),
+];

@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export default defineConfig({
+  resolve: { alias: { '@shared': folder('shared'), '@': folder('.') } },
+  test: {
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 10_000, interval: 20 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['tests/**/*.test.ts'],
+          exclude: ['tests/telephony/**', 'tests/native/**'],
+          provide: { phones: 'stand-in' },
+          testTimeout: 60_000,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'telephony',
+          include: ['tests/telephony/**/*.test.ts', 'tests/scenarios/**/*.test.ts'],
+          provide: { phones: 'asterisk' },
+          testTimeout: 180_000,
+          maxConcurrency: 20,
+        },
+      },
+    ],
+  },
+});
