@@ -6,7 +6,7 @@ import type { TelephonyListener } from '../../server/switchboard/telephony';
 import type { Line } from './line';
 
 /** The phone system's own state, which outlives any server that connects to it. */
-export class Exchange extends EventEmitter<{ change: []; ending: [Line] }> {
+export class Exchange extends EventEmitter<{ change: []; ending: [Line]; play: [Line, Buffer] }> {
   readonly lines = new Map<string, Line>();
   readonly bridgeIds = new Set<string>();
   listener: TelephonyListener | null = null;

@@ -69,6 +69,7 @@ export function createPhoneNetwork(clock: Clock, options: PhoneNetworkOptions = 
       exchange.on('change', listener);
       return () => exchange.off('change', listener);
     },
+    onPlay: (listener: (line: Line, wav: Buffer) => void) => void exchange.on('play', listener),
     /** Resolves when no command, event or fetch is on its way. */
     idle: () => exchange.idle(),
     activity: () => exchange.activity,

@@ -13,26 +13,26 @@ interface Playback {
 
 export function createPlaybacks(exchange: Exchange) {
   const playbacks = new Map<string, Playback>();
-  const cachedSeconds = new Map<string, number>();
+  const cache = new Map<string, Buffer>();
   const queueOf = (line: Line) => [...playbacks.values()].filter((playback) => playback.line === line);
 
   /** Null when Asterisk would fail to play it. Like Asterisk, it keeps only what comes with a max-age. */
-  async function fetchSeconds(url: string): Promise<number | null> {
-    const cached = cachedSeconds.get(url);
-    if (cached !== undefined) return cached;
+  async function fetchWav(url: string): Promise<Buffer | null> {
+    const cached = cache.get(url);
+    if (cached) return cached;
     const response = await fetch(url, { headers: { connection: 'close' } });
     const wav = Buffer.from(await response.arrayBuffer());
     if (!response.ok || decodeWav(wav).sampleRate !== callSampleRate) return null;
-    if (response.headers.get('cache-control')?.includes('max-age')) cachedSeconds.set(url, wavSeconds(wav));
-    return wavSeconds(wav);
+    if (response.headers.get('cache-control')?.includes('max-age')) cache.set(url, wav);
+    return wav;
   }
 
   async function playNext(playback: Playback): Promise<void> {
     const next = playback.waiting.shift();
     if (!next) return finish(playback);
-    const seconds = await fetchSeconds(next.url).catch(() => null);
+    const wav = await fetchWav(next.url).catch(() => null);
     if (playbacks.get(playback.id) !== playback) return;
-    if (seconds === null) {
+    if (!wav) {
       playback.failed = true;
       return playNext(playback);
     }
@@ -41,7 +41,8 @@ export function createPlaybacks(exchange: Exchange) {
     line.background = null;
     line.sound = next.sound;
     line.heard.push(next.sound);
-    playback.cancel = exchange.after(line, seconds * 1000, () => void exchange.track(playNext(playback)));
+    exchange.emit('play', line, wav);
+    playback.cancel = exchange.after(line, wavSeconds(wav) * 1000, () => void exchange.track(playNext(playback)));
     exchange.emit('change');
   }
 
