@@ -28,17 +28,15 @@ export async function createOrganisation(db: Queries, now: number, details: NewO
     await claimPrefixes(tx, orgId, details.numberPrefixes);
     await tx.insert(organisations).values({ ...organisation, id: orgId, voicemailMessageId, createdAt: at });
     await tx.insert(messages).values({ ...voicemail, id: voicemailMessageId, orgId, source: 'text' });
-    await tx
-      .insert(members)
-      .values({
-        id: adminId,
-        orgId,
-        email: adminEmail,
-        name: adminName,
-        role: 'admin',
-        stateChangedAt: at,
-        updatedAt: at,
-      });
+    await tx.insert(members).values({
+      id: adminId,
+      orgId,
+      email: adminEmail,
+      name: adminName,
+      role: 'admin',
+      stateChangedAt: at,
+      updatedAt: at,
+    });
     await tx
       .insert(licences)
       .values(

@@ -34,7 +34,13 @@ export const auditEndpoints = {
     method: 'get',
     path: '/audit',
     access: 'admin',
-    query: z.object(pageQuery),
+    query: z.object({
+      ...pageQuery,
+      cursor: z
+        .string()
+        .regex(/^\d{1,15}$/)
+        .optional(),
+    }),
     reply: listOf(auditEntry),
   }),
 };

@@ -1,0 +1,44 @@
+import { licences, members } from '@/drizzle/schema';
+import { licenceEndpoints } from '@shared/contracts/licences';
+import { and, eq, isNull } from 'drizzle-orm';
+import { found } from '../http/refusals';
+import { route } from '../http/route';
+import { toLicence } from '../records/licence';
+import type { Services } from '../services';
+import { changeSetup } from '../setup/change-setup';
+import { assertLicensedAdminRemains, handOver } from './assignment';
+import { licenceTaken } from './refusals';
+
+export const licenceRoutes = (services: Services) => [
+  route(licenceEndpoints.list, async ({ actor: { orgId, organisation } }) => {
+    const rows = await services.db
+      .select()
+      .from(licences)
+      .where(eq(licences.orgId, orgId))
+      .orderBy(licences.validUntil, licences.id);
+    const now = services.clock.now();
+    return { items: rows.map((row) => toLicence(row, organisation.timezone, now)), nextCursor: null };
+  }),
+
+  route(licenceEndpoints.assign, ({ actor, id, body: { memberId } }) =>
+    changeSetup(services, actor, async (change) => {
+      const { tx, organisation, now } = change;
+      const [row] = await tx
+        .select()
+        .from(licences)
+        .where(and(eq(licences.orgId, actor.orgId), eq(licences.id, id)));
+      const licence = found(row);
+      const affectedId = memberId ?? licence.memberId;
+      if (affectedId && memberId !== licence.memberId) {
+        const [member] = await tx
+          .select()
+          .from(members)
+          .where(and(eq(members.orgId, actor.orgId), eq(members.id, affectedId), isNull(members.removedAt)));
+        if (member && memberId && licence.memberId) throw licenceTaken();
+        await handOver(change, found(member), memberId && id);
+        await assertLicensedAdminRemains(change);
+      }
+      return toLicence({ ...licence, memberId }, organisation.timezone, now);
+    }),
+  ),
+];
