@@ -55,8 +55,10 @@ export interface Hunt {
   target: NamedTarget;
   allAtOnce: boolean;
   ringMs: number;
-  /** Member ids, in ringing order. */
-  untried: string[];
+  /** In ringing order, as last seen. */
+  memberIds: string[];
+  /** Members who have had their turn, or get none. */
+  passedOver: string[];
   rings: Ring[];
   /** Members to ring the moment that they are free. */
   awaited: string[];
@@ -99,12 +101,12 @@ export type Phase =
   | { name: 'message'; caller: Party; at: NamedTarget; playback: Playback; takesVoicemail: boolean }
   | { name: 'voicemail'; caller: Party; at: NamedTarget; playback: Playback | null; until: number | null }
   | { name: 'calling_agent'; hunt: Hunt; colleague: Named | null }
-  | { name: 'dialling'; agent: MemberParty; lineId: string; dial: Dial; until: number }
+  | { name: 'dialling'; agent: MemberParty; callee: Party; dial: Dial; until: number }
   | { name: 'talking'; caller: Party; agent: MemberParty; heldSince: number | null }
   | { name: 'offering'; caller: Party; agent: MemberParty; hunt: Hunt; transfer: Transfer }
   | { name: 'consulting'; caller: Party; agent: MemberParty; target: MemberParty; swapped: boolean; transfer: Transfer }
   | { name: 'caller_left'; agent: MemberParty; target: MemberParty; transfer: Transfer }
-  | { name: 'ended'; at: number; failed: boolean };
+  | { name: 'ended'; endedAt: number; failed: boolean };
 
 export type PhaseNamed<Name extends Phase['name']> = Extract<Phase, { name: Name }>;
 
@@ -139,6 +141,7 @@ export interface Call {
   /** Commands that failed are sent again at `dueAt`. */
   repair: { dueAt: number | null; failedAt: number; attempts: number; cleanUps: LineCommand[] } | null;
   recentCommandKeys: string[];
+  lastHangUp: { memberId: string; at: number } | null;
 
   hops: number;
   /** Ids of the targets tried since the last key press or transfer. */

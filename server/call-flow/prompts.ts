@@ -12,6 +12,11 @@ export const prompts = {
     fi: 'Kollega vastasi puheluun.',
     sv: 'En kollega tog samtalet.',
   },
+  caller_left: {
+    en: 'The caller has hung up.',
+    fi: 'Soittaja lopetti puhelun.',
+    sv: 'Den som ringde har lagt på.',
+  },
   unreachable: {
     en: 'The person you are calling cannot be reached right now.',
     fi: 'Tavoittelemasi henkilö ei ole juuri nyt tavoitettavissa.',
