@@ -38,6 +38,8 @@ export interface Telephony {
   isReachable(): Promise<boolean>;
   /** Rejects when the command could not be carried out. */
   perform(command: LineCommand): Promise<void>;
+  /** Gives up an unanswered caller, who then goes to the outage number or is refused, as when no server answers. */
+  handBack(lineId: string): Promise<void>;
   snapshot(): Promise<TelephonySnapshot>;
   isPlaying(playbackId: string): Promise<boolean>;
   isRecording(recordingId: string): Promise<boolean>;
