@@ -88,6 +88,16 @@ CREATE TABLE "contacts" (
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "live_calls" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"node" text NOT NULL,
+	"revision" integer NOT NULL,
+	"state" json NOT NULL,
+	"effects" json,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "licences" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -257,6 +267,7 @@ CREATE INDEX "calls_by_outside_party" ON "calls" USING btree ("org_id","outside_
 CREATE INDEX "contact_numbers_contact" ON "contact_numbers" USING btree ("contact_id");--> statement-breakpoint
 CREATE INDEX "contacts_order" ON "contacts" USING btree ("org_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "contacts_search" ON "contacts" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "live_calls_going_on" ON "live_calls" USING btree ("org_id") WHERE "live_calls"."ended_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "licences_member" ON "licences" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "licences_org" ON "licences" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_email" ON "members" USING btree ("email") WHERE "members"."removed_at" is null;--> statement-breakpoint
