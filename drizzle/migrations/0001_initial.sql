@@ -261,6 +261,7 @@ ALTER TABLE "numbers" ADD CONSTRAINT "numbers_schedule_id_schedules_id_fk" FOREI
 ALTER TABLE "numbers" ADD CONSTRAINT "numbers_announcement_message_id_messages_id_fk" FOREIGN KEY ("announcement_message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_org" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "call_events_in_menus" ON "call_events" USING btree ("org_id","at") WHERE ("call_events"."entry" #>> '{menu,id}' is not null or "call_events"."entry" #>> '{target,type}' = 'menu');--> statement-breakpoint
 CREATE INDEX "call_parts_by_member" ON "call_parts" USING btree ("member_id","started_at","call_id");--> statement-breakpoint
 CREATE INDEX "calls_by_time" ON "calls" USING btree ("org_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "calls_by_outside_party" ON "calls" USING btree ("org_id","outside_e164","started_at");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { callDirections, callStatuses, missReasons } from '@shared/contracts/call-records';
 import type { TimelineEntry } from '@shared/contracts/timeline';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from './columns';
 import { orgId } from './organisations';
@@ -51,6 +52,9 @@ export const callId = () =>
     .notNull()
     .references(() => calls.id);
 
+export const isAboutMenu = (entry: SQLWrapper) =>
+  sql`(${entry} #>> '{menu,id}' is not null or ${entry} #>> '{target,type}' = 'menu')`;
+
 export const callEvents = pgTable(
   'call_events',
   {
@@ -60,7 +64,10 @@ export const callEvents = pgTable(
     at: moment().notNull(),
     entry: jsonb().$type<TimelineEntry>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.callId, table.position] })],
+  (table) => [
+    primaryKey({ columns: [table.callId, table.position] }),
+    index('call_events_in_menus').on(table.orgId, table.at).where(isAboutMenu(table.entry)),
+  ],
 );
 
 /** Each member's share of an ended call. */
