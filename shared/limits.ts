@@ -7,6 +7,7 @@ export const limits = {
   messageTextLength: 2000,
   messageBytes: 20 * 1024 * 1024,
   messageSec: 5 * 60,
+  messagePreviewsPerMemberPerMinute: 120,
   groupMembers: 200,
   groupWaitSec: 30 * 60,
   weeklySpans: 70,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { because } from '../validation/field-errors';
 import { endpoint } from './endpoint';
 import { id, name, version } from './fields';
 import { changesTo, resourceEndpoints } from './resource';
@@ -8,7 +9,17 @@ import { targetType } from './targets';
 const fields = {
   name,
   /** In ringing order. Members who have left are not listed, but get their place back when they join again. */
-  memberIds: z.array(id).max(limits.groupMembers),
+  memberIds: z
+    .array(id)
+    .max(limits.groupMembers)
+    .refine(
+      (ids) => new Set(ids).size === ids.length,
+      because({
+        en: 'A member can be in the group only once.',
+        fi: 'Jäsen voi olla ryhmässä vain kerran.',
+        sv: 'En medlem kan bara vara med i gruppen en gång.',
+      }),
+    ),
   strategy: z.enum(['simultaneous', 'in_order', 'round_robin']),
   ringTimeoutSec: z.int().min(10).max(60),
   /** How long a caller may wait while the members are in calls. */

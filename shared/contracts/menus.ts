@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { because } from '../validation/field-errors';
 import { endpoint } from './endpoint';
 import { id, listOf, name, version } from './fields';
 import { changesTo, resourceEndpoints } from './resource';
@@ -17,7 +18,17 @@ export type MenuOption = z.infer<typeof menuOption>;
 const fields = {
   name,
   greetingMessageId: id,
-  options: z.array(menuOption).max(digits.length),
+  options: z
+    .array(menuOption)
+    .max(digits.length)
+    .refine(
+      (options) => new Set(options.map((option) => option.digit)).size === options.length,
+      because({
+        en: 'A key can have only one action.',
+        fi: 'Näppäimellä voi olla vain yksi toiminto.',
+        sv: 'En knapp kan bara ha en funktion.',
+      }),
+    ),
   timeoutSec: z.int().min(3).max(15),
   timeoutTargetType: targetType,
   timeoutTargetId: id,

@@ -49,8 +49,8 @@ export const messageEndpoints = {
     readers: 'admin',
     item: voiceMessage,
     create: z
-      .object({ ...fields, source: source.default('text'), takesVoicemail: z.boolean().default(true) })
-      .partial({ text: true, language: true, audioToken: true }),
+      .object({ ...fields, takesVoicemail: z.boolean().default(true) })
+      .partial({ source: true, text: true, language: true, audioToken: true }),
     update: changesTo(fields),
   }),
 };

@@ -1,0 +1,44 @@
+import { menus } from '@/drizzle/schema';
+import { menuEndpoints } from '@shared/contracts/menus';
+import { findMenuCycle } from '@shared/routing/menu-cycle';
+import { menuReferences } from '@shared/routing/references';
+import { eq } from 'drizzle-orm';
+import { invalidField } from '../http/refusals';
+import { route } from '../http/route';
+import type { Services } from '../services';
+import { listByName, setupRecords } from '../setup/setup-records';
+import { assertExisting, withWholeTargets } from '../setup/targets';
+import { menuUsage } from './usage';
+
+export function menuRoutes(services: Services) {
+  const records = setupRecords(services, 'menu', {
+    nameOf: ({ name }) => name,
+    async check(change, menu, stored) {
+      await assertExisting(change, menuReferences(menu));
+      // Nothing leads to a new menu yet, so it cannot close a cycle.
+      if (!stored) return;
+      const cycle = findMenuCycle(menu, await change.tx.select().from(menus).where(eq(menus.orgId, stored.orgId)));
+      if (cycle) throw invalidField(cycle.field, cycle.wording, 'menu_cycle');
+    },
+  });
+
+  return [
+    route(menuEndpoints.list, async ({ actor }) => listByName(actor, await records.list(actor))),
+    route(menuEndpoints.get, ({ actor, id }) => records.get(actor, id)),
+    route(menuEndpoints.create, ({ actor, body }) =>
+      records.create(actor, {
+        timeoutTargetType: 'message',
+        timeoutTargetId: actor.organisation.voicemailMessageId,
+        invalidTargetType: 'message',
+        invalidTargetId: actor.organisation.voicemailMessageId,
+        ...withWholeTargets(body),
+      }),
+    ),
+    route(menuEndpoints.update, ({ actor, id, body }) => records.update(actor, id, () => withWholeTargets(body))),
+    route(menuEndpoints.remove, ({ actor, id }) => records.remove(actor, id)),
+    route(menuEndpoints.usage, async ({ actor }) => {
+      const menuIds = (await records.list(actor)).map(({ id }) => id);
+      return { items: await menuUsage(services.db, actor.orgId, menuIds, services.clock.now()), nextCursor: null };
+    }),
+  ];
+}

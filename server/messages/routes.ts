@@ -1,0 +1,53 @@
+import { messageEndpoints, type VoiceMessage } from '@shared/contracts/messages';
+import { limits } from '@shared/limits';
+import type { MessageSource } from '../audio/prepare-message';
+import { perMinute } from '../http/rate-limit';
+import { route, type Actor } from '../http/route';
+import type { Services } from '../services';
+import { listByName, setupRecords, type SetupRow } from '../setup/setup-records';
+import { messageAudio } from './message-audio';
+import { keepAWhile } from './message-files';
+
+export function messageRoutes(services: Services) {
+  const { audio } = services;
+  const { preview, newContent, changedContent } = messageAudio(services);
+  const countPreview = perMinute(limits.messagePreviewsPerMemberPerMinute);
+  const records = setupRecords(services, 'message', { nameOf: ({ name }) => name });
+
+  async function toMessage({ audioFile: file, ...message }: SetupRow<'message'>): Promise<VoiceMessage> {
+    const { language } = message;
+    if (!file) return { ...message, audioUrl: audio.previewUrl({ kind: 'prompt', name: 'voicemail', language }) };
+    return { ...message, audioUrl: (await audio.files.exists(file)) ? audio.previewUrl({ kind: 'file', file }) : null };
+  }
+
+  async function previewFor(actor: Actor, source: MessageSource) {
+    await countPreview(actor.member.id);
+    return preview(actor.orgId, source);
+  }
+
+  // Audio is made before the set-up is locked, so that a long text holds up nobody else's save.
+  return [
+    route(messageEndpoints.speak, ({ actor, body }) => previewFor(actor, body)),
+    route(messageEndpoints.upload, ({ actor, body }) => previewFor(actor, { bytes: body })),
+    route(messageEndpoints.list, async ({ actor }) =>
+      listByName(actor, await Promise.all((await records.list(actor)).map(toMessage))),
+    ),
+    route(messageEndpoints.get, ({ actor, id }) => records.get(actor, id).then(toMessage)),
+    route(messageEndpoints.create, async ({ actor, body: { name, takesVoicemail, ...wanted } }) => {
+      const { language = actor.organisation.language } = wanted;
+      const content = await newContent(actor.orgId, { ...wanted, language });
+      return toMessage(await records.create(actor, { name, takesVoicemail, language, ...content }));
+    }),
+    route(messageEndpoints.update, async ({ actor, id, body }) => {
+      const { source: _source, text: _text, audioToken: _audioToken, ...fields } = body;
+      const before = await records.get(actor, id);
+      const content = await changedContent(before, body);
+      if (content) await keepAWhile(services, before.audioFile);
+      const edit = content ? { version: before.version, ...fields, ...content } : fields;
+      return toMessage(await records.update(actor, id, () => edit));
+    }),
+    route(messageEndpoints.remove, ({ actor, id }) =>
+      records.remove(actor, id, ({ audioFile }) => keepAWhile(services, audioFile)),
+    ),
+  ];
+}
