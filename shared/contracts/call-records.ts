@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { endpoint } from './endpoint';
 import { day, id, instant, line, listOf, orNone, pageQuery, paragraph, typedNumber } from './fields';
+import { periodInOrder } from './period';
+import { recording } from './recordings';
 import { callEvent } from './timeline';
 
 export const callDirections = ['inbound', 'outbound', 'internal'] as const;
@@ -67,33 +69,46 @@ export const callRecord = z.object({
 });
 export type CallRecord = z.infer<typeof callRecord>;
 
-const callDetail = callRecord.extend({ recordingUrl: z.string().nullable(), events: z.array(callEvent) });
+const callDetail = callRecord.extend({
+  /** The link of the first of `recordings`. */
+  recordingUrl: z.string().nullable(),
+  recordings: z.array(recording),
+  events: z.array(callEvent),
+});
 export type CallDetail = z.infer<typeof callDetail>;
 
 export const callOutcomes = ['answered', 'missed', 'voicemail', 'failed'] as const;
+export type CallOutcome = (typeof callOutcomes)[number];
 
-const logFilter = z
+export const logFilter = z
   .object({
     from: day,
     to: day,
     /** A company number's id, or any phone number. */
     number: typedNumber,
+    /** Anyone who took part. */
     member: id,
     group: id,
     direction: z.enum(callDirections),
     outcome: z.enum(callOutcomes),
     reason: z.enum(missReasons),
+    /** The hour of the organisation's day in which the call started. */
+    hour: z.coerce.number<number>().int().min(0).max(23),
+    /** Words of a name, or a number or part of one. */
     search: line(limits.nameLength),
   })
   .partial();
 export type LogFilter = z.infer<typeof logFilter>;
 
+const callNote = orNone(paragraph(limits.callNoteLength));
+
 export const logEndpoints = {
+  /** Ended calls, newest first. */
   list: endpoint({
     method: 'get',
     path: '/calls',
     access: 'member',
-    query: logFilter.extend(pageQuery),
+    query: logFilter.extend(pageQuery).check(periodInOrder),
     reply: listOf(callRecord),
   }),
   get: endpoint({ method: 'get', path: '/calls/:id', access: 'member', reply: callDetail }),
@@ -101,7 +116,11 @@ export const logEndpoints = {
     method: 'patch',
     path: '/calls/:id',
     access: 'member',
-    body: z.object({ note: orNone(paragraph(limits.callNoteLength)) }),
+    body: z.object({
+      note: callNote,
+      /** The note that the writer saw. If a colleague has changed it since, the save fails with `edit_conflict`. */
+      replaces: callNote.optional(),
+    }),
     reply: callRecord,
   }),
 };

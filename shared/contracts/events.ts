@@ -1,3 +1,4 @@
+import type { CallBack } from './call-backs';
 import type { CallRecord, CallStatus } from './call-records';
 import type { LiveCall } from './live-calls';
 import type { MemberState, Presence } from './presence';
@@ -24,7 +25,11 @@ export type OrganisationEvent = { at: string } & (
   | ({ type: 'call' | 'call_ended'; call: LiveCall } & AboutCall)
   /** A logged call's note or audio changed. */
   | ({ type: 'call_record'; call: CallRecord } & AboutCall)
-  | { type: 'call_backs' }
+  | { type: 'call_back'; change: 'added' | 'changed'; id: string; callBack: CallBack }
+  | { type: 'call_back'; change: 'cleared'; id: string }
+  /** The shared contacts gave the logged calls of these numbers another name, or none. */
+  | { type: 'caller_names'; names: Record<string, string | null> }
+  | { type: 'import_progress'; memberId: string; saved: number; total: number }
   | { type: 'state'; memberId: string; state: MemberState; presence: Presence }
   /** `id` is null when many records changed. */
   | { type: 'setup'; resource: SetupResource; id: string | null }
