@@ -1,7 +1,9 @@
 CREATE TYPE "public"."call_direction" AS ENUM('inbound', 'outbound', 'internal');--> statement-breakpoint
+CREATE TYPE "public"."call_outcome" AS ENUM('answered', 'missed', 'voicemail', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."call_status" AS ENUM('ringing', 'in_menu', 'queued', 'answered', 'on_hold', 'transferred', 'completed', 'missed', 'voicemail', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."miss_reason" AS ENUM('closed', 'left_in_menu', 'nobody_available', 'nobody_answered', 'busy', 'invalid_number', 'cancelled', 'lines_down');--> statement-breakpoint
 CREATE TYPE "public"."contact_source" AS ENUM('shared', 'device');--> statement-breakpoint
+CREATE TYPE "public"."recording_kind" AS ENUM('conversation', 'voicemail');--> statement-breakpoint
 CREATE TYPE "public"."chosen_state" AS ENUM('available', 'busy', 'away', 'off_duty');--> statement-breakpoint
 CREATE TYPE "public"."fallback_target_type" AS ENUM('member', 'group');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('agent', 'admin');--> statement-breakpoint
@@ -67,7 +69,9 @@ CREATE TABLE "calls" (
 	"talk_sec" integer DEFAULT 0 NOT NULL,
 	"has_recording" boolean DEFAULT false NOT NULL,
 	"has_voicemail" boolean DEFAULT false NOT NULL,
-	"note" text
+	"note" text,
+	"outcome" "call_outcome" GENERATED ALWAYS AS (case when answered_at is not null then 'answered'::call_outcome when status = 'voicemail' then 'voicemail' when status = 'failed' then 'failed' else 'missed' end) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (' ' || lower(regexp_replace(normalize(coalesce(caller_name, '') || ' ' || coalesce(handler_name, ''), nfd), '[\u0300-\u036f]', '', 'g') collate "und-x-icu") || ' ' || case when direction = 'internal' then '' else from_e164 || ' ' || to_e164 || ' ' end) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "contact_numbers" (
@@ -96,6 +100,51 @@ CREATE TABLE "live_calls" (
 	"state" json NOT NULL,
 	"effects" json,
 	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "call_backs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"e164" text NOT NULL,
+	"call_id" uuid NOT NULL,
+	"missed_count" integer DEFAULT 1 NOT NULL,
+	"first_at" timestamp (3) with time zone NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	"taken_by_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "pending_caller_names" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"e164" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_recordings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"call_id" uuid NOT NULL,
+	"kind" "recording_kind" NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"node" text NOT NULL,
+	"source_id" text NOT NULL,
+	"collected" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "recording_listens" (
+	"recording_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "recording_listens_recording_id_member_id_pk" PRIMARY KEY("recording_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "recordings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"call_id" uuid NOT NULL,
+	"kind" "recording_kind" NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"file" text NOT NULL,
+	"duration_sec" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "licences" (
@@ -249,6 +298,13 @@ ALTER TABLE "call_parts" ADD CONSTRAINT "call_parts_call_id_calls_id_fk" FOREIGN
 ALTER TABLE "calls" ADD CONSTRAINT "calls_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contact_numbers" ADD CONSTRAINT "contact_numbers_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_backs" ADD CONSTRAINT "call_backs_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_backs" ADD CONSTRAINT "call_backs_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_recordings" ADD CONSTRAINT "pending_recordings_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_recordings" ADD CONSTRAINT "pending_recordings_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recording_listens" ADD CONSTRAINT "recording_listens_recording_id_recordings_id_fk" FOREIGN KEY ("recording_id") REFERENCES "public"."recordings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recordings" ADD CONSTRAINT "recordings_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recordings" ADD CONSTRAINT "recordings_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "licences" ADD CONSTRAINT "licences_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "licences" ADD CONSTRAINT "licences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -263,12 +319,19 @@ ALTER TABLE "schedules" ADD CONSTRAINT "schedules_org_id_organisations_id_fk" FO
 CREATE INDEX "audit_entries_org" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
 CREATE INDEX "call_events_in_menus" ON "call_events" USING btree ("org_id","at") WHERE ("call_events"."entry" #>> '{menu,id}' is not null or "call_events"."entry" #>> '{target,type}' = 'menu');--> statement-breakpoint
 CREATE INDEX "call_parts_by_member" ON "call_parts" USING btree ("member_id","started_at","call_id");--> statement-breakpoint
-CREATE INDEX "calls_by_time" ON "calls" USING btree ("org_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "call_parts_by_time" ON "call_parts" USING btree ("org_id","started_at","member_id","talk_sec");--> statement-breakpoint
+CREATE INDEX "calls_by_time" ON "calls" USING btree ("org_id","started_at","id","group_id","direction","outcome","miss_reason","wait_sec","talk_sec") WHERE "calls"."ended_at" is not null;--> statement-breakpoint
+CREATE INDEX "calls_by_facets" ON "calls" USING gin ("search_text" gin_trgm_ops,(array["org_id"::text || ' ' || floor(date_part('epoch', "started_at" at time zone 'UTC') / 1209600)::integer::text]),(array[date_part('hour', "started_at" at time zone 'UTC')::integer]),(array["direction"]),(array["outcome"]),(array["miss_reason"]),(array["number_id"]),(array["group_id"]),"member_ids") WITH (fastupdate=false) WHERE "calls"."ended_at" is not null;--> statement-breakpoint
 CREATE INDEX "calls_by_outside_party" ON "calls" USING btree ("org_id","outside_e164","started_at");--> statement-breakpoint
 CREATE INDEX "contact_numbers_contact" ON "contact_numbers" USING btree ("contact_id");--> statement-breakpoint
 CREATE INDEX "contacts_order" ON "contacts" USING btree ("org_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "contacts_search" ON "contacts" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "live_calls_going_on" ON "live_calls" USING btree ("org_id") WHERE "live_calls"."ended_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "call_backs_caller" ON "call_backs" USING btree ("org_id","e164");--> statement-breakpoint
+CREATE INDEX "call_backs_by_time" ON "call_backs" USING btree ("org_id","last_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "pending_recordings_source" ON "pending_recordings" USING btree ("node","source_id");--> statement-breakpoint
+CREATE INDEX "recordings_call" ON "recordings" USING btree ("call_id");--> statement-breakpoint
+CREATE INDEX "recordings_by_age" ON "recordings" USING btree ("org_id","started_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "licences_member" ON "licences" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "licences_org" ON "licences" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_email" ON "members" USING btree ("email") WHERE "members"."removed_at" is null;--> statement-breakpoint

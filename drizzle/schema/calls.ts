@@ -1,5 +1,6 @@
-import { callDirections, callStatuses, missReasons } from '@shared/contracts/call-records';
+import { callDirections, callOutcomes, callStatuses, missReasons } from '@shared/contracts/call-records';
 import type { TimelineEntry } from '@shared/contracts/timeline';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from './columns';
@@ -8,6 +9,27 @@ import { orgId } from './organisations';
 export const callDirection = pgEnum('call_direction', callDirections);
 export const callStatus = pgEnum('call_status', callStatuses);
 export const missReason = pgEnum('miss_reason', missReasons);
+export const callOutcome = pgEnum('call_outcome', callOutcomes);
+
+export const fortnightSec = 14 * 24 * 60 * 60;
+
+type Faceted = 'orgId' | 'startedAt' | 'direction' | 'outcome' | 'missReason' | 'numberId' | 'groupId' | 'memberIds';
+
+/** What a Log filter can ask of a call, each as an array, which is the form that a GIN index takes. */
+export function facetsOf(call: Record<Faceted, SQLWrapper>) {
+  const inUtc = sql`${call.startedAt} at time zone 'UTC'`;
+  const fortnight = sql`floor(date_part('epoch', ${inUtc}) / ${sql.raw(String(fortnightSec))})::integer`;
+  return {
+    fortnight: sql`(array[${call.orgId}::text || ' ' || ${fortnight}::text])`,
+    utcHour: sql`(array[date_part('hour', ${inUtc})::integer])`,
+    direction: sql`(array[${call.direction}])`,
+    outcome: sql`(array[${call.outcome}])`,
+    reason: sql`(array[${call.missReason}])`,
+    number: sql`(array[${call.numberId}])`,
+    group: sql`(array[${call.groupId}])`,
+    member: sql`${call.memberIds}`,
+  };
+}
 
 /** The log. It keeps names and ids without references, so that a row outlives the set-up that it passed through. */
 export const calls = pgTable(
@@ -39,9 +61,37 @@ export const calls = pgTable(
     hasRecording: boolean().notNull().default(false),
     hasVoicemail: boolean().notNull().default(false),
     note: text(),
+    outcome: callOutcome()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when answered_at is not null then 'answered'::call_outcome when status = 'voicemail' then 'voicemail' when status = 'failed' then 'failed' else 'missed' end`,
+      ),
+    /** Names and numbers as searches compare them, each word between spaces. Members' own numbers are left out. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`' ' || lower(regexp_replace(normalize(coalesce(caller_name, '') || ' ' || coalesce(handler_name, ''), nfd), '[\\u0300-\\u036f]', '', 'g') collate "und-x-icu") || ' ' || case when direction = 'internal' then '' else from_e164 || ' ' || to_e164 || ' ' end`,
+      ),
   },
   (table) => [
-    index('calls_by_time').on(table.orgId, table.startedAt, table.id),
+    // Only a call's last step pays for these two. A report reads the first alone, without visiting the rows.
+    index('calls_by_time')
+      .on(
+        table.orgId,
+        table.startedAt,
+        table.id,
+        table.groupId,
+        table.direction,
+        table.outcome,
+        table.missReason,
+        table.waitSec,
+        table.talkSec,
+      )
+      .where(sql`${table.endedAt} is not null`),
+    index('calls_by_facets')
+      .using('gin', table.searchText.op('gin_trgm_ops'), ...Object.values(facetsOf(table)))
+      .with({ fastupdate: false })
+      .where(sql`${table.endedAt} is not null`),
     index('calls_by_outside_party').on(table.orgId, table.outsideE164, table.startedAt),
   ],
 );
@@ -70,7 +120,7 @@ export const callEvents = pgTable(
   ],
 );
 
-/** Each member's share of an ended call. */
+/** Each member's share of an answered call that has ended. One who was only consulted has no talk time. */
 export const callParts = pgTable(
   'call_parts',
   {
@@ -83,5 +133,6 @@ export const callParts = pgTable(
   (table) => [
     primaryKey({ columns: [table.callId, table.memberId] }),
     index('call_parts_by_member').on(table.memberId, table.startedAt, table.callId),
+    index('call_parts_by_time').on(table.orgId, table.startedAt, table.memberId, table.talkSec),
   ],
 );

@@ -2,6 +2,7 @@ export * from './audit';
 export * from './calls';
 export * from './contacts';
 export * from './live-calls';
+export * from './log';
 export * from './members';
 export * from './organisations';
 export * from './routing';
