@@ -9,10 +9,14 @@ import { callSampleRate, encodeWav, samplesOf } from './wav';
 /** Containers that hold their own audio. Playlists and scripts, which name other files and addresses, are left out. */
 const containers = 'wav,mp3,mov,matroska,ogg,flac,aac,caf,aiff,amr,asf';
 
+/** dynaudnorm leaves audio shorter than its window as it is, so silence is added before it and cut off after. */
+const paddingSec = 4;
+
 /** The gain has a ceiling, so that an empty room stays silent. */
 const callAudioFilters = [
   `aformat=sample_rates=${callSampleRate}:channel_layouts=mono`,
   'highpass=frequency=100',
+  `apad=pad_len=${paddingSec * callSampleRate}`,
   'dynaudnorm=framelen=250:gausssize=15:peak=0.7:maxgain=16:altboundary=1',
 ].join();
 
@@ -35,13 +39,14 @@ async function withInputFile<T>(bytes: Buffer, work: (path: string) => Promise<T
 }
 
 async function convertToCallAudio(path: string) {
+  const longestSec = cutOffSec + paddingSec;
   try {
     const raw = await runProgram(
       'ffmpeg',
-      [...reading(path), '-af', callAudioFilters, '-t', String(cutOffSec), '-f', 's16le', 'pipe:1'],
-      { timeoutMs: 30_000, outputBytes: cutOffSec * callSampleRate * 2 },
+      [...reading(path), '-af', callAudioFilters, '-t', String(longestSec), '-f', 's16le', 'pipe:1'],
+      { timeoutMs: 30_000, outputBytes: longestSec * callSampleRate * 2 },
     );
-    return encodeWav(samplesOf(raw));
+    return encodeWav(samplesOf(raw).subarray(0, -paddingSec * callSampleRate));
   } catch (error) {
     if (error instanceof ProgramFailure) return null;
     throw error;
