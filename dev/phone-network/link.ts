@@ -58,6 +58,12 @@ export function createLink(system: PhoneSystem, node: string) {
           carryOut(system, command, soundUrl);
           exchange.emit('change');
         }),
+      handBack: (lineId) =>
+        request(() => {
+          const line = exchange.lines.get(lineId);
+          if (line?.controlled) trunk.giveUpOnServer(line);
+          exchange.emit('change');
+        }),
       snapshot: () => request(snapshot),
       isPlaying: (id) => request(() => playbacks.isPlaying(id)),
       isRecording: (id) => request(() => recordings.isRunning(id)),

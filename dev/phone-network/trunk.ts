@@ -13,6 +13,8 @@ const outageRingSec = 60;
 /** The operator's side: calls coming in and going out, and the dialplan that holds a caller while no server answers. */
 export function createTrunk(exchange: Exchange) {
   const history: Line[] = [];
+  /** Callers whom no server has been told of. */
+  const waiting = new Set<Line>();
   const behaviours = new Map<string, Behaviour>();
   let outageNumbers: ReadonlyMap<string, string> = new Map();
 
@@ -41,7 +43,8 @@ export function createTrunk(exchange: Exchange) {
   }
 
   function giveUpOnServer(caller: Line): void {
-    if (caller.controlled) return;
+    waiting.delete(caller);
+    caller.controlled = false;
     const outageNumber = outageNumbers.get(caller.shows);
     if (!outageNumber) return exchange.end(caller, { by: 'switchboard', reason: 'congestion' });
     const outageLine = dial(randomUUID(), outageNumber, caller.shows, outageRingSec, false);
@@ -53,7 +56,7 @@ export function createTrunk(exchange: Exchange) {
     if (!exchange.listener) return;
     for (const line of exchange.lines.values()) {
       const { arrival } = line;
-      if (!arrival || line.controlled || line.bridgeId) continue;
+      if (!arrival || !waiting.delete(line)) continue;
       line.controlled = true;
       exchange.notify((listener) => listener.arrived(arrival));
     }
@@ -63,10 +66,11 @@ export function createTrunk(exchange: Exchange) {
     const { from, to, rangAt = exchange.clock.now() } = call;
     const id = randomUUID();
     const line = open({ id, number: from, shows: to, arrival: { lineId: id, from, to, rangAt }, controlled: false });
+    waiting.add(line);
     offerWaitingCallers();
-    if (!line.controlled) {
+    if (waiting.has(line)) {
       line.status = 'ringing';
-      exchange.after(line, dialplanRetriesForMs, () => giveUpOnServer(line));
+      exchange.after(line, dialplanRetriesForMs, () => waiting.has(line) && giveUpOnServer(line));
     }
     exchange.emit('change');
     return line;
@@ -77,6 +81,7 @@ export function createTrunk(exchange: Exchange) {
     behaviours,
     dial,
     callIn,
+    giveUpOnServer,
     offerWaitingCallers,
     setOutageNumbers(numbers: ReadonlyMap<string, string>) {
       outageNumbers = new Map(numbers);
