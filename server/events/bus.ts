@@ -39,6 +39,8 @@ export const afterGap: Topic<void> = { name: 'after_gap' };
 
 export interface Bus {
   listen<Message>(topic: Topic<Message>, handle: (message: Message) => unknown): () => void;
+  /** Resolves once every message committed before now has been handed out. Rejects while the link is down. */
+  caughtUp(): Promise<unknown>;
   close(): Promise<void>;
 }
 
@@ -94,6 +96,8 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
       handlers.set(name, forTopic.add(handle));
       return () => forTopic.delete(handle);
     },
+    // PostgreSQL sends waiting notifications before it answers a query.
+    caughtUp: () => client.query(''),
     async close() {
       closed = true;
       clearTimeout(reconnect);

@@ -21,6 +21,12 @@ const barWordings = {
 /** Countries that share these codes charge each other as foreign. Åland, on Finland's code, does not. */
 const codesOfSeveralCountries = ['1', '7'];
 
+/** A network ignores digits past the end of a number, so every start of this one is looked at. */
+function isPremiumRate(e164: string): boolean {
+  const type = parsePhoneNumberFromString(e164)?.getType();
+  return type ? type === 'PREMIUM_RATE' : e164.length > 8 && isPremiumRate(e164.slice(0, -1));
+}
+
 export function barOn(e164: string, { country, allowForeign, allowPremiumRate }: Bars) {
   const number = parsePhoneNumberFromString(e164);
   const homeCode = getCountryCallingCode(country as CountryCode);
@@ -28,7 +34,7 @@ export function barOn(e164: string, { country, allowForeign, allowPremiumRate }:
     ? number?.country === country
     : number?.countryCallingCode === homeCode;
   if (!domestic && !allowForeign) return 'foreign';
-  return !allowPremiumRate && number?.getType() === 'PREMIUM_RATE' ? 'premium_rate' : null;
+  return !allowPremiumRate && isPremiumRate(e164) ? 'premium_rate' : null;
 }
 
 /** The number in E.164, or a refusal at `field`. */

@@ -47,7 +47,7 @@ export const listOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
 export const pageQuery = {
-  cursor: line(400).optional(),
+  cursor: line(1000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(limits.pageSize).default(50),
 };
 

@@ -1,0 +1,4 @@
+declare module 'libqp' {
+  const libqp: { decode(quotedPrintable: string): Buffer };
+  export default libqp;
+}
