@@ -6,7 +6,8 @@ export const withoutQuery = (error: unknown): unknown => (error instanceof Drizz
 
 const outageCodes = /^(08|57P0|53300|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 /** The driver gives these no code. */
-const outageMessages = /^(Connection terminated|timeout exceeded when trying to connect|connect ENOENT)|not queryable/;
+const outageMessages =
+  /^(Connection terminated|Query read timeout|timeout expired|timeout exceeded when trying to connect|connect ENOENT)|not queryable/;
 
 export function isDatabaseDown(error: unknown): boolean {
   const { code = '', message = '' } = Object(withoutQuery(error)) as { code?: string; message?: string };

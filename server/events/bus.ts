@@ -51,6 +51,7 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
   let closed = false;
 
   function deliver(topic: string, message: unknown) {
+    if (closed) return;
     handlers.get(topic)?.forEach(async (handle) => {
       try {
         await handle(message as never);
@@ -63,7 +64,7 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
   async function connect() {
     // One transaction's notifications arrive together and in order.
     let received = '';
-    const connection = (client = new Client({ ...connectionOptions(databaseUrl), query_timeout: probeMs }));
+    const connection = new Client({ ...connectionOptions(databaseUrl), query_timeout: probeMs });
     connection.on('error', (error) => log.warn({ err: error }, 'event link lost'));
     connection.on('notification', ({ payload = '' }) => {
       const [, partsLeft, part] = payload.split(' ');
@@ -75,6 +76,8 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
     });
     await connection.connect();
     await connection.query(`listen ${busChannel}`);
+    if (closed) return connection.end();
+    client = connection;
 
     // A connection that only listens would never notice that its server is gone.
     const probe = setInterval(() => connection.query('').catch(() => connection.end()), probeMs);
