@@ -1,5 +1,6 @@
 import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
+import { callRoutes } from './calls/routes';
 import { groupRoutes } from './groups/routes';
 import { contactImportRoutes } from './contacts/import/routes';
 import { contactRoutes } from './contacts/routes';
@@ -11,12 +12,14 @@ import { messageFileCleanUp } from './messages/message-files';
 import { messageRoutes } from './messages/routes';
 import { numberRoutes } from './numbers/routes';
 import { organisationRoutes } from './organisations/routes';
+import { ringPushes } from './push/ring-pushes';
 import { scheduleRoutes } from './schedules/routes';
 import type { Services } from './services';
 
 export const featureRoutes = (services: Services): Route[] => [
   // Every feature's routes. Their order does not matter.
   ...authRoutes(services),
+  ...callRoutes(services),
   ...auditRoutes(services),
   ...contactRoutes(services),
   ...contactImportRoutes(services),
@@ -35,5 +38,6 @@ type Job = (services: Services) => () => unknown;
 
 export const featureJobs: Job[] = [
   // Every server process runs each of these.
+  ringPushes,
   messageFileCleanUp,
 ];

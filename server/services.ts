@@ -5,6 +5,7 @@ import type { Database } from './database/database';
 import type { Bus } from './events/bus';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/push-sender';
+import type { Switchboard } from './switchboard/switchboard';
 import type { Telephony } from './switchboard/telephony';
 
 export interface ServerSettings {
@@ -31,4 +32,5 @@ export interface Services {
   push: PushSender;
   audio: Audio;
   telephony: Telephony;
+  switchboard: Switchboard;
 }

@@ -15,6 +15,7 @@ import { featureJobs } from './features';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/push-sender';
 import type { ServerSettings, Services } from './services';
+import { createSwitchboard } from './switchboard/switchboard';
 import type { TelephonyFactory } from './switchboard/telephony';
 
 /** Everything outside the server and PostgreSQL. An entry point chooses them. */
@@ -64,21 +65,25 @@ export async function startServer(given: ServerSettings, adapters: Adapters): Pr
 
   const audio = createAudio({ ...settings, clock, speech, converter });
   const telephony = adapters.telephony(audio.soundUrl);
-  const services: Services = { settings, db, bus, clock, log, mailer, push, audio, telephony };
+  const switchboard = createSwitchboard(settings.databaseUrl, { bus, clock, log, telephony });
+  const services: Services = { settings, db, bus, clock, log, mailer, push, audio, telephony, switchboard };
 
   const gate = createGate(services);
   httpServer.on('request', createApp(services, gate, adapters.webApp));
   const stopEvents = serveEvents(httpServer, gate, services);
   const jobs = featureJobs.map((start) => start(services));
+  await switchboard.seekControl();
 
   return {
     url,
     httpServer,
     services,
     async stop() {
+      await switchboard.releaseControl();
       stopEvents();
       await drain(httpServer);
       await Promise.all(jobs.map((stop) => stop()));
+      await switchboard.close();
       await bus.close();
       await db.$client.end();
     },

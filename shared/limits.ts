@@ -24,6 +24,7 @@ export const limits = {
   signInCodesPerEmailPerHour: 10,
   signInRequestsPerAddressPerMinute: 300,
   requestsPerMemberPerMinute: 3000,
+  idempotencyKeyLength: 200,
   dialsPerMemberPerMinute: 20,
   concurrentCallsPerOrganisation: 500,
   callLengthSec: 4 * 60 * 60,

@@ -1,0 +1,137 @@
+import type { OrganisationEvent } from '@shared/contracts/events';
+import type { LiveCall } from '@shared/contracts/live-calls';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { isDeepStrictEqual } from 'node:util';
+import type { PoolClient } from 'pg';
+import type { Call } from '../call-flow/call';
+import type { Step } from '../call-flow/events';
+import { hasEnded, recordingsOf, reservationsOf } from '../call-flow/holdings';
+import { liveCallOf, partsOf } from '../call-flow/views';
+import type { Database, Queries } from '../database/database';
+import { notificationPayloads } from '../events/bus';
+import { organisationEvents } from '../events/topics';
+import { stateEvent } from '../records/member';
+import type { FirmCache, ReservationChange } from './firm-cache';
+import type { CallHooks } from './hooks';
+import { outlineOf } from './outline';
+import { writeStep, type StepWrite, type Written } from './step-statement';
+import { stepNews, type StepNews } from './topics';
+
+interface StepToSave {
+  firm: FirmCache;
+  node: string;
+  now: number;
+  /** Null for a call's first step. */
+  before: Call | null;
+  step: Step;
+}
+
+const inCallByMember = (call: Call | null) =>
+  new Map(call && reservationsOf(call).map(({ memberId, inCall }) => [memberId, inCall]));
+
+function reservationChanges({ firm, before, step: { call } }: StepToSave): ReservationChange[] {
+  const [had, has] = [inCallByMember(before), inCallByMember(call)];
+  return [...new Set([...had.keys(), ...has.keys()])].flatMap((memberId) => {
+    const basis = firm.personOf(memberId);
+    if (!basis || had.get(memberId) === has.get(memberId) || (basis.row.reservedCallId ?? call.id) !== call.id)
+      return [];
+    const inCall = has.get(memberId) ?? false;
+    const stateRevision = basis.row.stateRevision + Number(inCall !== basis.row.inCall);
+    return { basis, row: { ...basis.row, reservedCallId: has.has(memberId) ? call.id : null, inCall, stateRevision } };
+  });
+}
+
+/** Null when no screen would show a difference. */
+function changedView({ before, step: { call }, now }: StepToSave): LiveCall | null {
+  const view = liveCallOf(call, now);
+  return before && isDeepStrictEqual({ ...liveCallOf(before, now), revision: call.revision }, view) ? null : view;
+}
+
+const callEvent = (call: LiveCall, now: number): OrganisationEvent => ({
+  type: call.endedAt ? 'call_ended' : 'call',
+  callId: call.id,
+  status: call.status,
+  handlerMemberId: call.handlerMemberId,
+  at: new Date(now).toISOString(),
+  call,
+});
+
+const outsidePartyOf = ({ direction, fromE164, toE164 }: Call) =>
+  ({ inbound: fromE164, outbound: toE164, internal: '' })[direction] || null;
+
+export type SaveStep = ReturnType<typeof createSaveStep>;
+
+export function createSaveStep({ db, hooks, processId }: { db: Database; hooks: Set<CallHooks>; processId: string }) {
+  const onConnection = new WeakMap<PoolClient, Queries>();
+
+  function hookWork({ node, before, step: { call } }: StepToSave, { logRow, parts }: StepWrite) {
+    const known = before ? recordingsOf(before).map(({ recordingId }) => recordingId) : [];
+    const started = recordingsOf(call).filter(({ recordingId }) => !known.includes(recordingId));
+    const work: ((tx: Queries) => Promise<unknown>)[] = [];
+    for (const { recordingStarted, callEnded } of hooks) {
+      for (const recording of started) {
+        if (recordingStarted)
+          work.push((tx) => recordingStarted(tx, { ...recording, orgId: call.orgId, callId: call.id, node }));
+      }
+      if (callEnded && logRow?.endedAt) {
+        const { outsideE164, ...record } = logRow;
+        work.push((tx) => callEnded(tx, { call: record, outsideE164, parts }));
+      }
+    }
+    return work;
+  }
+
+  async function writeWithHooks(toSave: StepToSave, write: StepWrite): Promise<Written> {
+    const work = hookWork(toSave, write);
+    if (work.length === 0) return writeStep(db.$client, write);
+    const client = await db.$client.connect();
+    const connection = onConnection.get(client) ?? drizzle(client, { casing: 'snake_case' });
+    onConnection.set(client, connection);
+    return connection
+      .transaction(async (tx) => {
+        const written = await writeStep(client, write);
+        if (written.outcome === 'saved') for (const run of work) await run(tx);
+        return written;
+      })
+      .finally(() => client.release());
+  }
+
+  /** Saves all that a step changes, and tells devices and other servers, or does nothing at all. */
+  return async function saveStep(toSave: StepToSave): Promise<{ outcome: Written['outcome']; news: StepNews }> {
+    const { firm, node, now, before, step } = toSave;
+    const { call, groupAnswer } = step;
+    const { orgId } = call;
+    const changes = reservationChanges(toSave);
+    const view = changedView(toSave);
+    const memberIds = changes.map(({ row }) => row.id);
+    const news = { sender: processId, orgId, callId: call.id, outline: outlineOf(call), memberIds, groupAnswer };
+    const isNews = memberIds.length > 0 || !isDeepStrictEqual(before && outlineOf(before), news.outline);
+    const events = [
+      ...(view ? [callEvent(view, now)] : []),
+      ...changes
+        .filter(({ basis, row }) => basis.row.inCall !== row.inCall)
+        .map(({ row }) => stateEvent(row, firm.setup().organisation.timezone, now)),
+    ];
+
+    let written: Written | undefined;
+    firm.claim(changes);
+    try {
+      written = await writeWithHooks(toSave, {
+        step,
+        node,
+        now,
+        changes,
+        basedOnRevision: before?.revision ?? 0,
+        logRow: view && { ...view, outsideE164: outsidePartyOf(call) },
+        parts: hasEnded(call) ? partsOf(call) : [],
+        notifications: [
+          ...(events.length > 0 ? notificationPayloads(organisationEvents, { orgId, events }) : []),
+          ...(isNews ? notificationPayloads(stepNews, news) : []),
+        ],
+      });
+      return { outcome: written.outcome, news };
+    } finally {
+      firm.settleClaims(changes, written?.rowVersions ?? {});
+    }
+  };
+}
