@@ -1,7 +1,6 @@
 import { callDirections, callOutcomes, callStatuses, missReasons } from '@shared/contracts/call-records';
 import type { TimelineEntry } from '@shared/contracts/timeline';
 import { sql, type SQLWrapper } from 'drizzle-orm';
-import { sql, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from './columns';
 import { orgId } from './organisations';
