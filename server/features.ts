@@ -15,6 +15,7 @@ import { organisationRoutes } from './organisations/routes';
 import { ringPushes } from './push/ring-pushes';
 import { scheduleRoutes } from './schedules/routes';
 import type { Services } from './services';
+import { testCallRoutes } from './test-call/routes';
 
 export const featureRoutes = (services: Services): Route[] => [
   // Every feature's routes. Their order does not matter.
@@ -31,6 +32,7 @@ export const featureRoutes = (services: Services): Route[] => [
   ...scheduleRoutes(services),
   ...messageRoutes(services),
   ...menuRoutes(services),
+  ...testCallRoutes(services),
 ];
 
 /** Starts work that runs without a request, and returns a way to stop it. */

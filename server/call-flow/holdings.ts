@@ -59,10 +59,13 @@ export function runningVoicemail({ phase, voicemailId }: Call) {
 /** What the call believes to exist on the phone system. */
 export function resourcesOf(call: Call) {
   const seats = [...allSeats(call)];
-  const ringDials = new Map(ringsOf(call).map(({ lineId, dial }) => [lineId, dial]));
+  const rings = new Map(ringsOf(call).map((ring) => [ring.lineId, ring]));
   const bridgeId = bridgeOf(call);
   return {
-    lines: seats.map(([lineId, { dial }]) => ({ lineId, dial: dial ?? ringDials.get(lineId) ?? null })),
+    lines: seats.map(([lineId, { dial }]) => {
+      const ring = rings.get(lineId);
+      return { lineId, dial: dial ?? ring?.dial ?? null, hasRung: ring !== undefined && ring.rangAt !== null };
+    }),
     bridgeIds: bridgeId ? [bridgeId] : [],
     playbacks: seats.flatMap(([lineId, { hears }]) =>
       typeof hears === 'string' ? [] : { playbackId: hears.id, lineId },

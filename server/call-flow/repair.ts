@@ -19,13 +19,15 @@ function planRepair(turn: Turn, effect: LineCommand) {
     !call.repair || (call.repair.dueAt === null && now - call.repair.failedAt > pauseBefore(maxAttempts + 1));
   const repair = call.repair && !isOver ? call.repair : { dueAt: null, failedAt: now, attempts: 0, cleanUps: [] };
   call.repair = repair;
-  if (repair.dueAt === null) {
-    if (repair.attempts >= maxAttempts) return vital.includes(effect.type) ? endCall(turn, 'fault') : undefined;
+  if (cleanUps.includes(effect.type)) repair.cleanUps.push(effect);
+  if (repair.dueAt !== null) return;
+  if (repair.attempts < maxAttempts) {
     repair.attempts += 1;
     repair.failedAt = now;
     repair.dueAt = now + pauseBefore(repair.attempts);
+  } else if (vital.includes(effect.type)) {
+    endCall(turn, 'fault');
   }
-  if (cleanUps.includes(effect.type)) repair.cleanUps.push(effect);
 }
 
 export function onEffectFailed(turn: Turn, effect: LineCommand) {

@@ -81,6 +81,8 @@ export function liveCallOf(call: Call, now: number): LiveCall {
   };
 }
 
-/** Each member's own talk time. A member who was only consulted has no part. */
-export const partsOf = ({ talk }: Call) =>
-  Object.entries(talk.msByMember).map(([memberId, ms]) => ({ memberId, talkSec: wholeSeconds(ms) }));
+/** Each member's own talk time in an answered call. One who was only consulted has none. */
+export function partsOf({ answeredAt, memberIds, talk }: Call) {
+  if (answeredAt === null) return [];
+  return memberIds.map((memberId) => ({ memberId, talkSec: wholeSeconds(talk.msByMember[memberId] ?? 0) }));
+}

@@ -22,6 +22,7 @@ export function endCall(turn: Turn, ender: Ender) {
   const failed = call.missReason === 'lines_down' || call.missReason === 'invalid_number';
   call.phase = { name: 'ended', endedAt: turn.now, failed };
   call.asides = [];
+  turn.signals.push(...(call.repair?.cleanUps ?? []));
   call.repair = null;
 }
 
