@@ -1,4 +1,4 @@
-import type { TelephonyFactory } from '../../../server/switchboard/telephony';
+import type { TelephonyFactory } from '@/server/switchboard/telephony';
 
 // Everything outside the server that a call scenario touches. A party is named by its number in E.164.
 

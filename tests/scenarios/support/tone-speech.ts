@@ -1,6 +1,7 @@
-import type { Sound } from '../../../server/call-flow/lines';
-import { prompts } from '../../../server/call-flow/prompts';
-import { createToneBook, framesOf, fromWav, hasTone, soundTones, tone, toWav } from './tones';
+import { encodeWav } from '@/server/audio/wav';
+import type { Sound } from '@/server/call-flow/lines';
+import { prompts } from '@/server/call-flow/prompts';
+import { createToneBook, framesOf, fromWav, hasTone, soundTones, tone } from './tones';
 
 export type ToneSpeech = ReturnType<typeof createToneSpeech>;
 
@@ -16,7 +17,7 @@ export function createToneSpeech() {
     async speak(text: string) {
       const samples = tone(soundTones.speech, Number(/ for (\d+) s$/.exec(text)?.[1] ?? 1));
       samples.set(tone(openings.toneOf(text), 0.2));
-      return toWav(samples);
+      return encodeWav(samples);
     },
     /** The text whose opening tone fills a 20 ms frame. */
     textOpening,

@@ -1,6 +1,6 @@
-// Every voice and sound in a scenario is a tone of its own, so that audio can be told apart by ear.
+import { callSampleRate as sampleRate, decodeWav } from '@/server/audio/wav';
 
-export const sampleRate = 8000;
+// Every voice and sound in a scenario is a tone of its own, so that audio can be told apart by ear.
 
 export const soundTones = { ringback: 425, music: 600, speech: 700 };
 
@@ -58,23 +58,17 @@ export function createToneBook(lowestHz: number, highestHz: number) {
   };
 }
 
-export function toWav(samples: Int16Array): Buffer {
-  const header = Buffer.alloc(44);
-  header.write('RIFF');
-  header.writeUInt32LE(36 + samples.byteLength, 4);
-  header.write('WAVEfmt ', 8);
-  header.writeUInt32LE(16, 16);
-  header.writeUInt16LE(1, 20);
-  header.writeUInt16LE(1, 22);
-  header.writeUInt32LE(sampleRate, 24);
-  header.writeUInt32LE(sampleRate * 2, 28);
-  header.writeUInt16LE(2, 32);
-  header.writeUInt16LE(16, 34);
-  header.write('data', 36);
-  header.writeUInt32LE(samples.byteLength, 40);
-  return Buffer.concat([header, Buffer.from(samples.buffer, samples.byteOffset, samples.byteLength)]);
-}
+export const fromWav = (wav: Buffer) => decodeWav(wav).samples;
 
-export function fromWav(wav: Buffer): Int16Array {
-  return new Int16Array(Uint8Array.from(wav.subarray(wav.indexOf('data') + 8)).buffer);
+/** A tone for each party, by number. */
+export function createVoices() {
+  const voices = createToneBook(800, 1600);
+  return {
+    ...voices,
+    heardIn(recording: Buffer) {
+      const frames = framesOf(fromWav(recording));
+      const heard = [...voices.tones].filter(([, hz]) => frames.filter((frame) => hasTone(frame, hz)).length > 5);
+      return heard.map(([number]) => number).sort();
+    },
+  };
 }

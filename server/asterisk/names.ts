@@ -1,0 +1,19 @@
+// What the dialplan and the adapter must agree on.
+
+export const application = 'luuri';
+export const trunkEndpoint = 'trunk';
+export const outageFamily = 'luuri-outage';
+
+export const contexts = {
+  /** Where the trunk's calls enter. */
+  trunk: 'luuri-trunk',
+  /** A caller, with the dialled number as the extension. */
+  caller: 'luuri-caller',
+  /** A line that the server dialled, once it is answered. */
+  dialled: 'luuri-dialled',
+  /** A caller whom no server took. */
+  outage: 'luuri-outage',
+};
+
+/** How long a line waits for a server. */
+export const patienceSec = 15;

@@ -1,0 +1,105 @@
+import { framesOf, tone } from '@/tests/scenarios/support/tones';
+import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
+
+const alawType = 8;
+const keyType = 101;
+const keys = '0123456789*#';
+const frameMs = 20;
+const frameSamples = 160;
+const framesBetweenKeys = 8;
+
+const alawLevels = Int16Array.from({ length: 256 }, (_, byte) => {
+  const code = byte ^ 0x55;
+  const [segment, step] = [(code >> 4) & 7, ((code & 15) << 4) + 8];
+  return (code & 0x80 ? 1 : -1) * (segment ? (step + 256) << (segment - 1) : step);
+});
+
+const toAlaw = (sample: number) =>
+  alawLevels.reduce(
+    (best, level, byte) => (Math.abs(level - sample) < Math.abs(alawLevels[best] - sample) ? byte : best),
+    0,
+  );
+
+export type Media = Awaited<ReturnType<typeof openMedia>>;
+
+/** One party's RTP: it sends a steady tone and key presses, and decodes what comes back. */
+export async function openMedia(voiceHz: number) {
+  const socket = createSocket('udp4').bind(0, '127.0.0.1');
+  await once(socket, 'listening');
+  const voice = Uint8Array.from(framesOf(tone(voiceHz, frameMs / 1000))[0], toAlaw);
+  const source = randomInt(2 ** 31);
+  const listeners: ((frame: Int16Array) => void)[] = [];
+  /** What to do at each coming frame in place of speaking. */
+  const upcoming: (() => void)[] = [];
+  const keysReceived = new Map<number, string>();
+  const closed = once(socket, 'close');
+  let open = true;
+  let remotePort = 0;
+  let sequence = 0;
+  let framesSent = 0;
+  let timer: NodeJS.Timeout;
+
+  socket.on('message', (packet) => {
+    const [type, payload] = [packet[1] & 0x7f, packet.subarray(12)];
+    if (type === keyType) keysReceived.set(packet.readUInt32BE(4), keys[payload[0]]);
+    if (type !== alawType || !listeners.length) return;
+    const frame = new Int16Array(payload).map((byte) => alawLevels[byte]);
+    for (const listener of listeners) listener(frame);
+  });
+
+  function send(type: number, frame: number, payload: Uint8Array, marked = false) {
+    const header = Buffer.from([0x80, type | (marked ? 0x80 : 0), ...Array(10).fill(0)]);
+    header.writeUInt16BE(++sequence & 0xffff, 2);
+    header.writeUInt32BE((frame + 1) * frameSamples, 4);
+    header.writeUInt32BE(source, 8);
+    socket.send([header, payload], remotePort, '127.0.0.1');
+  }
+
+  const speak = () => send(alawType, framesSent, voice);
+
+  /** RFC 4733: every packet of a key carries its first frame's time, and the last is sent three times. */
+  function sendKey(key: string, framesHeld: number, isLast: boolean) {
+    const payload = Buffer.from([keys.indexOf(key), isLast ? 0x8a : 0x0a, 0, 0]);
+    payload.writeUInt16BE((framesHeld + 1) * frameSamples, 2);
+    for (let copy = 0; copy < (isLast ? 3 : 1); copy++) send(keyType, framesSent - framesHeld, payload, !framesHeld);
+  }
+
+  return {
+    sdp: [
+      'v=0',
+      `o=- ${source} 1 IN IP4 127.0.0.1`,
+      's=-',
+      'c=IN IP4 127.0.0.1',
+      't=0 0',
+      `m=audio ${socket.address().port} RTP/AVP ${alawType} ${keyType}`,
+      `a=rtpmap:${alawType} PCMA/8000`,
+      `a=rtpmap:${keyType} telephone-event/8000`,
+      'a=sendrecv\r\n',
+    ].join('\r\n'),
+    start(remoteSdp: string) {
+      if (timer || !open) return;
+      remotePort = Number(/m=audio (\d+)/.exec(remoteSdp)[1]);
+      const startedAt = performance.now();
+      timer = setInterval(() => {
+        for (; framesSent < (performance.now() - startedAt) / frameMs; framesSent++) (upcoming.shift() ?? speak)();
+      }, frameMs);
+    },
+    onFrame: (listener: (frame: Int16Array) => void) => listeners.push(listener),
+    digitsReceived: () => [...keysReceived.values()].join(''),
+    async press(pressed: string, holdMs = 120) {
+      const frames = Math.round(holdMs / frameMs);
+      for (const key of pressed) {
+        upcoming.push(...Array(framesBetweenKeys).fill(speak));
+        for (let held = 0; held < frames; held++) upcoming.push(() => sendKey(key, held, held === frames - 1));
+      }
+      await Promise.race([closed, new Promise<void>((done) => upcoming.push(() => done(speak())))]);
+    },
+    close() {
+      clearInterval(timer);
+      if (open) socket.close();
+      open = false;
+    },
+  };
+}
