@@ -7,6 +7,6 @@ import { readSettings } from './settings';
 runProgram(async () => {
   const [directory, ...rest] = process.argv.slice(2);
   if (!directory || directory.startsWith('-') || rest.length) throw new Error('Usage: npm run asterisk:config -- DIR');
-  const names = await writeAsteriskConfig(readSettings(configSettings), directory);
-  console.log(`Wrote ${names.join(', ')} and the hold music into ${resolve(directory)}. Restart Asterisk to use them.`);
+  await writeAsteriskConfig(readSettings(configSettings), directory);
+  console.log(`Wrote the configuration and the hold music into ${resolve(directory)}. Restart Asterisk to use them.`);
 });

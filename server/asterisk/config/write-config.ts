@@ -8,10 +8,14 @@ import { section } from './section';
 
 const heading = '; Written by `npm run asterisk:config`, which replaces any change made here.\n\n';
 
+/** Asterisk runs on its defaults without these, but logs an error for each. */
+const emptyFiles = 'acl ccss cel features pjproject res_http_media_cache stasis udptl websocket_client'.split(' ');
+
 function configFiles(settings: ConfigSettings, directory: string): Record<string, string> {
   const { hostname, port } = new URL(settings.ARI_URL);
   const { username, password } = ariLogin(settings.ARI_URL);
   return {
+    ...Object.fromEntries(emptyFiles.map((name) => [`${name}.conf`, ''])),
     'asterisk.conf':
       section('directories', { astetcdir: directory }) +
       // Without live_dangerously ARI may not call DB(), which holds the outage numbers.
@@ -34,8 +38,8 @@ function configFiles(settings: ConfigSettings, directory: string): Record<string
   };
 }
 
-/** Gives the names of the files written. They hold passwords, so other users cannot read them. */
-export async function writeAsteriskConfig(settings: ConfigSettings, directory: string): Promise<string[]> {
+/** The files hold passwords, so other users cannot read them. */
+export async function writeAsteriskConfig(settings: ConfigSettings, directory: string): Promise<void> {
   assertPairsComplete(settings);
   const files = configFiles(settings, resolve(directory));
   await mkdir(join(directory, 'music'), { recursive: true });
@@ -43,5 +47,4 @@ export async function writeAsteriskConfig(settings: ConfigSettings, directory: s
   for (const [name, text] of Object.entries(files)) {
     await writeFile(join(directory, name), heading + text, { mode: 0o640 });
   }
-  return Object.keys(files);
 }
