@@ -55,11 +55,13 @@ export function createRecordings(exchange: Exchange, voiceOf: VoiceOf) {
     storedIds: () => [...stored.keys()],
     remove: (id: string) => void stored.delete(id),
     async render(id: string): Promise<Buffer | null> {
-      const passages = stored.get(id)?.passages.map(async ({ seconds, speakers }) => ({
+      const recording = stored.get(id);
+      if (!recording) return null;
+      const passages = recording.passages.map(async ({ seconds, speakers }) => ({
         seconds,
-        voices: await Promise.all(speakers.map(voiceOf)),
+        voices: await Promise.all(speakers.map((line) => voiceOf(line, recording.kind))),
       }));
-      return passages ? encodeWav(mixPassages(await Promise.all(passages))) : null;
+      return encodeWav(mixPassages(await Promise.all(passages)));
     },
   };
 }

@@ -2,7 +2,7 @@ import { callSampleRate } from '../../server/audio/wav';
 import type { Line } from './line';
 
 /** What a party is saying all the while, as a loop of call audio. */
-export type VoiceOf = (line: Line) => Int16Array | Promise<Int16Array>;
+export type VoiceOf = (line: Line, kind: 'voicemail' | 'conversation') => Int16Array | Promise<Int16Array>;
 
 export const toneVoice = (frequency: number) =>
   Int16Array.from(

@@ -3,7 +3,7 @@ import { createPhoneNetwork } from '@/dev/phone-network/phone-network';
 import type { Behaviour } from '@/dev/phone-network/trunk';
 import type { Handset, Heard, PhoneLine, PhoneWorld } from './phone-world';
 import { passTime, settle } from './settle';
-import { createToneBook, framesOf, fromWav, hasTone, tone } from './tones';
+import { createVoices, tone } from './tones';
 
 const behaviours: Record<Handset, Behaviour> = {
   rings: 'rings',
@@ -16,7 +16,7 @@ const behaviours: Record<Handset, Behaviour> = {
 
 /** `server` gives the test server once it exists, so that time never moves on while it is still working. */
 export function createStandInWorld({ clock, speech, server }): PhoneWorld {
-  const voices = createToneBook(800, 1600);
+  const voices = createVoices();
   /** A caller's own number, which the trunk may spell otherwise or withhold. */
   const callers = new Map<Line, string>();
   const messages = new Map<Line, string[]>();
@@ -67,13 +67,7 @@ export function createStandInWorld({ clock, speech, server }): PhoneWorld {
     },
     setHandset: (number, handset) => network.setBehaviour(number, behaviours[handset]),
     ringsAt: (number) => network.lines.filter((line) => !line.arrival && line.number === number).map(phoneLineOf),
-    async voicesIn(recording) {
-      const frames = framesOf(fromWav(recording));
-      return [...voices.tones]
-        .filter(([, hz]) => frames.some((frame) => hasTone(frame, hz)))
-        .map(([number]) => number)
-        .sort();
-    },
+    voicesIn: async (recording) => voices.heardIn(recording),
     pass: (seconds) => passTime(clock, seconds, settled),
     leftovers: async () => ({ lines: network.liveLines().map(({ id }) => id), bridges: network.bridgeIds() }),
     close: async () => network.stop(),
