@@ -121,9 +121,7 @@ export class CallRunner {
     this.hold(decided.call);
     board.postOwn(news);
     await this.carryOut(decided.effects.filter(({ type }) => type !== 'dial' || !this.hasCallerLeft));
-    if (decided.rungMemberIds.length > 0 && !this.hasCallerLeft) {
-      this.context.tellHooks((hooks) => hooks.membersRung?.(liveCallOf(decided.call, now), decided.rungMemberIds));
-    }
+    this.tellHooks(before, decided, now);
   }
 
   async carryOut(effects: LineCommand[]) {
@@ -143,6 +141,13 @@ export class CallRunner {
   disarm() {
     this.deadline?.cancel();
     this.deadline = undefined;
+  }
+
+  private tellHooks(before: Call | null, { call, rungMemberIds }: Step, now: number) {
+    const { tellHooks } = this.context;
+    if (call.answeredAt && !before?.answeredAt) tellHooks((hooks) => hooks.callAnswered?.(liveCallOf(call, now)));
+    if (rungMemberIds.length === 0 || this.hasCallerLeft) return;
+    tellHooks((hooks) => hooks.membersRung?.(liveCallOf(call, now), rungMemberIds));
   }
 
   /** A save is repeated when its answer was lost, and then finds itself already there. */

@@ -6,9 +6,14 @@ import type { Facts, MemberFacts } from '../call-flow/facts';
 import type { Database, Queries } from '../database/database';
 import { barOn } from '../phone/allowed-number';
 import { isLicensed } from '../records/licence';
-import { availabilityOf } from '../records/member';
+import { toPresence } from '../records/member';
 import { loadRoutingSetup } from '../records/routing-setup';
 import { shareRuns } from './share-runs';
+
+function availabilityOf(row: MemberRow, timezone: string, now: number) {
+  const { state, stateUntil } = toPresence({ ...row, inCall: false }, timezone, now);
+  return { state: state as MemberFacts['state'], returnsAt: stateUntil ? Date.parse(stateUntil) : null };
+}
 
 function loadPeople(db: Queries, orgId: string, ids?: string[]) {
   const wanted = ids ? inArray(members.id, ids) : or(isNull(members.removedAt), isNotNull(members.reservedCallId));

@@ -25,6 +25,8 @@ export interface CallHooks {
   callEnded?(tx: Queries, ended: EndedCall): Promise<unknown>;
   /** Null when any recording may have ended unreported, as after a gap in the link. No call waits for this. */
   recordingEnded?(recordingId: string | null): unknown;
+  /** A person has been connected for the first time. No call waits for this. */
+  callAnswered?(call: CallRecord): unknown;
   /** These members' phones have been dialled. No call waits for this. */
   membersRung?(call: LiveCall, memberIds: string[]): unknown;
 }

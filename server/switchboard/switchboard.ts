@@ -33,7 +33,7 @@ export function createSwitchboard(databaseUrl: string, given: Pick<Parts, 'bus' 
   const { clock, log, telephony } = given;
   const bus = { ...given.bus, caughtUp: shareRuns(given.bus.caughtUp) };
   const db = openDatabase(databaseUrl, log, connections);
-  db.$client.on('connect', (client) => void client.query(planning).catch(() => {}));
+  db.$client.options.onConnect = (client) => client.query(planning);
   const base = { ...given, bus, db, processId: randomUUID(), hooks: new Set<CallHooks>() };
   const firms = createFirms(base);
   const parts: Parts = { ...base, firms, saveStep: createSaveStep(base) };
