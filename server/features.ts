@@ -1,5 +1,6 @@
 import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
+import { callBackRoutes } from './call-backs/routes';
 import { callRoutes } from './calls/routes';
 import { groupRoutes } from './groups/routes';
 import { contactImportRoutes } from './contacts/import/routes';
@@ -7,12 +8,19 @@ import { contactRoutes } from './contacts/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
 import { licenceRoutes } from './licences/routes';
+import { callerRenaming } from './log/caller-names';
+import { callLogging } from './log/log-ended-call';
+import { logRoutes } from './log/routes';
 import { menuRoutes } from './menus/routes';
 import { messageFileCleanUp } from './messages/message-files';
 import { messageRoutes } from './messages/routes';
 import { numberRoutes } from './numbers/routes';
 import { organisationRoutes } from './organisations/routes';
 import { ringPushes } from './push/ring-pushes';
+import { recordingCollector } from './recordings/collector';
+import { recordingRetention } from './recordings/retention';
+import { recordingRoutes } from './recordings/routes';
+import { reportRoutes } from './reports/routes';
 import { scheduleRoutes } from './schedules/routes';
 import type { Services } from './services';
 import { testCallRoutes } from './test-call/routes';
@@ -21,6 +29,10 @@ export const featureRoutes = (services: Services): Route[] => [
   // Every feature's routes. Their order does not matter.
   ...authRoutes(services),
   ...callRoutes(services),
+  ...logRoutes(services),
+  ...callBackRoutes(services),
+  ...recordingRoutes(services),
+  ...reportRoutes(services),
   ...auditRoutes(services),
   ...contactRoutes(services),
   ...contactImportRoutes(services),
@@ -42,4 +54,8 @@ export const featureJobs: Job[] = [
   // Every server process runs each of these.
   ringPushes,
   messageFileCleanUp,
+  callLogging,
+  callerRenaming,
+  recordingCollector,
+  recordingRetention,
 ];

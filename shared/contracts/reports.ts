@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { day, id } from './fields';
-import { reportPeriod } from './period';
+import { reportPeriod, type Period } from './period';
 
 export const unansweredReasons = ['closed', 'left_in_menu', 'nobody_available', 'nobody_answered'] as const;
 
@@ -39,8 +39,10 @@ const report = z.object({
 });
 export type Report = z.infer<typeof report>;
 
+export const reportFileName = ({ from, to }: Period) => `luuri-${from}-${to}.csv`;
+
 export const reportEndpoints = {
   get: endpoint({ method: 'get', path: '/reports', access: 'admin', query: reportPeriod, reply: report }),
   /** Answers with a CSV file in the request's language. */
-  csv: endpoint({ method: 'get', path: '/reports/csv', access: 'admin', query: reportPeriod, reply: z.string() }),
+  csv: endpoint({ method: 'get', path: '/reports/csv', access: 'admin', query: reportPeriod, status: 200 }),
 };

@@ -1,0 +1,100 @@
+import { calls, facetsOf, fortnightSec, type CallRow } from '@/drizzle/schema';
+import type { LogFilter } from '@shared/contracts/call-records';
+import { textCriteria } from '@shared/log/log-filter';
+import { minuteMs, wallTime } from '@shared/schedule/wall-clock';
+import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Queries } from '../database/database';
+import { containing } from '../database/like';
+import { localHour, loggedCalls, type Firm } from './local-time';
+import { pastCursor } from './time-pages';
+
+/** Reading this many calls in order takes a couple of milliseconds. */
+const walkedCalls = 3000;
+
+const facets = facetsOf(calls);
+const newestFirst = [desc(calls.startedAt), desc(calls.id)];
+const fortnightOf = (time: Date) => Math.floor(time.getTime() / 1000 / fortnightSec);
+const has = (facet: SQL, value: string | undefined) => (value ? sql`${facet} @> ${sql.param([value])}` : undefined);
+
+/** All of a filter but its days and hour, in the terms of the index `calls_by_facets`. */
+function facetCondition(filter: LogFilter, country: string) {
+  const { numberId, terms } = textCriteria(filter, country);
+  return and(
+    has(facets.direction, filter.direction),
+    has(facets.outcome, filter.outcome),
+    has(facets.reason, filter.reason),
+    has(facets.number, numberId),
+    has(facets.group, filter.group),
+    has(facets.member, filter.member),
+    ...terms.map((spellings) => sql`${calls.searchText} like any(${sql.param(spellings.map(containing))})`),
+  );
+}
+
+/** The hours of UTC that a local hour overlaps at some time in those fortnights. */
+function utcHours(hour: number, timezone: string, first: number, last: number) {
+  const hours = new Set<number>();
+  for (let fortnight = first; fortnight <= last + 1; fortnight++) {
+    const time = fortnight * fortnightSec * 1000;
+    const start = hour * 60 * minuteMs - (wallTime(time, timezone) - time);
+    hours.add(new Date(start).getUTCHours()).add(new Date(start + 59 * minuteMs).getUTCHours());
+  }
+  return [...hours];
+}
+
+/**
+ * The newest calls that match. No one plan suits every filter, and PostgreSQL cannot tell a rare combination from a
+ * common one. So the latest calls are first read in order, which fills the page unless matches are rare. Rare ones are
+ * then looked up by their facets, a fortnight at a time, until there are enough.
+ */
+export async function findCalls(
+  db: Queries,
+  firm: Firm,
+  { cursor, limit, ...filter }: LogFilter & { cursor?: string; limit: number },
+): Promise<CallRow[]> {
+  const { hour } = filter;
+  const inRange = and(loggedCalls(firm, filter), pastCursor(cursor, calls.startedAt, calls.id));
+  const inHour = hour === undefined ? undefined : eq(localHour(calls.startedAt, firm.timezone), hour);
+  const byFacets = facetCondition(filter, firm.country);
+
+  const latest = db
+    .select()
+    .from(calls)
+    .where(inRange)
+    .orderBy(...newestFirst)
+    .limit(walkedCalls)
+    .as('calls');
+  const walked = await db
+    .select()
+    .from(latest)
+    .where(and(byFacets, inHour))
+    .orderBy(...newestFirst)
+    .limit(limit);
+  if (walked.length === limit) return walked;
+
+  const starts = () => db.select({ at: calls.startedAt }).from(calls).where(inRange).limit(1);
+  const [newest, oldest, unwalked] = await starts()
+    .orderBy(desc(calls.startedAt))
+    .unionAll(starts().orderBy(asc(calls.startedAt)))
+    .unionAll(starts().orderBy(desc(calls.startedAt)).offset(walkedCalls));
+  if (!newest || !oldest || !unwalked) return walked;
+
+  const [first, last] = [fortnightOf(oldest.at), fortnightOf(newest.at)];
+  const inFortnight = and(
+    sql`${facets.fortnight} @> array[${firm.id}::text || ' ' || fortnight]`,
+    hour === undefined ? undefined : sql`${facets.utcHour} && ${sql.param(utcHours(hour, firm.timezone, first, last))}`,
+    byFacets,
+  );
+  // "offset 0" keeps the outer conditions out, since they would tempt the planner to read in order again.
+  const ids = sql`(
+    select ${calls.id}
+    from (select fortnight from generate_series(${first}::integer, ${last}) as fortnight order by 1 desc) as fortnights,
+      lateral (select * from ${calls} where ${calls.endedAt} is not null and ${inFortnight} offset 0) as ${calls}
+    where ${and(inRange, inHour)}
+    order by fortnight desc, ${sql.join(newestFirst, sql`, `)}
+    limit ${limit})`;
+  return db
+    .select()
+    .from(calls)
+    .where(inArray(calls.id, ids))
+    .orderBy(...newestFirst);
+}
