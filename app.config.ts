@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+import { palettes } from './theme.config';
+
+const identifier = 'fi.luuri.app';
+
+const permissionTexts = {
+  en: {
+    NSContactsUsageDescription: 'Luuri names callers from your contacts. They stay on this phone unless you share one.',
+    NSMicrophoneUsageDescription: 'Luuri uses the microphone to record voice messages for your callers.',
+  },
+  fi: {
+    NSContactsUsageDescription:
+      'Luuri tunnistaa soittajat yhteystiedoistasi. Tiedot pysyvät tässä puhelimessa, ellet itse jaa niitä.',
+    NSMicrophoneUsageDescription: 'Luuri käyttää mikrofonia, kun äänität tiedotteita soittajille.',
+  },
+  sv: {
+    NSContactsUsageDescription:
+      'Luuri visar vem som ringer med hjälp av dina kontakter. De stannar i telefonen om du inte delar dem.',
+    NSMicrophoneUsageDescription: 'Luuri använder mikrofonen när du spelar in talmeddelanden.',
+  },
+};
+
+const config: ExpoConfig = {
+  name: 'Luuri',
+  slug: 'luuri',
+  scheme: 'luuri',
+  description: 'The switchboard in your pocket',
+  version,
+  icon: './assets/images/icon.png',
+  userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(Object.entries(permissionTexts).map(([language, ios]) => [language, { ios }])),
+  ios: {
+    bundleIdentifier: identifier,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: identifier,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: palettes.light.primary,
+    },
+    // Expo's template and plugins ask for these, and Luuri uses none of them.
+    blockedPermissions: [
+      'WRITE_CONTACTS',
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: palettes.light.primary },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    'expo-asset',
+    'expo-font',
+    ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-contacts', { contactsPermission: permissionTexts.en.NSContactsUsageDescription }],
+    [
+      'expo-audio',
+      { microphonePermission: permissionTexts.en.NSMicrophoneUsageDescription, enableBackgroundPlayback: false },
+    ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: palettes.light.primary }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 112,
+        backgroundColor: palettes.light.background,
+        dark: { backgroundColor: palettes.dark.background },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,30 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { Appearance, KeyboardAvoidingView, Platform, useColorScheme } from 'react-native';
+import { ThemeScope } from '@/components/ui/theme-scope';
+import { useLanguage } from '@/hooks/use-texts';
+import { useThemePreference } from '@/hooks/use-theme-preference';
+import { palettes } from '@/theme.config';
+
+/** Applies the theme and the language, also to what the system draws: keyboards, pickers and scroll bars. */
+export function AppTheme({ children }: { children: ReactNode }) {
+  const language = useLanguage();
+  const [preference] = useThemePreference();
+  const ofSystem = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = preference === 'system' ? ofSystem : preference;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(palettes[scheme].background);
+    if (Platform.OS !== 'web') return Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+    document.documentElement.style.colorScheme = scheme;
+    document.documentElement.lang = language;
+  }, [language, preference, scheme]);
+
+  return (
+    <ThemeScope scheme={scheme} className="bg-background">
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        {children}
+      </KeyboardAvoidingView>
+    </ThemeScope>
+  );
+}

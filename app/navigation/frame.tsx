@@ -1,0 +1,46 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/components/frame/offline-banner';
+import { Logo } from '@/components/ui/logo';
+import { ThemeScope } from '@/components/ui/theme-scope';
+import { useCurrentRoute } from '@/hooks/use-navigate';
+import { useWide } from '@/hooks/use-wide';
+import { tabOf } from '@/lib/navigation/routes';
+import { bars } from '../screens';
+import { useSchemeOf } from './screen-layout';
+import { TabButtons } from './tab-buttons';
+
+/** What stays in place around every screen: the side rail on a desk, the offline banner and the bars. */
+export function Frame({ children }: { children: ReactNode }) {
+  const wide = useWide();
+  const insets = useSafeAreaInsets();
+  const route = useCurrentRoute();
+  const scheme = useSchemeOf(route);
+  return (
+    <View className="flex-1 flex-row" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+      <StatusBar style={scheme === 'light' ? 'dark' : 'light'} />
+      {wide && (
+        <View
+          role="navigation"
+          className="w-24 items-center gap-5 border-r border-border bg-surface px-2"
+          style={{ paddingTop: insets.top + 12 }}
+        >
+          <Logo size={40} />
+          <TabButtons rail current={route && tabOf(route)} />
+        </View>
+      )}
+      <View className="flex-1">
+        <ThemeScope scheme={scheme} className="flex-none bg-background">
+          <View style={{ height: insets.top }} />
+          <OfflineBanner />
+          {bars.map((Bar, index) => (
+            <Bar key={index} />
+          ))}
+        </ThemeScope>
+        {children}
+      </View>
+    </View>
+  );
+}

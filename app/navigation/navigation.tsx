@@ -1,0 +1,54 @@
+import { PortalProvider } from '@gorhom/portal';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { useColors } from '@/components/ui/theme-scope';
+import { useMe } from '@/hooks/use-me';
+import { useServices } from '@/hooks/use-services';
+import { stayInSync } from '@/lib/api/stay-in-sync';
+import { pagePaths } from '@/lib/navigation/routes';
+import { alwaysMounted } from '../screens';
+import { Frame } from './frame';
+import { linking, type StackParams } from './linking';
+import { screenLayout } from './screen-layout';
+import { Tabs } from './tabs';
+import { useScreens } from './use-screens';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const documentTitle = { enabled: false };
+
+/** Another record of the same kind is another page, with its own way back. */
+const recordOf = ({ params }: { params?: object }) => (params as { id?: string } | undefined)?.id;
+
+/** Mounted once the navigator is ready, so that its parts can navigate at once and miss no event. */
+function LiveParts() {
+  const services = useServices();
+  const memberId = useMe().member.id;
+  useEffect(() => stayInSync(services, memberId), [services, memberId]);
+  useEffect(() => services.feedback.dropQuestion, [services]);
+  return alwaysMounted.map((Part, index) => <Part key={index} />);
+}
+
+export function Navigation() {
+  const pages = useScreens(pagePaths);
+  const { background } = useColors();
+  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
+  const [ready, setReady] = useState(false);
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle} onReady={() => setReady(true)}>
+      <PortalProvider shouldAddRootHost={false}>
+        <Frame>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {pages.map((page) => (
+              <Stack.Screen key={page.name} {...page} getId={recordOf} layout={screenLayout} />
+            ))}
+          </Stack.Navigator>
+        </Frame>
+        {ready && <LiveParts />}
+        <ConfirmDialog />
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,130 @@
+import { useEffect, useId, useRef, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View, type Role } from 'react-native';
+import { Dropdown as ElementDropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useTexts } from '@/hooks/use-texts';
+import { commonTexts } from '@/locales/common';
+import { matchesSearch } from '@shared/search-text';
+import { cn } from './cn';
+import { OptionCell, OptionContent, type OptionLook, type OptionRow } from './dropdown-option';
+import { Field, inputFrame, type FieldProps } from './field';
+import { Icon } from './icon';
+import { SearchField } from './search-field';
+import { Text } from './text';
+import { ThemeScope, useColors, useScheme } from './theme-scope';
+import { Touchable } from './touchable';
+
+interface Props<Value> extends FieldProps {
+  options: readonly (OptionLook & { value: Value })[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => unknown;
+  placeholder?: string;
+  disabled?: boolean;
+}
+
+const searchableFrom = 9;
+const listRole = (Platform.OS === 'web' ? 'listbox' : 'list') as Role;
+
+/** The library places and shows the list. Its own button has no role or keyboard use, so it lies hidden under ours. */
+export function Dropdown<const Value>({ options, value, onChange, placeholder, disabled, ...field }: Props<Value>) {
+  const t = useTexts(commonTexts);
+  const scheme = useScheme();
+  const colors = useColors();
+  const window = useWindowDimensions();
+  const listId = useId();
+  const button = useRef<View>(null);
+  const list = useRef<IDropdownRef>(null);
+  const [open, setOpen] = useState(false);
+  const [upwards, setUpwards] = useState(false);
+  const [search, setSearch] = useState('');
+
+  useEffect(() => list.current?.[open ? 'open' : 'close'](), [open]);
+
+  function show() {
+    Keyboard.dismiss();
+    button.current?.measureInWindow((_, top) => setUpwards(top > window.height * 0.55));
+    setSearch('');
+    setOpen(true);
+  }
+
+  const chosen = options.find((option) => option.value === value);
+  const rows = (open ? options : [])
+    .filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, search))
+    .map((option): OptionRow => ({
+      ...option,
+      chosen: option === chosen,
+      choose() {
+        setOpen(false);
+        onChange(option.value);
+      },
+    }));
+
+  return (
+    <Field {...field}>
+      <View>
+        <View aria-hidden={!open} className="absolute inset-0 opacity-0 web:invisible">
+          <ElementDropdown
+            ref={list}
+            mode="auto"
+            data={rows}
+            labelField="label"
+            valueField="label"
+            placeholder=""
+            onChange={(row: OptionRow) => row.choose()}
+            onBlur={() => setOpen(false)}
+            dropdownPosition={upwards && !search ? 'top' : 'auto'}
+            inverted={false}
+            autoScroll={false}
+            search={options.length >= searchableFrom}
+            renderRightIcon={() => null}
+            renderInputSearch={() => (
+              <ThemeScope scheme={scheme} className="flex-none gap-2 p-2">
+                <SearchField label={t('search')} value={search} onChange={setSearch} />
+                {rows.length === 0 && (
+                  <Text variant="detail" className="p-2 text-center">
+                    {t('noMatches')}
+                  </Text>
+                )}
+              </ThemeScope>
+            )}
+            flatListProps={{
+              id: listId,
+              role: listRole,
+              accessibilityLabel: field.label,
+              CellRendererComponent: OptionCell,
+              initialNumToRender: 30,
+            }}
+            style={StyleSheet.absoluteFill}
+            containerStyle={{
+              overflow: 'hidden',
+              marginVertical: 4,
+              borderRadius: 14,
+              borderWidth: 1,
+              borderColor: colors.outline,
+              backgroundColor: colors.surface,
+            }}
+          />
+        </View>
+        <Touchable
+          ref={button}
+          role="combobox"
+          label={field.label}
+          aria-expanded={open}
+          aria-controls={open ? listId : undefined}
+          accessibilityValue={{ text: chosen?.label }}
+          disabled={disabled}
+          onPress={show}
+          className={cn(inputFrame({ ...field, focused: open }), 'flex-row items-center gap-2.5 py-1.5 pr-2.5')}
+        >
+          {chosen ? (
+            <OptionContent {...chosen} />
+          ) : (
+            <Text tone="muted" numberOfLines={1} className="flex-1">
+              {placeholder ?? t('choose')}
+            </Text>
+          )}
+          <Icon name={open ? 'expand-less' : 'expand-more'} tone="muted" size={22} />
+        </Touchable>
+      </View>
+    </Field>
+  );
+}

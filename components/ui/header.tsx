@@ -1,0 +1,43 @@
+import { useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTexts } from '@/hooks/use-texts';
+import { commonTexts } from '@/locales/common';
+import type { Action } from './button';
+import { cn } from './cn';
+import { IconButton } from './icon-button';
+import { BesideListContext } from './split-view';
+import { Text } from './text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Makes it a subpage. */
+  onBack?: () => unknown;
+  actions?: ReactNode;
+  add?: Action;
+}
+
+export function Header({ title, subtitle, onBack, actions, add, className }: HeaderProps & { className?: string }) {
+  const t = useTexts(commonTexts);
+  const besideList = useContext(BesideListContext);
+  return (
+    <View className="border-b border-border">
+      <View className={cn('min-h-16 w-full flex-row items-center gap-1 self-center py-2 pl-5 pr-3.5', className)}>
+        {onBack && !besideList && <IconButton icon="arrow-back" label={t('back')} onPress={onBack} className="-ml-3" />}
+        <View className="flex-1">
+          <Text variant={onBack ? 'subtitle' : 'title'} level={besideList ? 2 : 1} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="detail" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+        {add && <IconButton variant="solid" {...add} icon={add.icon ?? 'add'} />}
+        {onBack && besideList && <IconButton icon="close" tone="muted" label={t('close')} onPress={onBack} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
+import { commonTexts } from '@/locales/common';
+import { Backdrop } from './backdrop';
+import { cn } from './cn';
+import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
+import { SlidingPanel, type SheetSize } from './sliding-panel';
+import { Text } from './text';
+import { useScheme } from './theme-scope';
+
+interface Props {
+  title: string;
+  onClose: () => unknown;
+  /** As high as its content, nearly the whole screen, or all of it without a header. */
+  size?: SheetSize;
+  /** Off for a sheet that brings its own list, which then gets no padding. */
+  scroll?: boolean;
+  dark?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. It slides up on a phone and stands in the middle of a desk. */
+export function Sheet({ title, onClose, size = 'fit', scroll = size !== 'full', dark, footer, children }: Props) {
+  const t = useTexts(commonTexts);
+  const scheme = useScheme();
+  const centred = useWide() && size !== 'full';
+  const close = () => void onClose();
+  const backdrop = <Backdrop onPress={close} />;
+
+  const content = (
+    <>
+      {size !== 'full' && (
+        <View className={cn('flex-row items-center gap-2 border-b border-border pb-1.5 pl-5 pr-2', centred && 'py-2')}>
+          <Text variant="heading" level={2} numberOfLines={2} className="flex-1">
+            {title}
+          </Text>
+          <IconButton icon="close" tone="muted" label={t('close')} onPress={close} />
+        </View>
+      )}
+      {scroll ? (
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 p-4">
+          {children}
+        </ScrollView>
+      ) : (
+        <View className={size === 'fit' ? 'shrink' : 'flex-1'}>{children}</View>
+      )}
+      {footer ? <View className="gap-2 border-t border-border px-4 py-3">{footer}</View> : null}
+    </>
+  );
+
+  return (
+    <Overlay label={title} scheme={dark ? 'call' : scheme} onRequestClose={close}>
+      {centred ? (
+        <View className="flex-1 items-center justify-center p-8">
+          {backdrop}
+          <View
+            className={cn(
+              'max-h-full w-[520px] overflow-hidden rounded-3xl border border-border bg-background',
+              size === 'tall' && 'h-[720px]',
+            )}
+          >
+            {content}
+          </View>
+        </View>
+      ) : (
+        <SlidingPanel size={size} backdrop={backdrop} onClose={close}>
+          {content}
+        </SlidingPanel>
+      )}
+    </Overlay>
+  );
+}

@@ -1,0 +1,78 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export type SheetSize = 'fit' | 'tall' | 'full';
+
+const handleHeight = 20;
+const gapAbove = 24;
+const motion = { duration: 200 };
+
+function Handle() {
+  return (
+    <View style={{ height: handleHeight + 1 }} className="-mb-px items-center rounded-t-3xl bg-background pt-2">
+      <View className="h-1 w-10 rounded-full bg-outline" />
+    </View>
+  );
+}
+
+interface Props {
+  size: SheetSize;
+  backdrop: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Only the handle drags, so ordinary lists and fields work inside. */
+export function SlidingPanel({ size, backdrop, onClose, children }: Props) {
+  const sheet = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const [room, setRoom] = useState(useWindowDimensions().height);
+  const full = size === 'full';
+  const most = full ? room : room - insets.top - gapAbove - handleHeight;
+
+  function draggedAway() {
+    // The owner may keep it, to ask about unsaved changes.
+    sheet.current?.expand();
+    onClose();
+  }
+
+  return (
+    <GestureHandlerRootView
+      style={StyleSheet.absoluteFill}
+      onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+    >
+      {backdrop}
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={motion}
+        backgroundComponent={null}
+        handleComponent={full ? null : Handle}
+        enablePanDownToClose={!full}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        onClose={draggedAway}
+      >
+        <BottomSheetView>
+          <View
+            className="bg-background"
+            style={{
+              [size === 'fit' ? 'maxHeight' : 'height']: most,
+              paddingTop: full ? insets.top : 0,
+              paddingBottom: insets.bottom,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            }}
+          >
+            {children}
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}

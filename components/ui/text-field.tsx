@@ -1,0 +1,39 @@
+import { useState, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { cn } from './cn';
+import { Field, inputFrame, inputText, type FieldProps } from './field';
+import { useColors } from './theme-scope';
+
+interface Props extends FieldProps, Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'> {
+  value: string | null | undefined;
+  onChange: (text: string) => void;
+  inputClassName?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, className, inputClassName, value, onChange, ...input }: Props) {
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.muted}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        {...input}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        className={cn(inputFrame({ error, focused }), inputText, input.multiline && 'min-h-28 py-3', inputClassName)}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,21 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+body {
+  -webkit-font-smoothing: antialiased;
+}
+
+div:focus-visible,
+button:focus-visible,
+a:focus-visible {
+  outline: 2px solid rgb(var(--primary-text));
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px rgb(var(--surface));
+}
+
+/* A field shows its focus on its frame. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}

@@ -1,0 +1,5 @@
+import { useServices } from './use-services';
+
+export const useToast = () => useServices().feedback.toast;
+
+export const useConfirm = () => useServices().feedback.confirm;

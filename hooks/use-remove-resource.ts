@@ -1,0 +1,45 @@
+import { ApiError } from '@/lib/api/api-error';
+import { listKey, resources, type ResourceName } from '@/lib/api/resources';
+import { commonTexts } from '@/locales/common';
+import { editingTexts, usageTexts } from '@/locales/editing';
+import type { Usage } from '@shared/contracts/errors';
+import type { Named } from '@shared/contracts/fields';
+import { useNavigate } from './use-navigate';
+import { useServices } from './use-services';
+import { useTexts } from './use-texts';
+
+const editors = { number: 'Number', group: 'Group', menu: 'Menu', member: 'Member' } as const;
+
+/** Asks, deletes, and tells whether the record went. If it is in use, it lists the uses, each opening its editor. */
+export function useRemoveResource(resource: ResourceName) {
+  const t = useTexts(editingTexts);
+  const common = useTexts(commonTexts);
+  const usage = useTexts(usageTexts);
+  const navigate = useNavigate();
+  const { api, feedback, queryClient } = useServices();
+  const verb = resource === 'members' ? 'remove' : 'delete';
+
+  const linkTo = ({ type, id, name, as, digit = '' }: Usage) => ({
+    title: name,
+    detail: usage(as, { digit }),
+    open: () => (type === 'organisation' ? navigate.open('Organisation') : navigate.open(editors[type], { id })),
+  });
+
+  return async ({ id, name, message = t('irreversible') }: Named & { message?: string }) => {
+    const question = { title: t(`${verb}Title`, { name }), message, confirmLabel: common(verb), destructive: true };
+    if (!(await feedback.confirm(question))) return false;
+    try {
+      await api.call(resources[resource].remove, { id });
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const links = error.usedBy?.map(linkTo);
+      if (links) void feedback.confirm({ title: t('inUseTitle', { name }), message: t('inUseMessage'), links });
+      else feedback.toast(error.message, 'danger');
+      return false;
+    }
+    queryClient.setQueryData<{ id: string }[]>(listKey(resource), (items) => items?.filter((item) => item.id !== id));
+    void queryClient.invalidateQueries({ queryKey: [resource], predicate: ({ queryKey }) => !queryKey.includes(id) });
+    feedback.toast(t(`${verb}Done`, { name }));
+    return true;
+  };
+}

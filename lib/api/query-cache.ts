@@ -1,0 +1,65 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  removeOldestQuery,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import type { MemberStorage } from '@/lib/auth/member-storage';
+
+const keptForMs = 14 * 24 * 60 * 60 * 1000;
+const keptPages = 2;
+
+export const createQueryClient = (onFailedChange: (error: Error) => void) =>
+  new QueryClient({
+    defaultOptions: {
+      // The socket tells when to fetch again, and a failure shows at once with its own Retry.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+        staleTime: 30_000,
+        gcTime: keptForMs,
+      },
+      mutations: { networkMode: 'always', gcTime: 0, onError: onFailedChange },
+    },
+  });
+
+/** Fetches again, also what is on its way for the first time, since that answer may be older than the news. */
+export async function refetch(queryClient: QueryClient, queryKey?: QueryKey) {
+  await queryClient.cancelQueries({ queryKey, type: 'active', predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceof Object && 'pageParams' in data;
+
+const firstPages = (data: unknown) =>
+  isPaged(data) ? { pages: data.pages.slice(0, keptPages), pageParams: data.pageParams.slice(0, keptPages) } : data;
+
+/** Fills the cache from the member's storage, and keeps saving it there until the returned function is called. */
+export async function persistCache(queryClient: QueryClient, storage: MemberStorage) {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: 'cache',
+    retry: removeOldestQuery,
+    // What a failed refetch left in the cache is still the best there is, but its error is not worth keeping.
+    serialize: (client) => {
+      const queries = client.clientState.queries.map((query) => ({
+        ...query,
+        state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+      }));
+      return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+    },
+  });
+  const options = { queryClient, persister, buster: Constants.expoConfig?.version };
+  // An unreadable cache is discarded, and the app starts without one.
+  await persistQueryClientRestore({ ...options, maxAge: keptForMs }).catch(() => {});
+  return persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
+      serializeData: firstPages,
+    },
+  });
+}

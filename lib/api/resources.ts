@@ -1,0 +1,28 @@
+import { contactEndpoints } from '@shared/contracts/contacts';
+import type { InputOf, OutputOf } from '@shared/contracts/endpoint';
+import { groupEndpoints } from '@shared/contracts/groups';
+import { memberEndpoints } from '@shared/contracts/members';
+import { menuEndpoints } from '@shared/contracts/menus';
+import { messageEndpoints } from '@shared/contracts/messages';
+import { numberEndpoints } from '@shared/contracts/numbers';
+import { scheduleEndpoints } from '@shared/contracts/schedules';
+
+export const resources = {
+  members: memberEndpoints,
+  numbers: numberEndpoints,
+  groups: groupEndpoints,
+  schedules: scheduleEndpoints,
+  messages: messageEndpoints,
+  menus: menuEndpoints,
+  contacts: contactEndpoints,
+};
+
+export type ResourceName = keyof typeof resources;
+export type EndpointsOf<Name extends ResourceName> = (typeof resources)[Name];
+export type ItemOf<Name extends ResourceName> = OutputOf<EndpointsOf<Name>['get'], 'reply'>;
+export type BodyOf<Name extends ResourceName> =
+  InputOf<EndpointsOf<Name>['create'], 'body'> | InputOf<EndpointsOf<Name>['update'], 'body'>;
+
+/** Both start with the resource's name, which is what a `setup` event invalidates. */
+export const listKey = (name: ResourceName) => [name, 'list'] as const;
+export const itemKey = (name: ResourceName, id: string) => [name, 'item', id] as const;

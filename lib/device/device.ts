@@ -1,0 +1,68 @@
+import type { Tokens } from '@shared/contracts/auth';
+
+/** `denied` only when the person has refused. `unavailable` when this device has no such thing. */
+export type PermissionState = 'granted' | 'denied' | 'undetermined' | 'unavailable';
+
+interface Permission {
+  /** Never prompts. */
+  permission(): Promise<PermissionState>;
+  request(): Promise<PermissionState>;
+}
+
+export interface StoredSignIn extends Tokens {
+  email: string;
+}
+
+export interface DeviceContact {
+  id: string;
+  name: string;
+  company: string | null;
+  /** As they were typed into the phone. */
+  numbers: string[];
+}
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  uri: string;
+}
+
+interface SharedFile {
+  name: string;
+  mimeType: string;
+}
+
+type Unsubscribe = () => void;
+type PushListener = (data: Record<string, unknown>) => void;
+
+/** What the app needs from the phone or browser that it runs on. */
+export interface Device {
+  tokens: {
+    load(): Promise<StoredSignIn | null>;
+    save(signIn: StoredSignIn): Promise<void>;
+    clear(): Promise<void>;
+  };
+  contacts: Permission & { list(): Promise<DeviceContact[]> };
+  microphone: Permission;
+  push: Permission & {
+    /** Null where pushes cannot be received. */
+    token(): Promise<string | null>;
+    onArrival(listener: PushListener): Unsubscribe;
+    /** Also reports the tap that started the app. */
+    onTap(listener: PushListener): Unsubscribe;
+  };
+  files: {
+    /** Null when the person cancels. */
+    pick(mimeTypes: string[]): Promise<PickedFile | null>;
+    read(uri: string): Promise<ArrayBuffer>;
+    /** The share sheet on a phone, a download in a browser. */
+    shareFile(file: SharedFile & { bytes: Uint8Array }): Promise<void>;
+    shareUrl(file: SharedFile & { url: string }): Promise<void>;
+  };
+  /** Opens the device's own dialler. */
+  dial(number: string): Promise<void>;
+  /** False where an app cannot open them. */
+  openSettings(): Promise<boolean>;
+  /** A hint that the connection is worth trying afresh. */
+  onNetworkChange(listener: () => void): Unsubscribe;
+}

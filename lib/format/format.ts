@@ -1,0 +1,103 @@
+import { DateTime } from 'luxon';
+import { commonTexts } from '@/locales/common';
+import type { Language } from '@shared/language';
+import { formatPhoneNumber } from '@shared/phone/phone-number';
+import { addDays, noonOf } from './days';
+
+type Instant = string | number | Date;
+
+const locales = { en: 'en-GB', fi: 'fi-FI', sv: 'sv-FI' };
+const aSunday = '2023-01-01';
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+function split(totalSec: number) {
+  const whole = Math.max(0, Math.floor(totalSec));
+  return { hours: Math.floor(whole / 3600), minutes: Math.floor(whole / 60) % 60, seconds: whole % 60 };
+}
+
+/** "4 min 24 s". The units read the same in all three languages. */
+function duration(totalSec: number) {
+  const { hours, minutes, seconds } = split(Math.round(totalSec));
+  const parts = [hours && `${hours} h`, minutes && `${minutes} min`, !hours && seconds && `${seconds} s`];
+  return parts.filter(Boolean).join(' ') || '0 s';
+}
+
+/** "4:24" */
+function timer(totalSec: number) {
+  const { hours, minutes, seconds } = split(totalSec);
+  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds)}`;
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+/** Writes values as the language does, in the organisation's timezone whatever the device's. */
+export function createFormat(language: Language, timeZone: string, country: string) {
+  const locale = locales[language];
+  const t = commonTexts[language];
+
+  const inUtc = (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  const month = language === 'fi' ? 'numeric' : 'short';
+  const withYear = inUtc({ day: 'numeric', month, year: 'numeric' });
+  const withoutYear = inUtc({ day: 'numeric', month });
+  const clockFace = inUtc({ timeStyle: 'short' });
+  const weekdays = { short: inUtc({ weekday: 'short' }), long: inUtc({ weekday: 'long' }) };
+  const numberFormats: Intl.NumberFormat[] = [];
+
+  const local = (instant: Instant) => DateTime.fromJSDate(new Date(instant), { zone: timeZone }).toISO() ?? '';
+  const dayOf = (instant: Instant) => local(instant).slice(0, 10);
+  const timeOfDay = (instant: Instant) => local(instant).slice(11, 16);
+  const today = () => dayOf(Date.now());
+
+  const day = (value: string) => withYear.format(noonOf(value));
+  const clock = (value: string) => {
+    const written = clockFace.format(new Date(`${aSunday}T${value}:00Z`));
+    return value === '24:00' ? written.replace(/^0+/, '24') : written;
+  };
+  const time = (instant: Instant) => clock(timeOfDay(instant));
+  const shortDay = (value: string) =>
+    value.slice(0, 4) === today().slice(0, 4) ? withoutYear.format(noonOf(value)) : day(value);
+
+  function dayName(value: string) {
+    const now = today();
+    return { [now]: t('today'), [addDays(now, -1)]: t('yesterday'), [addDays(now, 1)]: t('tomorrow') }[value];
+  }
+
+  function number(value: number, decimals = 0) {
+    const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+    return (numberFormats[decimals] ??= new Intl.NumberFormat(locale, digits)).format(value);
+  }
+
+  return {
+    locale,
+    today,
+    dayOf,
+    timeOfDay,
+    instant: (onDay: string, at: string) =>
+      DateTime.fromISO(`${onDay}T${at}`, { zone: timeZone }).toJSDate().toISOString(),
+    day,
+    clock,
+    time,
+    date: (instant: Instant) => day(dayOf(instant)),
+    dateTime: (instant: Instant) => `${day(dayOf(instant))} ${time(instant)}`,
+    /** As short as it can be: "14:05", "Tomorrow 08:00", "3 May 08:00". */
+    when(instant: Instant) {
+      const on = dayOf(instant);
+      return on === today() ? time(instant) : `${dayName(on) ?? shortDay(on)} ${time(instant)}`;
+    },
+    dayHeading: (value: string) =>
+      dayName(value) ?? `${capitalised(weekdays.long.format(noonOf(value)))} ${shortDay(value)}`,
+    /** 0 is Sunday. */
+    weekday: (index: number, length: 'short' | 'long' = 'long') =>
+      capitalised(weekdays[length].format(noonOf(addDays(aSunday, index)))),
+    duration,
+    timer,
+    number,
+    percent: (value: number, decimals = 0) => `${number(value, decimals)}${language === 'en' ? '' : '\u00a0'}%`,
+    // Hermes has no Intl.ListFormat.
+    list: (items: readonly string[]) =>
+      items.length > 1 ? `${items.slice(0, -1).join(', ')} ${t('and')} ${items.at(-1)}` : items.join(''),
+    phone: (e164: string) => formatPhoneNumber(e164, country),
+  };
+}

@@ -1,0 +1,28 @@
+import type { Me } from '@shared/contracts/auth';
+import { createApi } from './api/api';
+import { createLink } from './api/link';
+import { createQueryClient } from './api/query-cache';
+import { createTransport } from './api/transport';
+import type { LicenceService } from './auth/licence-service';
+import { meKey } from './auth/me';
+import { restoreSession } from './auth/session';
+import type { Device } from './device/device';
+import { createFeedback } from './feedback/feedback';
+import { loadPreferences } from './preferences/preferences';
+
+export type Services = Awaited<ReturnType<typeof createServices>>;
+
+export async function createServices(apiUrl: string, device: Device) {
+  const baseUrl = apiUrl.replace(/\/+$/, '');
+  const preferences = await loadPreferences();
+  const feedback = createFeedback();
+  const queryClient = createQueryClient((error) => feedback.toast(error.message, 'danger'));
+  const send = createTransport(baseUrl, () => preferences.getState().language);
+  const session = await restoreSession(send, device.tokens, queryClient);
+  const link = createLink(baseUrl, session);
+  const api = createApi({ baseUrl, send, session, onUnreachable: link.doubt });
+  const licence: LicenceService = {
+    getState: () => queryClient.getQueryData<Me>(meKey)?.licence ?? { state: 'none', validUntil: null },
+  };
+  return { api, device, feedback, licence, link, preferences, queryClient, session };
+}

@@ -1,0 +1,54 @@
+import { defineTexts } from '@/lib/i18n/define-texts';
+
+export const editingTexts = defineTexts({
+  checkFields: {
+    en: 'Check the marked fields.',
+    fi: 'Tarkista merkityt kentät.',
+    sv: 'Kontrollera de markerade fälten.',
+  },
+  discardTitle: { en: 'Discard your changes?', fi: 'Hylätäänkö muutokset?', sv: 'Vill du slänga ändringarna?' },
+  discardMessage: {
+    en: 'What you changed here has not been saved.',
+    fi: 'Tekemiäsi muutoksia ei ole tallennettu.',
+    sv: 'Det du har ändrat här är inte sparat.',
+  },
+  discard: { en: 'Discard', fi: 'Hylkää', sv: 'Släng' },
+  keepEditing: { en: 'Keep editing', fi: 'Jatka muokkausta', sv: 'Fortsätt redigera' },
+  conflictTitle: {
+    en: 'Someone else saved this first',
+    fi: 'Joku muu ehti tallentaa ensin',
+    sv: 'Någon annan hann spara först',
+  },
+  conflictMessage: {
+    en: 'It changed while you were editing. What you typed is still here, and saving it replaces their changes.',
+    fi: 'Tietoja muutettiin sillä aikaa, kun muokkasit niitä. Omat muutoksesi ovat tallella, ja niiden tallentaminen korvaa toisen tekemät.',
+    sv: 'Uppgifterna ändrades medan du redigerade. Det du skrev finns kvar, och om du sparar ersätts den andras ändringar.',
+  },
+  saveOver: { en: 'Save mine', fi: 'Tallenna omani', sv: 'Spara mina' },
+  deleteTitle: { en: 'Delete %{name}?', fi: 'Poistetaanko %{name}?', sv: 'Vill du radera %{name}?' },
+  removeTitle: { en: 'Remove %{name}?', fi: 'Poistetaanko %{name}?', sv: 'Vill du ta bort %{name}?' },
+  irreversible: { en: "This can't be undone.", fi: 'Tätä ei voi perua.', sv: 'Det går inte att ångra.' },
+  deleteDone: { en: '%{name} was deleted', fi: '%{name} poistettiin', sv: '%{name} har raderats' },
+  removeDone: { en: '%{name} was removed', fi: '%{name} poistettiin', sv: '%{name} har tagits bort' },
+  inUseTitle: { en: '%{name} is still in use', fi: '%{name} on yhä käytössä', sv: '%{name} används fortfarande' },
+  inUseMessage: {
+    en: 'Change these first, so that no caller is left without a destination.',
+    fi: 'Muuta ensin nämä, jotta jokainen puhelu ohjautuu yhä perille.',
+    sv: 'Ändra de här först, så att alla samtal fortfarande kommer fram.',
+  },
+});
+
+/** How a record that cannot be deleted is used. */
+export const usageTexts = defineTexts({
+  entry: { en: 'Takes the calls to this number', fi: 'Numeron puheluiden kohde', sv: 'Tar emot numrets samtal' },
+  closed: { en: 'Takes calls when closed', fi: 'Kohde suljettuna', sv: 'Tar emot samtal när det är stängt' },
+  schedule: { en: 'Opening hours', fi: 'Aukioloajat', sv: 'Öppettider' },
+  announcement: { en: 'Recording announcement', fi: 'Tallennusilmoitus', sv: 'Meddelande om inspelning' },
+  overflow: { en: "The group's overflow", fi: 'Ryhmän ylivuoto', sv: 'Gruppens överflöd' },
+  greeting: { en: "The menu's greeting", fi: 'Valikon tervehdys', sv: 'Menyns hälsning' },
+  key: { en: 'Menu key %{digit}', fi: 'Valikon näppäin %{digit}', sv: 'Menyval %{digit}' },
+  timeout: { en: 'When no key is pressed', fi: 'Kun mitään ei paineta', sv: 'När inget val görs' },
+  invalid: { en: 'After wrong keys', fi: 'Väärien valintojen jälkeen', sv: 'Efter felaktiga val' },
+  fallback: { en: "The member's fallback", fi: 'Jäsenen varakohde', sv: 'Medlemmens reserv' },
+  voicemail: { en: 'Standard voicemail', fi: 'Oletusvastaaja', sv: 'Standardröstbrevlåda' },
+});

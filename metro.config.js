@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+
+const inFolder = (name) => new RegExp(`^${path.join(__dirname, name).replace(/\W/g, '\\$&')}([\\\\/]|$)`);
+config.resolver.blockList = [config.resolver.blockList, ['.data', 'dist', 'test-results'].map(inFolder)].flat();
+
+// A rem of 16 gives phones the browser's measures.
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true });

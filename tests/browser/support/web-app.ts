@@ -1,0 +1,5 @@
+/** Set METRO_URL to a running Metro to skip the export while working on a screen. */
+export const metroUrl = process.env.METRO_URL;
+
+/** Set WEB_EXPORT_DIR to test an export that is already made, such as dist/web. */
+export const exportDirectory = process.env.WEB_EXPORT_DIR ?? '.data/test-web';
