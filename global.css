@@ -14,6 +14,11 @@ a:focus-visible {
   box-shadow: inset 0 0 0 4px rgb(var(--surface));
 }
 
+input::placeholder,
+textarea::placeholder {
+  color: rgb(var(--muted));
+}
+
 /* A field shows its focus on its frame. */
 input:focus-visible,
 textarea:focus-visible {

@@ -18,8 +18,9 @@ import { UnreachableScreen } from './sign-in/unreachable-screen';
 
 function AsMember({ me, children }: { me: Me; children: ReactNode }) {
   const language = useLanguage();
+  const { now } = useServices().link;
   const { timezone, country } = me.organisation;
-  const format = useMemo(() => createFormat(language, timezone, country), [language, timezone, country]);
+  const format = useMemo(() => createFormat(language, timezone, country, now), [language, timezone, country, now]);
   return (
     <MeContext value={me}>
       <FormatContext value={format}>{children}</FormatContext>

@@ -1,11 +1,14 @@
 import { useEffect, useState } from 'react';
+import { useServices } from './use-services';
 
-/** The device's time in milliseconds, renewed at this interval. */
+/** The server's time in milliseconds, renewed at this interval. */
 export function useNow(intervalMs = 1000) {
-  const [now, setNow] = useState(Date.now);
+  const { link } = useServices();
+  const [now, setNow] = useState(link.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), intervalMs);
+    const timer = setInterval(() => setNow(link.now()), intervalMs);
     return () => clearInterval(timer);
-  }, [intervalMs]);
+  }, [link, intervalMs]);
+  useEffect(() => link.subscribe('ready', () => setNow(link.now())), [link]);
   return now;
 }

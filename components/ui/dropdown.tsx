@@ -1,6 +1,8 @@
 import { useEffect, useId, useRef, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, View, type Role } from 'react-native';
 import { Dropdown as ElementDropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
+import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import { matchesSearch } from '@shared/search-text';
@@ -30,6 +32,8 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
   const scheme = useScheme();
   const colors = useColors();
   const window = useWindowDimensions();
+  const typing = useKeyboardShown();
+  const { feedback } = useServices();
   const listId = useId();
   const button = useRef<View>(null);
   const list = useRef<IDropdownRef>(null);
@@ -38,6 +42,11 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
   const [search, setSearch] = useState('');
 
   useEffect(() => list.current?.[open ? 'open' : 'close'](), [open]);
+  // It gives way to a sheet that opens by itself, as an incoming call does.
+  useEffect(
+    () => feedback.store.subscribe((now, before) => now.layers !== before.layers && setOpen(false)),
+    [feedback],
+  );
 
   function show() {
     Keyboard.dismiss();
@@ -71,7 +80,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
             placeholder=""
             onChange={(row: OptionRow) => row.choose()}
             onBlur={() => setOpen(false)}
-            dropdownPosition={upwards && !search ? 'top' : 'auto'}
+            dropdownPosition={upwards && !typing ? 'top' : 'auto'}
             inverted={false}
             autoScroll={false}
             search={options.length >= searchableFrom}

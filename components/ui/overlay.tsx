@@ -32,6 +32,7 @@ export function Overlay({ label, scheme, onRequestClose, children }: Props) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && layers.at(-1) !== id}
       onRequestClose={onRequestClose}
     >
       <EnclosingLayer value={id}>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -47,6 +47,8 @@ export function SlidingPanel({ size, backdrop, onClose, children }: Props) {
       {backdrop}
       <BottomSheet
         ref={sheet}
+        // Otherwise a browser scrolls the sheet's clipped container to the focused control while it slides in.
+        detached={Platform.OS === 'web'}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}

@@ -19,6 +19,7 @@ export function createLink(baseUrl: string, session: Session) {
   let running = false;
   let failures = 0;
   let lastHeard = 0;
+  let clockOffsetMs = 0;
 
   // What one member's services listened to must not hear the next member's events.
   session.store.subscribe(({ account }) => account ?? listeners.clear());
@@ -46,6 +47,7 @@ export function createLink(baseUrl: string, session: Session) {
   function receive(event: SocketEvent) {
     lastHeard = Date.now();
     after(silenceLimitMs, lose);
+    if (event.type === 'ready' || event.type === 'heartbeat') clockOffsetMs = Date.parse(event.at) - lastHeard;
     if (event.type === 'ready') store.setState({ online: true });
     // Only a link that has lasted earns a quick retry.
     if (event.type === 'heartbeat') failures = 0;
@@ -89,6 +91,8 @@ export function createLink(baseUrl: string, session: Session) {
         store.setState({ online: true });
       };
     },
+    /** The server's time, since the device's clock can be off. */
+    now: () => Date.now() + clockOffsetMs,
     reconnect: () => connect(),
     /** After a sleep the socket can look open and be dead. */
     wake() {

@@ -17,6 +17,8 @@ export interface Request<E extends Endpoint> {
   onProgress?: (share: number) => void;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Requests with the same key act once. */
+  idempotencyKey?: string;
 }
 
 export interface Delivery {
@@ -40,7 +42,7 @@ export function createTransport(baseURL: string, language: () => Language) {
   const http = create({ baseURL, transitional: { clarifyTimeoutError: true } });
 
   return async <E extends Endpoint>(endpoint: E, request: Request<E>, { accessToken, responseType }: Delivery = {}) => {
-    const { id, query, body, file, onProgress, signal, timeoutMs } = request;
+    const { id, query, body, file, onProgress, signal, timeoutMs, idempotencyKey } = request;
     try {
       const response = await http.request({
         method: endpoint.method,
@@ -50,6 +52,7 @@ export function createTransport(baseURL: string, language: () => Language) {
         headers: {
           'Accept-Language': language(),
           ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+          ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
           ...(file && { 'Content-Type': 'application/octet-stream' }),
         },
         timeout: timeoutMs ?? (file ? uploadTimeoutMs : requestTimeoutMs),

@@ -32,7 +32,7 @@ function timer(totalSec: number) {
 export type Format = ReturnType<typeof createFormat>;
 
 /** Writes values as the language does, in the organisation's timezone whatever the device's. */
-export function createFormat(language: Language, timeZone: string, country: string) {
+export function createFormat(language: Language, timeZone: string, country: string, now: () => number = Date.now) {
   const locale = locales[language];
   const t = commonTexts[language];
 
@@ -48,7 +48,7 @@ export function createFormat(language: Language, timeZone: string, country: stri
   const local = (instant: Instant) => DateTime.fromJSDate(new Date(instant), { zone: timeZone }).toISO() ?? '';
   const dayOf = (instant: Instant) => local(instant).slice(0, 10);
   const timeOfDay = (instant: Instant) => local(instant).slice(11, 16);
-  const today = () => dayOf(Date.now());
+  const today = () => dayOf(now());
 
   const day = (value: string) => withYear.format(noonOf(value));
   const clock = (value: string) => {
@@ -60,8 +60,10 @@ export function createFormat(language: Language, timeZone: string, country: stri
     value.slice(0, 4) === today().slice(0, 4) ? withoutYear.format(noonOf(value)) : day(value);
 
   function dayName(value: string) {
-    const now = today();
-    return { [now]: t('today'), [addDays(now, -1)]: t('yesterday'), [addDays(now, 1)]: t('tomorrow') }[value];
+    const present = today();
+    return { [present]: t('today'), [addDays(present, -1)]: t('yesterday'), [addDays(present, 1)]: t('tomorrow') }[
+      value
+    ];
   }
 
   function number(value: number, decimals = 0) {

@@ -43,7 +43,8 @@ export const test = base.extend({
         locale: language,
         // Far from the firm's, so that a time shown in the device's zone is noticed.
         timezoneId: 'America/Los_Angeles',
-        reducedMotion: 'reduce',
+        // Reanimated's development build warns of reduced motion.
+        reducedMotion: metroUrl ? 'no-preference' : 'reduce',
         permissions: ['microphone', 'notifications'],
         ...options,
       });
