@@ -14,16 +14,20 @@ export const fortnightSec = 14 * 24 * 60 * 60;
 
 type Faceted = 'orgId' | 'startedAt' | 'direction' | 'outcome' | 'missReason' | 'numberId' | 'groupId' | 'memberIds';
 
+/** An index cannot cast an enum to text, since its labels could be renamed. */
+const labelOf = (column: SQLWrapper, labels: readonly string[]) =>
+  sql`case ${column} ${sql.raw(labels.map((label) => `when '${label}' then ' ${label}'`).join(' '))} else '' end`;
+
 /** What a Log filter can ask of a call, each as an array, which is the form that a GIN index takes. */
 export function facetsOf(call: Record<Faceted, SQLWrapper>) {
   const inUtc = sql`${call.startedAt} at time zone 'UTC'`;
   const fortnight = sql`floor(date_part('epoch', ${inUtc}) / ${sql.raw(String(fortnightSec))})::integer`;
+  const shelf = sql`${call.orgId}::text || ' ' || ${fortnight}::text`;
+  const kind = sql`${labelOf(call.direction, callDirections)} || ${labelOf(call.outcome, callOutcomes)} || ${labelOf(call.missReason, missReasons)}`;
   return {
-    fortnight: sql`(array[${call.orgId}::text || ' ' || ${fortnight}::text])`,
+    /** "<organisation> <fortnight>", and the same followed by a kind, such as " inbound missed closed". */
+    shelf: sql`(array[${shelf}, ${shelf} || ${kind}])`,
     utcHour: sql`(array[date_part('hour', ${inUtc})::integer])`,
-    direction: sql`(array[${call.direction}])`,
-    outcome: sql`(array[${call.outcome}])`,
-    reason: sql`(array[${call.missReason}])`,
     number: sql`(array[${call.numberId}])`,
     group: sql`(array[${call.groupId}])`,
     member: sql`${call.memberIds}`,
@@ -87,8 +91,14 @@ export const calls = pgTable(
         table.talkSec,
       )
       .where(sql`${table.endedAt} is not null`),
+    // The shelf must come first: GIN tries the columns in order, and only then does it skip the other fortnights.
     index('calls_by_facets')
-      .using('gin', table.searchText.op('gin_trgm_ops'), ...Object.values(facetsOf(table)))
+      .using(
+        'gin',
+        facetsOf(table).shelf,
+        ...Object.values(facetsOf(table)).slice(1),
+        table.searchText.op('gin_trgm_ops'),
+      )
       .with({ fastupdate: false })
       .where(sql`${table.endedAt} is not null`),
     index('calls_by_outside_party').on(table.orgId, table.outsideE164, table.startedAt),
