@@ -127,6 +127,7 @@ export interface Call {
   toE164: string;
   numberId: string | null;
   callerName: string | null;
+  calledName: string | null;
   fromMemberId: string | null;
   lastHandled: LiveCall['lastHandled'];
   /** What members' handsets show. */

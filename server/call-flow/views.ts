@@ -62,6 +62,7 @@ export function liveCallOf(call: Call, now: number): LiveCall {
     hasVoicemail: false,
     note: null,
     revision: call.revision,
+    calledName: call.calledName,
     at: whereabouts(phase),
     menuChoice: call.menuChoice,
     rings: ringsOf(call).map((ring) => ({

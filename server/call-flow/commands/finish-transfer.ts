@@ -6,7 +6,7 @@ import { enterTalking } from '../phases/talking';
 import { refusals } from '../refusals';
 import { partyOf } from '../seats';
 import { noteTransfer } from '../transfer-entry';
-import type { Turn } from '../turn';
+import { tell, type Turn } from '../turn';
 import type { Verdict } from './verdict';
 
 type Action = (turn: Turn, phase: PhaseNamed<'offering' | 'consulting'>, party: MemberParty) => Verdict;
@@ -30,6 +30,7 @@ export const completeTransfer = duringTransfer((turn, phase, party) => {
 export const cancelTransfer = duringTransfer((turn, phase, party) => {
   if (phase.name === 'consulting') return returnToAgent(turn, phase, party);
   noteTransfer(turn, phase.transfer, 'cancelled', party.member);
+  tell(turn, [party.member], 'transfer_cancelled');
   enterTalking(turn, phase.caller, phase.agent);
 });
 

@@ -16,7 +16,7 @@ export function returnToAgent(turn: Turn, { caller, agent, target, transfer }: P
     tell(turn, [agent.member], 'transfer_declined', target.member.name);
   } else {
     noteTransfer(turn, transfer, 'cancelled', agent.member);
-    tell(turn, [target.member], 'transfer_cancelled', agent.member.name);
+    tell(turn, [agent.member, target.member], 'transfer_cancelled');
   }
   enterTalking(turn, caller, agent);
 }
