@@ -66,7 +66,8 @@ export class CallRunner {
   /** Queues an event, stamped with the time that it happened. */
   send(event: FlowEvent) {
     const at = this.context.clock.now();
-    if (event.type === 'line_ended' && event.lineId === this.arrivedLineId) this.hasCallerLeft = true;
+    const callerLineId = this.arrivedLineId ?? this.call?.providerCallId;
+    if (event.type === 'line_ended' && event.lineId === callerLineId) this.hasCallerLeft = true;
     void this.queue.add(() => this.guarded(() => this.apply(event, at)));
   }
 
@@ -110,7 +111,7 @@ export class CallRunner {
       return this.advance(orgId, decide);
     }
 
-    const { outcome, news } = await persist(() => saveStep({ firm, node: telephony.node, now, before, step: decided }));
+    const { outcome, news } = await saveStep({ firm, node: telephony.node, now, before, step: decided }, persist);
     if (outcome === 'members_changed') {
       board.wake(orgId, news.memberIds);
       return this.advance(orgId, decide, at);

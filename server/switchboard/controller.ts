@@ -1,15 +1,16 @@
 import type { LiveCall } from '@shared/contracts/live-calls';
 import { setTimeout as wait } from 'node:timers/promises';
+import { step } from '../call-flow/step';
 import { liveCallOf } from '../call-flow/views';
 import { isDatabaseDown } from '../database/failures';
-import { databaseDown } from '../http/refusals';
 import { createBoard } from './board';
 import { CallRunner, type RunnerContext } from './call-runner';
 import { createCompanyNumbers } from './company-numbers';
 import { createLink } from './link';
 import { createNewCalls } from './new-calls';
-import { orderPatienceMs, type Order } from './orders';
+import { withinPatience, type Order } from './orders';
 import type { Parts, Persist } from './parts';
+import { linesDown } from './refusals';
 import { createReceipts, unfinishedCallsOn } from './saved-calls';
 
 const outageRetryMs = 100;
@@ -60,6 +61,7 @@ export function createController(parts: Parts) {
   const newCalls = createNewCalls(context, numbers);
   const link = createLink(context, {
     inBackground,
+    hasLock: () => hasLock,
     receive: newCalls.receive,
     recovered() {
       inBackground(persist(numbers.sendOutageNumbers));
@@ -104,20 +106,24 @@ export function createController(parts: Parts) {
     async execute(order: Order): Promise<LiveCall | null> {
       const runner =
         runners.get(order.callId) ?? (order.type === 'dial' ? new CallRunner(context, order.callId) : null);
-      if (!runner || (runner.call?.orgId ?? order.orgId) !== order.orgId) return null;
-      const expiresAt = performance.now() + orderPatienceMs;
-      return runner.queue.add(async () => {
-        if (!hasLock || performance.now() > expiresAt) throw databaseDown();
-        if (order.type === 'command') await runner.apply(order);
-        else if (!runner.call) await newCalls.place(runner, order);
-        return runner.call && liveCallOf(runner.call, clock.now());
-      });
+      if (!runner || (order.type === 'command' && runner.call?.orgId !== order.orgId)) return null;
+      return withinPatience((assertInTime) =>
+        runner.queue.add(async () => {
+          if (order.type === 'command') {
+            await runner.advance(order.orgId, (facts, call) => {
+              assertInTime();
+              return call && step(call, order, facts);
+            });
+          } else if (!runner.call) await newCalls.place(runner, order, assertInTime);
+          return runner.call && liveCallOf(runner.call, clock.now());
+        }),
+      );
     },
 
     /** Finishes the steps under way and leaves every line as it is. */
     async stop() {
       await waitWhile(hasBusyCalls, drainMs);
-      stopping.abort();
+      stopping.abort(linesDown());
       board.stop();
       numbers.stop();
       await waitWhile(hasBusyCalls, drainMs);

@@ -1,31 +1,11 @@
-import { licences, members, type MemberRow } from '@/drizzle/schema';
+import type { MemberRow } from '@/drizzle/schema';
 import type { RoutingSetup } from '@shared/routing/routing-setup';
-import { and, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import type { Step } from '../call-flow/events';
-import type { Facts, MemberFacts } from '../call-flow/facts';
-import type { Database, Queries } from '../database/database';
-import { barOn } from '../phone/allowed-number';
-import { isLicensed } from '../records/licence';
-import { toPresence } from '../records/member';
+import type { Facts } from '../call-flow/facts';
+import type { Database } from '../database/database';
 import { loadRoutingSetup } from '../records/routing-setup';
+import { factsOf, loadPeople, type Person } from './people';
 import { shareRuns } from './share-runs';
-
-function availabilityOf(row: MemberRow, timezone: string, now: number) {
-  const { state, stateUntil } = toPresence({ ...row, inCall: false }, timezone, now);
-  return { state: state as MemberFacts['state'], returnsAt: stateUntil ? Date.parse(stateUntil) : null };
-}
-
-function loadPeople(db: Queries, orgId: string, ids?: string[]) {
-  const wanted = ids ? inArray(members.id, ids) : or(isNull(members.removedAt), isNotNull(members.reservedCallId));
-  return db
-    .select({ row: members, licence: licences, rowVersion: sql<string>`${members}.xmin::text` })
-    .from(members)
-    .leftJoin(licences, eq(licences.memberId, members.id))
-    .where(and(eq(members.orgId, orgId), wanted));
-}
-
-/** PostgreSQL changes `rowVersion` with every write to the member's row. */
-type Person = Awaited<ReturnType<typeof loadPeople>>[number] & { barred?: boolean };
 
 /** A member's row as a step wants it, and the copy that the step was based on. */
 export interface ReservationChange {
@@ -81,26 +61,12 @@ export function createFirmCache(db: Database, orgId: string) {
     heardRevisions.set(id, Math.max(revision, heardRevisions.get(id) ?? 0));
   }
 
-  function memberFacts(id: string, now: number): MemberFacts | undefined {
+  function memberFacts(id: string, now: number) {
     const person = people.get(id);
     if (!person || person.row.removedAt) return undefined;
-    const { row, licence } = person;
-    const { organisation } = setup;
-    person.barred ??= row.mobileNumber !== null && barOn(row.mobileNumber, organisation) !== null;
-    return {
-      id,
-      name: row.name,
-      mobileNumber: person.barred ? null : row.mobileNumber,
-      licensed: isLicensed(licence, organisation.timezone, now),
-      connectOnPickup: row.connectOnPickup,
-      fallback:
-        row.fallbackTargetType && row.fallbackTargetId
-          ? { type: row.fallbackTargetType, id: row.fallbackTargetId }
-          : null,
-      ...availabilityOf(row, organisation.timezone, now),
-      reservedCallId: row.reservedCallId ?? claims.get(id) ?? null,
-      inCall: row.inCall,
-    };
+    const facts = factsOf(person, setup.organisation, now);
+    const claimedBy = claims.get(id);
+    return claimedBy ? { ...facts, reservedCallId: claimedBy } : facts;
   }
 
   return {
@@ -126,7 +92,7 @@ export function createFirmCache(db: Database, orgId: string) {
         const rowVersion = rowVersions[row.id];
         if (claims.get(row.id) === row.reservedCallId) claims.delete(row.id);
         const isNewest = rowVersion && people.get(row.id) === basis;
-        if (isNewest) people.set(row.id, { ...basis, row, rowVersion });
+        if (isNewest) people.set(row.id, { ...basis, row, rowVersion, known: undefined });
         if (!isNewest || isLoading) outdateMember(row.id);
       }
     },

@@ -1,8 +1,7 @@
-import type { Logger } from 'pino';
-import type { Database } from '../database/database';
-import { afterGap, type Bus } from '../events/bus';
+import { afterGap } from '../events/bus';
 import { organisationEvents } from '../events/topics';
 import { createFirmCache, type FirmCache } from './firm-cache';
+import type { Basics } from './parts';
 import { stepNews } from './topics';
 
 export type Firms = ReturnType<typeof createFirms>;
@@ -11,7 +10,7 @@ export type Firms = ReturnType<typeof createFirms>;
 const reloadAfterMs = 100;
 
 /** The cache of each organisation that has had a call, kept right by the events on the bus. */
-export function createFirms({ db, bus, log, processId }: { db: Database; bus: Bus; log: Logger; processId: string }) {
+export function createFirms({ db, bus, log, processId }: Basics) {
   const caches = new Map<string, FirmCache>();
   const toReload = new Set<FirmCache>();
   let timer: NodeJS.Timeout | undefined;

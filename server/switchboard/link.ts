@@ -10,11 +10,12 @@ const snapshotRetryMs = 250;
 interface LinkUser {
   receive(arrival: Arrival): void;
   recovered(): void;
+  hasLock(): boolean;
   inBackground(work: Promise<unknown>): void;
 }
 
 /** Hands the phone system's events to their calls. Over a gap it parks the calls, and afterwards brings them up to date. */
-export function createLink(context: RunnerContext, { receive, recovered, inBackground }: LinkUser) {
+export function createLink(context: RunnerContext, { receive, recovered, hasLock, inBackground }: LinkUser) {
   const { telephony, clock, log, runners, owners, stopped } = context;
   const orphans = createOrphans(context);
   let gap: { since: number; parked: Promise<unknown>[]; cancelLimit(): void } | undefined;
@@ -26,11 +27,12 @@ export function createLink(context: RunnerContext, { receive, recovered, inBackg
   }
 
   function openGap() {
-    const since = clock.now();
+    const since = gap?.since ?? clock.now();
     const giveUp = () => recovery ?? resumeAll((runner) => closeAsLost(runner, since));
     recovery = undefined;
-    gap ??= { since, parked: [], cancelLimit: clock.at(since + abandonAfterMs, giveUp) };
-    gap.parked = [...runners.values()].map(({ queue }) => queue.park());
+    gap?.cancelLimit();
+    const parked = [...runners.values()].map(({ queue }) => queue.park());
+    gap = { since, parked, cancelLimit: clock.at(since + abandonAfterMs, giveUp) };
   }
 
   function closeGap(snapshot: TelephonySnapshot, reportedLineIds: Set<string>) {
@@ -68,7 +70,11 @@ export function createLink(context: RunnerContext, { receive, recovered, inBackg
 
   const listener: TelephonyListener = {
     connected: unlessStopped(() => inBackground(recover())),
-    disconnected: unlessStopped(openGap),
+    disconnected: unlessStopped(() => {
+      openGap();
+      // A standby that can reach the database may have taken over, and reconnecting would take its events away.
+      if (!hasLock()) inBackground(telephony.disconnect());
+    }),
     arrived: unlessStopped((arrival) => {
       recovery?.reportedLineIds.add(arrival.lineId);
       receive(arrival);

@@ -1,5 +1,5 @@
 import { limits } from '@shared/limits';
-import { randomUUID } from 'node:crypto';
+import { v7 as uuidByTime } from 'uuid';
 import type { HangUpReason } from '../call-flow/lines';
 import { placeCall, receiveCall } from '../call-flow/start';
 import { CallRunner, type RunnerContext } from './call-runner';
@@ -57,11 +57,13 @@ export function createNewCalls(context: RunnerContext, numbers: CompanyNumbers) 
       const { lineId } = arrival;
       if (owners.has(lineId)) return;
       const at = clock.now();
-      const runner = new CallRunner(context, randomUUID(), lineId);
+      // The id orders callers who came in the same millisecond.
+      const runner = new CallRunner(context, uuidByTime(), lineId);
       const timers = [
         clock.at(at + ringAfterMs, () => runner.call ?? perform(context, [{ type: 'signal_ringing', lineId }])),
         clock.at(at + handBackAfterMs, () => {
-          if (runner.call) return;
+          // With the link lost, another server may have taken the caller.
+          if (runner.call || runner.queue.isParking()) return;
           telephony.handBack(lineId).catch((error: unknown) => log.warn({ err: error }, 'caller not handed back'));
           runner.send({ type: 'line_ended', lineId, cause: 'network' });
           runner.isHandedBack = true;
@@ -77,10 +79,11 @@ export function createNewCalls(context: RunnerContext, numbers: CompanyNumbers) 
       );
     },
 
-    async place(runner: CallRunner, { orgId, memberId, numberId, to }: DialOrder) {
+    async place(runner: CallRunner, { orgId, memberId, numberId, to }: DialOrder, assertInTime: () => void) {
       const party = 'e164' in to ? { ...to, name: (await identify(db, orgId, to.e164)).callerName } : to;
       const hadRoom = await withRoom(runner, orgId, () =>
         runner.advance(orgId, (facts) => {
+          assertInTime();
           const number = facts.setup.numbers.get(numberId ?? '') ?? null;
           return placeCall({ id: runner.id, memberId, number, to: party }, facts);
         }),

@@ -29,7 +29,7 @@ export function seekNodeLock(databaseUrl: string, node: string, log: Logger, hol
   let isHolder = false;
 
   async function session(delayMs: number, tried: () => void) {
-    const client = new Client({ ...connectionOptions(databaseUrl), query_timeout: silenceMs });
+    const client = new Client({ ...connectionOptions(databaseUrl), query_timeout: silenceMs / 2 });
     const over = new AbortController();
     const pause = (ms: number) => wait(ms, undefined, { signal: over.signal });
     released.signal.addEventListener('abort', () => over.abort(), { signal: over.signal });

@@ -1,4 +1,5 @@
 import type { Actor, CallCommand } from '../call-flow/events';
+import { databaseDown } from '../http/refusals';
 
 // What a request asks of the process that controls a phone system. Orders are plain JSON, to travel on the bus.
 
@@ -24,5 +25,17 @@ export interface CommandOrder {
 
 export type Order = DialOrder | CommandOrder;
 
-/** An order that has not begun by then is dropped, so that it cannot act long after its sender was refused. */
 export const orderPatienceMs = 10_000;
+
+/** Refuses an order that the database holds up. `assertInTime` keeps it from acting after its sender was refused. */
+export function withinPatience<Result>(work: (assertInTime: () => void) => Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    let refusal: Error | undefined;
+    const limit = setTimeout(() => reject((refusal = databaseDown())), orderPatienceMs);
+    work(() => {
+      if (refusal) throw refusal;
+    })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(limit));
+  });
+}

@@ -7,8 +7,7 @@ import type { CallHooks } from './hooks';
 import type { SaveStep } from './save-step';
 import type { Telephony } from './telephony';
 
-/** What the switchboard has in every process, in control or standing by. */
-export interface Parts {
+export interface Basics {
   processId: string;
   /** A pool that only calls use. */
   db: Database;
@@ -17,6 +16,10 @@ export interface Parts {
   log: Logger;
   telephony: Telephony;
   hooks: Set<CallHooks>;
+}
+
+/** What the switchboard has in every process, in control or standing by. */
+export interface Parts extends Basics {
   firms: Firms;
   saveStep: SaveStep;
 }

@@ -1,5 +1,6 @@
 import type { OrganisationEvent } from '@shared/contracts/events';
 import type { LiveCall } from '@shared/contracts/live-calls';
+import { outsideNumberOf } from '@shared/log/call-facts';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { isDeepStrictEqual } from 'node:util';
 import type { PoolClient } from 'pg';
@@ -7,13 +8,14 @@ import type { Call } from '../call-flow/call';
 import type { Step } from '../call-flow/events';
 import { hasEnded, recordingsOf, reservationsOf } from '../call-flow/holdings';
 import { liveCallOf, partsOf } from '../call-flow/views';
-import type { Database, Queries } from '../database/database';
+import type { Queries } from '../database/database';
+import { isDatabaseDown } from '../database/failures';
 import { notificationPayloads } from '../events/bus';
 import { organisationEvents } from '../events/topics';
 import { stateEvent } from '../records/member';
 import type { FirmCache, ReservationChange } from './firm-cache';
-import type { CallHooks } from './hooks';
 import { outlineOf } from './outline';
+import type { Basics, Persist } from './parts';
 import { writeStep, type StepWrite, type Written } from './step-statement';
 import { stepNews, type StepNews } from './topics';
 
@@ -56,12 +58,9 @@ const callEvent = (call: LiveCall, now: number): OrganisationEvent => ({
   call,
 });
 
-const outsidePartyOf = ({ direction, fromE164, toE164 }: Call) =>
-  ({ inbound: fromE164, outbound: toE164, internal: '' })[direction] || null;
-
 export type SaveStep = ReturnType<typeof createSaveStep>;
 
-export function createSaveStep({ db, hooks, processId }: { db: Database; hooks: Set<CallHooks>; processId: string }) {
+export function createSaveStep({ db, log, hooks, processId }: Basics) {
   const onConnection = new WeakMap<PoolClient, Queries>();
 
   function hookWork({ node, before, step: { call } }: StepToSave, { logRow, parts }: StepWrite) {
@@ -87,17 +86,28 @@ export function createSaveStep({ db, hooks, processId }: { db: Database; hooks: 
     const client = await db.$client.connect();
     const connection = onConnection.get(client) ?? drizzle(client, { casing: 'snake_case' });
     onConnection.set(client, connection);
-    return connection
-      .transaction(async (tx) => {
+    try {
+      const committed = await connection.transaction(async (tx) => {
         const written = await writeStep(client, write);
         if (written.outcome === 'saved') for (const run of work) await run(tx);
         return written;
-      })
-      .finally(() => client.release());
+      });
+      client.release();
+      return committed;
+    } catch (error) {
+      client.release(true);
+      if (isDatabaseDown(error)) throw error;
+      // A feature's fault must not leave a call unable to end.
+      log.error({ err: error, callId: write.step.call.id }, 'step saved without its hooks');
+      return writeStep(db.$client, write);
+    }
   }
 
   /** Saves all that a step changes, and tells devices and other servers, or does nothing at all. */
-  return async function saveStep(toSave: StepToSave): Promise<{ outcome: Written['outcome']; news: StepNews }> {
+  return async function saveStep(
+    toSave: StepToSave,
+    persist: Persist = (work) => work(),
+  ): Promise<{ outcome: Written['outcome']; news: StepNews }> {
     const { firm, node, now, before, step } = toSave;
     const { call, groupAnswer } = step;
     const { orgId } = call;
@@ -113,22 +123,25 @@ export function createSaveStep({ db, hooks, processId }: { db: Database; hooks: 
         .map(({ row }) => stateEvent(row, firm.setup().organisation.timezone, now)),
     ];
 
+    const write = {
+      step,
+      node,
+      now,
+      changes,
+      basedOnRevision: before?.revision ?? 0,
+      logRow: view && { ...view, outsideE164: outsideNumberOf(call) },
+      parts: hasEnded(call) ? partsOf(call) : [],
+      notifications: [
+        ...(events.length > 0 ? notificationPayloads(organisationEvents, { orgId, events }) : []),
+        ...(isNews ? notificationPayloads(stepNews, news) : []),
+      ],
+    };
+
     let written: Written | undefined;
     firm.claim(changes);
     try {
-      written = await writeWithHooks(toSave, {
-        step,
-        node,
-        now,
-        changes,
-        basedOnRevision: before?.revision ?? 0,
-        logRow: view && { ...view, outsideE164: outsidePartyOf(call) },
-        parts: hasEnded(call) ? partsOf(call) : [],
-        notifications: [
-          ...(events.length > 0 ? notificationPayloads(organisationEvents, { orgId, events }) : []),
-          ...(isNews ? notificationPayloads(stepNews, news) : []),
-        ],
-      });
+      written = await persist(() => writeWithHooks(toSave, write));
+      if (groupAnswer && written.outcome === 'saved') firm.noteGroupAnswer(groupAnswer);
       return { outcome: written.outcome, news };
     } finally {
       firm.settleClaims(changes, written?.rowVersions ?? {});

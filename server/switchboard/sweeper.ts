@@ -1,5 +1,5 @@
 import { liveCalls } from '@/drizzle/schema';
-import { isNull, lt } from 'drizzle-orm';
+import { and, isNull, lt, ne } from 'drizzle-orm';
 import { hasEnded } from '../call-flow/holdings';
 import { isDatabaseDown } from '../database/failures';
 import { isUncontrolled } from './node-lock';
@@ -12,7 +12,7 @@ const sweepEveryMs = 2000;
 const keepEndedMs = 60_000;
 
 /** Forgets ended calls, and closes those of a phone system that no server controls any more, to free their members. */
-export function startSweeper({ db, clock, log, firms, saveStep }: Parts) {
+export function startSweeper({ db, clock, log, telephony, firms, saveStep }: Parts) {
   let uncontrolledSince = new Map<string, number>();
   let sweeping: Promise<unknown> | undefined;
 
@@ -34,7 +34,7 @@ export function startSweeper({ db, clock, log, firms, saveStep }: Parts) {
     const nodes = await db
       .select({ node: liveCalls.node, uncontrolled: isUncontrolled(liveCalls.node) })
       .from(liveCalls)
-      .where(isNull(liveCalls.endedAt))
+      .where(and(isNull(liveCalls.endedAt), ne(liveCalls.node, telephony.node)))
       .groupBy(liveCalls.node);
     for (const { node } of nodes.filter(({ uncontrolled }) => uncontrolled)) {
       const since = earlier.get(node) ?? now;
