@@ -1,7 +1,7 @@
 import type { Background, HangUpReason, LineCommand, Sound } from '../call-flow/lines';
 import { path, unless, type AriClient } from './ari-client';
 import type { Bridge, Playback } from './ari-types';
-import { contexts, trunkEndpoint } from './names';
+import { codecs, contexts, trunkEndpoint } from './names';
 import { spellNumber } from './number-format';
 import { onceSettled, unlessExists, unlessGone, unlessMissing } from './outcomes';
 import type { Recordings } from './recordings';
@@ -73,6 +73,7 @@ export function createPerformer({ ari, recordings, numberFormat, soundUrl }: Par
             endpoint: `PJSIP/${spellNumber(command.to, numberFormat)}@${trunkEndpoint}`,
             callerId: spellNumber(command.callerId, numberFormat),
             timeout: Math.ceil(command.timeoutSec),
+            formats: codecs,
             context: contexts.dialled,
             extension: 's',
           }),

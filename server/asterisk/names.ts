@@ -2,6 +2,7 @@
 
 export const application = 'luuri';
 export const trunkEndpoint = 'trunk';
+export const codecs = 'alaw,ulaw';
 export const outageFamily = 'luuri-outage';
 
 export const contexts = {

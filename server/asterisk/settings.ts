@@ -47,7 +47,6 @@ export const configSettings = {
   SIP_PASSWORD: oneLine.optional(),
   SIP_REGISTER: z.stringbool('should be yes or no').default(true),
   SIP_PUBLIC_ADDRESS: host.optional(),
-  SIP_LOCAL_NETWORKS: networks.default(['10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16']),
   SIP_TLS_CERT: oneLine.optional(),
   SIP_TLS_KEY: oneLine.optional(),
   SIP_TLS_CA: oneLine.default('/etc/ssl/certs/ca-certificates.crt'),

@@ -6,6 +6,9 @@ export const registeredContact = 'luuri';
 const retrySec = 0.25;
 const outageRingSec = 60;
 
+/** Kamailio adds this header while it has another Asterisk to try. */
+const canFailOver = '${PJSIP_HEADER(read,X-Luuri-Failover)}';
+
 // Whatever the trunk sends goes through FILTER before it is used, since the dialplan substitutes text into commands.
 export const dialplan = `[general]
 static = yes
@@ -24,9 +27,10 @@ exten => ${registeredContact},1,Set(number=\${FILTER(+0-9,\${PJSIP_PARSE_URI(\${
 exten => _[+0-9]X.,1,Set(TIMEOUT(absolute)=${patienceSec})
  same => n,Ringing()
  same => n(offer),Stasis(${application},\${FILTER(a-zA-Z,\${PJSIP_HEADER(read,Privacy)})})
+ same => n,GotoIf(${canFailOver}?T,1)
  same => n,Wait(${retrySec})
  same => n,Goto(offer)
-exten => T,1,Goto(${contexts.outage},s,1)
+exten => T,1,GotoIf(${canFailOver}?${contexts.outage},s,refuse:${contexts.outage},s,1)
 
 ; Someone who picks up while the server restarts stays on the line until it is back.
 [${contexts.dialled}]

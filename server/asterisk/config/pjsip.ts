@@ -1,4 +1,4 @@
-import { contexts, trunkEndpoint } from '../names';
+import { codecs, contexts, trunkEndpoint } from '../names';
 import type { ConfigSettings } from '../settings';
 import { registeredContact } from './dialplan';
 import { section } from './section';
@@ -13,7 +13,6 @@ function transport(settings: ConfigSettings) {
     ...(settings.SIP_PUBLIC_ADDRESS && {
       external_signaling_address: settings.SIP_PUBLIC_ADDRESS,
       external_media_address: settings.SIP_PUBLIC_ADDRESS,
-      local_net: settings.SIP_LOCAL_NETWORKS,
     }),
     ...(settings.SIP_TRANSPORT === 'tls' && {
       method: 'tlsv1_2',
@@ -44,7 +43,7 @@ function endpoint(settings: ConfigSettings) {
       outbound_auth: settings.SIP_USERNAME && trunkEndpoint,
       outbound_proxy: proxy,
       from_domain: settings.SIP_USERNAME ? domain : settings.SIP_DOMAIN,
-      allow: '!all,alaw,ulaw',
+      allow: `!all,${codecs}`,
       dtmf_mode: 'auto',
       media_encryption: settings.SIP_SRTP ? 'sdes' : 'no',
       direct_media: false,

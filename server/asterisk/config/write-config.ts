@@ -19,9 +19,9 @@ function configFiles(settings: ConfigSettings, directory: string): Record<string
     'asterisk.conf':
       section('directories', { astetcdir: directory }) +
       // Without live_dangerously ARI may not call DB(), which holds the outage numbers.
-      section('options', { live_dangerously: true, maxfiles: 65536 }),
+      section('options', { live_dangerously: true }),
     'modules.conf': section('modules', { autoload: false, load: modules }),
-    'logger.conf': section('logfiles', { console: 'warning,error', 'messages.log': 'warning,error' }),
+    'logger.conf': section('logfiles', { console: 'warning,error' }),
     'http.conf': section('general', { enabled: true, bindaddr: hostname, bindport: port || 80 }),
     'ari.conf':
       section('general', { enabled: true, websocket_write_timeout: 1000 }) +

@@ -4,11 +4,13 @@ import { section } from '@/server/asterisk/config/section';
 import { configSettings } from '@/server/asterisk/settings';
 import { encodeWav } from '@/server/audio/wav';
 import { soundTones, tone } from '@/tests/scenarios/support/tones';
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { appendFile, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 import { z } from 'zod';
 import { reservePort } from './ports';
 import { startProgram } from './program';
@@ -91,6 +93,10 @@ export async function startAsterisk({ env: given, append = {}, realSounds }: Ast
     kill: () => program.kill(),
     /** Starts it again after `kill`, on the same ports and with the same stored state. */
     start,
+    /** Runs a command on Asterisk's console. */
+    async command(text: string) {
+      return (await promisify(execFile)('asterisk', ['-C', join(directory, 'asterisk.conf'), '-rx', text])).stdout;
+    },
     /** Every channel and bridge, those that the adapter hides included. */
     async leftovers() {
       const ids = async (resource: string) => (await ari.get<{ id: string }[]>(resource)).map(({ id }) => id);

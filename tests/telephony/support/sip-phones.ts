@@ -29,7 +29,8 @@ export async function startSipPhones(switchboardPort: () => number, options: Sip
       number: call.party,
       callerId: call.placedByParty ? null : userIn(call.invite.header('From')),
       status: () => call.state,
-      pickUp: async () => call.respond(200),
+      // Networks name who answered, which the switchboard must keep to itself.
+      pickUp: async () => call.respond(200, { 'P-Asserted-Identity': `<sip:${call.party}@${trunk.address}>` }),
       refuse: async () => call.respond(603),
       hangUp: async () => call.hangUp(),
       press: (keys: string, { holdMs }: { holdMs?: number } = {}) => call.media.press(keys, holdMs),
