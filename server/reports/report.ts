@@ -33,7 +33,7 @@ async function groupRows(db: Queries, firm: Firm, period: Period, inbound: Tally
 export async function reportOf(db: Queries, firm: Firm, period: Period): Promise<Report> {
   const before = periodBefore(period);
   const [tallies, previousTotals, hours, members] = await Promise.all([
-    tallyCalls(db, firm, period),
+    tallyCalls(db, firm, period, { inDetail: true }),
     periodTotals(db, firm, before),
     tallyHours(db, firm, period),
     tallyMembers(db, firm, period),

@@ -8,18 +8,20 @@ import { during, localHour, loggedCalls, type Firm } from '../log/local-time';
 
 const total = (column: Column) => sql`sum(${column})`.mapWith(Number);
 
-export function tallyCalls(db: Queries, firm: Firm, period: Period) {
-  const kind = {
-    direction: calls.direction,
-    outcome: calls.outcome,
-    missReason: calls.missReason,
-    groupId: calls.groupId,
-  };
+export function tallyCalls(db: Queries, firm: Firm, period: Period, { inDetail = false } = {}) {
+  const kind = { direction: calls.direction, outcome: calls.outcome };
+  const detail = { missReason: calls.missReason, groupId: calls.groupId };
   return db
-    .select({ ...kind, calls: count(), waitSec: total(calls.waitSec), talkSec: total(calls.talkSec) })
+    .select({
+      ...kind,
+      ...(inDetail ? detail : {}),
+      calls: count(),
+      waitSec: total(calls.waitSec),
+      talkSec: total(calls.talkSec),
+    })
     .from(calls)
     .where(loggedCalls(firm, period))
-    .groupBy(...Object.values(kind));
+    .groupBy(...Object.values(inDetail ? { ...kind, ...detail } : kind));
 }
 
 export type Tally = Awaited<ReturnType<typeof tallyCalls>>[number];
