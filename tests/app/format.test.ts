@@ -1,0 +1,27 @@
+import { createFormat } from '@/lib/format/format';
+import { expect, test } from 'vitest';
+
+const halfPastMidnight = () => Date.parse('2027-03-27T22:30:00Z');
+const [en, fi] = ['en', 'fi'].map((language) => createFormat(language, 'Europe/Helsinki', 'FI', halfPastMidnight));
+
+test("days and times are the organisation's, also across a clock change", () => {
+  expect(en.today()).toBe('2027-03-28');
+  expect(en.instant('2027-03-28', '08:00')).toBe('2027-03-28T05:00:00.000Z');
+  expect(['2027-03-27T21:59Z', '2027-03-27T22:00Z', '2027-05-03T05:00Z', '2026-12-31T10:00Z'].map(en.when)).toEqual([
+    'Yesterday 23:59',
+    '00:00',
+    '3 May 08:00',
+    '31 Dec 2026 12:00',
+  ]);
+});
+
+test('values follow the language', () => {
+  expect([fi.when('2027-03-29T05:05Z'), fi.dayHeading('2027-03-22')]).toEqual(['Huomenna 8.05', 'Maanantai 22.3.']);
+  expect([en.percent(80, 1), fi.percent(80, 1)]).toEqual(['80.0%', '80,0\u00a0%']);
+  expect([en.clock('24:00'), fi.list(['A', 'B', 'C'])]).toEqual(['24:00', 'A, B ja C']);
+});
+
+test('durations leave out what does not matter', () => {
+  expect([0, 59.6, 264, 3725].map(en.duration)).toEqual(['0 s', '1 min', '4 min 24 s', '1 h 2 min']);
+  expect([-2, 65, 3725].map(en.timer)).toEqual(['0:00', '1:05', '1:02:05']);
+});

@@ -1,0 +1,57 @@
+import { Root } from '@/app/root';
+import { startMemoryApi } from '@/dev/memory-api/memory-api';
+import { loadDevice } from '@/lib/device/load-device';
+import { createServices } from '@/lib/services';
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render } from '@testing-library/react-native';
+import { resetPhone } from './phone';
+
+/** The in-memory server of the running test. */
+export let server;
+const running = [];
+
+beforeEach(async () => {
+  // The app changes when the network speaks, which no act() can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.clearAllMocks();
+  resetPhone();
+  await AsyncStorage.clear();
+  server = await startMemoryApi();
+});
+
+afterEach(async () => {
+  jest.useRealTimers();
+  for (const { view, services } of running.splice(0)) {
+    view?.unmount();
+    await services.session.signOut();
+  }
+  await server.stop();
+});
+
+/** The app's services on the phone's own device modules, without any screen. */
+export async function startServices({ signedIn = true } = {}) {
+  const device = await loadDevice();
+  const { accessToken, refreshToken } = server.auth;
+  if (signedIn) await device.tokens.save({ email: server.records.me.email, accessToken, refreshToken });
+  const services = await createServices(server.url, device);
+  // A timer that waits to drop unused data would keep Jest from ending.
+  const defaults = services.queryClient.getDefaultOptions();
+  services.queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });
+  running.push({ services });
+  return services;
+}
+
+/** Starts the whole app. Any other option replaces the service of that name. */
+export async function openApp({ signedIn, ...replaced } = {}) {
+  const services = await startServices({ signedIn });
+  running.at(-1).view = render(<Root services={Promise.resolve({ ...services, ...replaced })} />);
+  return services;
+}
+
+/** Ends the app as the system would, leaving what it stored. */
+export function closeApp() {
+  const app = running.at(-1);
+  app.view.unmount();
+  app.view = null;
+}
