@@ -53,6 +53,7 @@ export function createLink(system: PhoneSystem, node: string) {
         if (newest === own) newest = exchange.listener = null;
       },
       isReachable: async () => running && linked,
+      isTrunkUp: async () => running && linked,
       perform: (command) =>
         request(() => {
           carryOut(system, command, soundUrl);

@@ -46,7 +46,10 @@ export function followEvents(ari: AriClient, listener: AriListener, log: Logger)
     socket.on('message', async (message) => {
       missedBeats = 0;
       try {
-        if (!stopped) await listener.received(JSON.parse(message.toString()) as AriEvent);
+        const event = JSON.parse(message.toString()) as AriEvent;
+        // Another server has connected, and this socket would never get an event again.
+        if (event.type === 'ApplicationReplaced') socket.terminate();
+        else if (!stopped) await listener.received(event);
       } catch (err) {
         log.error({ err }, 'An event from Asterisk was not handled');
       }

@@ -27,7 +27,7 @@ export type AriEvent =
   | { type: 'ChannelDtmfReceived'; channel: Channel; digit: string }
   | { type: 'PlaybackFinished'; playback: Playback }
   | { type: 'RecordingFinished' | 'RecordingFailed'; recording: { name: string } }
-  | { type: 'ChannelUserevent' };
+  | { type: 'ChannelUserevent' | 'ApplicationReplaced' };
 
 export const eventTypes: AriEvent['type'][] = [
   'StasisStart',
@@ -39,4 +39,5 @@ export const eventTypes: AriEvent['type'][] = [
   'RecordingFinished',
   'RecordingFailed',
   'ChannelUserevent',
+  'ApplicationReplaced',
 ];

@@ -8,7 +8,7 @@ import type { AriEvent, Channel } from './ari-types';
 import { arrivalOf, isCaller, isControlledCaller, takeSnapshot } from './channels';
 import { createPerformer, isPlaying } from './commands';
 import { lineEventOf } from './line-events';
-import { contexts, patienceSec } from './names';
+import { contexts, patienceSec, probeEndpoint } from './names';
 import { createOutageTable } from './outage-numbers';
 import { unlessGone, unlessMissing } from './outcomes';
 import { createRecordings } from './recordings';
@@ -63,6 +63,11 @@ export function createAsteriskTelephony(settings: AriSettings, log: Logger): Tel
       },
       disconnect: async () => stopFollowing?.(),
       isReachable: () => ari.get('/asterisk/ping').then(Boolean, () => false),
+      isTrunkUp: () =>
+        ari.get<{ state: string }>(`/endpoints/PJSIP/${probeEndpoint}`).then(
+          ({ state }) => state !== 'offline',
+          () => false,
+        ),
       perform: createPerformer({ ari, recordings, numberFormat, soundUrl }),
       async handBack(lineId) {
         await unlessGone(ari.post(path`/channels/${lineId}/continue`, { context: contexts.outage, extension: 's' }));

@@ -2,6 +2,8 @@
 
 export const application = 'luuri';
 export const trunkEndpoint = 'trunk';
+/** The trunk again, only to be pinged. Asterisk would stop dialling through an endpoint whose pings go unanswered. */
+export const probeEndpoint = 'trunk-probe';
 export const codecs = 'alaw,ulaw';
 export const outageFamily = 'luuri-outage';
 

@@ -36,6 +36,8 @@ export interface Telephony {
   disconnect(): Promise<void>;
   /** Works without `connect`, so that a standby can report its health. */
   isReachable(): Promise<boolean>;
+  /** Whether the phone system answers, and the operator answers it. Works without `connect`. */
+  isTrunkUp(): Promise<boolean>;
   /** Rejects when the command could not be carried out. */
   perform(command: LineCommand): Promise<void>;
   /** Gives up an unanswered caller, who then goes to the outage number or is refused, as when no server answers. */

@@ -12,7 +12,8 @@ import { userIn } from './support/sip/message';
 const account = { username: 'koivu', password: String.raw`s;e\;c=r>e[t] #"$--;` };
 const login = { SIP_USERNAME: account.username, SIP_PASSWORD: account.password };
 
-async function expectCallsBothWays({ phones, perform, answeredCaller, answeredMember }) {
+async function expectCallsBothWays({ phones, telephony, perform, answeredCaller, answeredMember }) {
+  await eventually(async () => expect(await telephony.isTrunkUp()).toBe(true), 30_000);
   const [x, a] = [await answeredCaller(), await answeredMember(anna)];
   await perform({ type: 'join_bridge', bridgeId: 'talk', lineIds: [x.lineId, a.lineId] });
   await expectTalking(x, a);
@@ -91,6 +92,13 @@ describe.concurrent('the trunk', () => {
     expect(callerId).toBe('35891234500');
     for (const part of [sip.invite.header('Via'), sip.invite.header('Contact'), sip.invite.body])
       expect(part).toContain('127.0.0.9');
+  });
+
+  test('is known to be down once it stops answering', async (context) => {
+    const { phones, telephony } = await startAdapter(context);
+    await eventually(async () => expect(await telephony.isTrunkUp()).toBe(true));
+    phones.trunk.close();
+    await eventually(async () => expect(await telephony.isTrunkUp()).toBe(false), 40_000);
   });
 
   test('is the only one that can call in', async (context) => {

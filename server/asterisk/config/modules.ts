@@ -8,7 +8,7 @@ export const modules = [
   ...family('res_pjsip', 'session pubsub sdp_rtp endpoint_identifier_ip caller_id rfc3326 header_funcs nat dtmf_info'),
   ...family('res_pjsip', 'authenticator_digest outbound_authenticator_digest outbound_registration dlg_options'),
   ...family('res_stasis', 'answer playback recording snoop'),
-  ...family('res_ari', 'model events applications asterisk channels bridges playbacks recordings'),
+  ...family('res_ari', 'model events applications asterisk endpoints channels bridges playbacks recordings'),
   ...family('chan', 'pjsip bridge_media'),
   ...family('bridge', 'simple softmix holding'),
   ...family('codec', 'alaw ulaw'),

@@ -1,4 +1,4 @@
-import { codecs, contexts, trunkEndpoint } from '../names';
+import { codecs, contexts, probeEndpoint, trunkEndpoint } from '../names';
 import type { ConfigSettings } from '../settings';
 import { registeredContact } from './dialplan';
 import { section } from './section';
@@ -66,6 +66,14 @@ function endpoint(settings: ConfigSettings) {
   ];
 }
 
+function probe(settings: ConfigSettings) {
+  const { uri, proxy } = routeTo(settings);
+  return [
+    section(probeEndpoint, { type: 'endpoint', transport: transportName, aors: probeEndpoint }),
+    section(probeEndpoint, { type: 'aor', contact: uri, outbound_proxy: proxy, qualify_frequency: 15 }),
+  ];
+}
+
 function account(settings: ConfigSettings) {
   const { SIP_USERNAME: username, SIP_PASSWORD: password } = settings;
   if (!username) return [];
@@ -100,8 +108,10 @@ export const pjsipConf = (settings: ConfigSettings) =>
       endpoint_identifier_order: 'ip',
       ignore_uri_user_options: true,
       keep_alive_interval: 30,
+      max_initial_qualify_time: 1,
     }),
     transport(settings),
     ...endpoint(settings),
+    ...probe(settings),
     ...account(settings),
   ].join('');

@@ -21,8 +21,8 @@ async function openDatagrams(host: string, receive: Receive) {
   const sendTo = (port: number) => (text: string) => open && socket.send(text, port, '127.0.0.1');
   socket.on('message', (data, sender) => receive(parseMessage(data.toString()), sendTo(sender.port)));
   function close() {
+    if (open) socket.close();
     open = false;
-    socket.close();
   }
   return { port: socket.address().port, sendTo, close };
 }

@@ -65,7 +65,7 @@ export async function startTrunk(voiceOf: (party: string) => number, options: Tr
     const { method, status, header } = message;
     if (dialogs.has(header('Call-ID'))) return (await dialogs.get(header('Call-ID'))).receive(message, reply);
     if (!method || status || method === 'ACK') return;
-    if (challenge && !challenge.isMetBy(message)) {
+    if (challenge && method !== 'OPTIONS' && !challenge.isMetBy(message)) {
       challenged.push(message);
       return reply(formatResponse(message, 401, challenge.header));
     }
