@@ -5,6 +5,12 @@ import type { RouteName, TabName } from '@/lib/navigation/routes';
 export const screens: Partial<Record<RouteName, ComponentType>> = {
   // Everyone
   // Administrators
+  Numbers: lazy(() => import('./admin/numbers-screen')),
+  Number: lazy(() => import('./admin/number-screen')),
+  Groups: lazy(() => import('./admin/groups-screen')),
+  Group: lazy(() => import('./admin/group-screen')),
+  Schedules: lazy(() => import('./admin/schedules-screen')),
+  Schedule: lazy(() => import('./admin/schedule-screen')),
 };
 
 /** They live for as long as a licensed member is signed in. */

@@ -6,6 +6,9 @@ import { id, name, version } from './fields';
 import { changesTo, resourceEndpoints } from './resource';
 import { targetType } from './targets';
 
+export const ringStrategies = ['simultaneous', 'in_order', 'round_robin'] as const;
+export const groupDefaults = { strategy: 'simultaneous', ringTimeoutSec: 20, waitSec: 0 } as const;
+
 const fields = {
   name,
   /** In ringing order. Members who have left are not listed, but get their place back when they join again. */
@@ -20,7 +23,7 @@ const fields = {
         sv: 'En medlem kan bara vara med i gruppen en gång.',
       }),
     ),
-  strategy: z.enum(['simultaneous', 'in_order', 'round_robin']),
+  strategy: z.enum(ringStrategies),
   ringTimeoutSec: z.int().min(10).max(60),
   /** How long a caller may wait while the members are in calls. */
   waitSec: z.int().min(0).max(limits.groupWaitSec),
@@ -40,9 +43,9 @@ export const groupEndpoints = {
       .object({
         ...fields,
         memberIds: fields.memberIds.default([]),
-        strategy: fields.strategy.default('simultaneous'),
-        ringTimeoutSec: fields.ringTimeoutSec.default(20),
-        waitSec: fields.waitSec.default(0),
+        strategy: fields.strategy.default(groupDefaults.strategy),
+        ringTimeoutSec: fields.ringTimeoutSec.default(groupDefaults.ringTimeoutSec),
+        waitSec: fields.waitSec.default(groupDefaults.waitSec),
       })
       .partial({ overflowTargetType: true, overflowTargetId: true }),
     update: changesTo(fields),

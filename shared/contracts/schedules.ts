@@ -38,22 +38,20 @@ const withoutLength = because(
   ['close'],
 );
 
-/** Day 0 is Sunday. A span that closes before it opens runs past midnight. */
-const weeklySpan = z
-  .object({ day: z.int().min(0).max(6), open: openingTime, close: timeOfDay })
-  .refine(hasLength, withoutLength);
+/** A span that closes before it opens runs past midnight. */
+const span = z.object({ open: openingTime, close: timeOfDay }).refine(hasLength, withoutLength);
+export const dayHours = z.array(span);
+
+/** Day 0 is Sunday. */
+const weeklySpan = span.safeExtend({ day: z.int().min(0).max(6) });
 export type WeeklySpan = z.infer<typeof weeklySpan>;
 export const weeklyHours = z.array(weeklySpan).max(limits.weeklySpans);
 
-/** Several for the same dates give them several spans. Where they overlap otherwise, the narrowest decides. */
-export const scheduleException = z
+export const exceptionDates = z
   .object({
     date: day,
     /** The last day of a range. */
     endDate: day.optional(),
-    closed: z.boolean(),
-    open: openingTime.optional(),
-    close: timeOfDay.optional(),
     name: line(limits.nameLength).optional(),
   })
   .refine(
@@ -66,7 +64,11 @@ export const scheduleException = z
       },
       ['endDate'],
     ),
-  )
+  );
+
+/** Several for the same dates give them several spans. Where they overlap otherwise, the narrowest decides. */
+const scheduleException = exceptionDates
+  .safeExtend({ closed: z.boolean(), open: openingTime.optional(), close: timeOfDay.optional() })
   .refine(({ closed, open }) => closed || open, because(required, ['open']))
   .refine(({ closed, close }) => closed || close, because(required, ['close']))
   .refine((exception) => exception.closed || hasLength(exception), withoutLength);

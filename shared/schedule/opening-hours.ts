@@ -10,8 +10,7 @@ const furthestLookMs = 2 * 366 * dayMs;
 
 export const lastDateOf = (exception: ScheduleException) => exception.endDate ?? exception.date;
 
-export const covers = (exception: ScheduleException, date: string) =>
-  exception.date <= date && date <= lastDateOf(exception);
+const covers = (exception: ScheduleException, date: string) => exception.date <= date && date <= lastDateOf(exception);
 
 /** The narrowest exceptions decide a date, so one day can be opened in a closed month or closed in summer hours. */
 function exceptionsOn({ exceptions }: OpeningHours, midnight: number): ScheduleException[] {
@@ -22,11 +21,16 @@ function exceptionsOn({ exceptions }: OpeningHours, midnight: number): ScheduleE
   return covering.filter((exception) => lengthOf(exception) === narrowest);
 }
 
+/** Null when one of them is a closure. */
+export const hoursOfExceptions = (exceptions: ScheduleException[]): Hours[] | null =>
+  exceptions.some(({ closed }) => closed)
+    ? null
+    : exceptions.map(({ open = '00:00', close = '24:00' }) => ({ open, close }));
+
 /** The hours that start on a day, or null when an exception closes it. */
 function hoursOn(schedule: OpeningHours, midnight: number): Hours[] | null {
   const exceptions = exceptionsOn(schedule, midnight);
-  if (exceptions.some(({ closed }) => closed)) return null;
-  if (exceptions.length > 0) return exceptions.map(({ open = '00:00', close = '24:00' }) => ({ open, close }));
+  if (exceptions.length > 0) return hoursOfExceptions(exceptions);
   const weekday = new Date(midnight).getUTCDay();
   return schedule.weekly.filter(({ day }) => day === weekday);
 }

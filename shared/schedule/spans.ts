@@ -25,3 +25,5 @@ export const spansWithinDay = (today: readonly Hours[], yesterday: readonly Hour
     ...yesterday.map(toMinuteSpan).map(({ to }) => ({ from: 0, to: to - dayMinutes })),
     ...today.map(toMinuteSpan).map(({ from, to }) => ({ from, to: Math.min(to, dayMinutes) })),
   ].filter(({ from, to }) => from < to);
+
+export const isWholeDay = (hours: Hours) => hours.open === '00:00' && toMinuteSpan(hours).to === dayMinutes;

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useReachability } from '@/components/routing/use-reachability';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { cn } from '@/components/ui/cn';
+import { FieldError } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useTexts } from '@/hooks/use-texts';
+import { groupTexts } from '@/locales/groups';
+import type { Member } from '@shared/contracts/members';
+import { MemberSheet } from './member-sheet';
+import { useDragOrder } from './use-drag-order';
+
+interface Props {
+  value: string[] | undefined;
+  onChange: (memberIds: string[]) => void;
+  error?: string;
+}
+
+/** A group's members in ringing order, which dragging and the arrow buttons both change. */
+export function MemberOrder({ value = [], onChange, error }: Props) {
+  const t = useTexts(groupTexts);
+  const reach = useReachability();
+  const [choosing, setChoosing] = useState(false);
+  // Anyone who was removed from the organisation meanwhile drops out here.
+  const { members } = reach.ofGroup({ memberIds: value });
+  const memberIds = members.map(({ id }) => id);
+
+  function move(from: number, to: number) {
+    const order = [...memberIds];
+    order.splice(to, 0, ...order.splice(from, 1));
+    onChange(order);
+  }
+  const dragOf = useDragOrder(members.length, move);
+
+  function row(member: Member, index: number) {
+    const { name } = member;
+    const { text, tone } = reach.ofMember(member);
+    const { lifted, offset, onLayout, gesture } = dragOf(index);
+    return (
+      <View
+        key={member.id}
+        role="listitem"
+        onLayout={onLayout}
+        style={{ transform: [{ translateY: offset }] }}
+        className={cn('flex-row items-center border-b border-border pr-1', lifted ? 'z-10 bg-raised' : 'bg-surface')}
+      >
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} className="min-w-14 flex-row items-center gap-1 self-stretch px-2 web:cursor-grab">
+            <Icon name="drag-indicator" tone="muted" />
+            <Text variant="name" tone="primary" tabular>
+              {index + 1}
+            </Text>
+          </View>
+        </GestureDetector>
+        <View className="flex-1 gap-1 py-2.5">
+          <Text variant="name" numberOfLines={1}>
+            {name}
+          </Text>
+          <Badge dot tone={tone} label={text} />
+        </View>
+        <IconButton
+          icon="arrow-upward"
+          label={t('moveUp', { name })}
+          disabled={index === 0}
+          onPress={() => move(index, index - 1)}
+        />
+        <IconButton
+          icon="arrow-downward"
+          label={t('moveDown', { name })}
+          disabled={index === members.length - 1}
+          onPress={() => move(index, index + 1)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View className="gap-1.5">
+      <Card className="overflow-hidden p-0">
+        {members.length > 0 ? (
+          <View role="list" aria-label={t('members')}>
+            {members.map(row)}
+          </View>
+        ) : (
+          <Text variant="detail" className="border-b border-border p-4 text-center">
+            {t('noMembers')}
+          </Text>
+        )}
+        <Button
+          variant="plain"
+          icon="person-add-alt"
+          label={t(members.length > 0 ? 'changeMembers' : 'addMembers')}
+          onPress={() => setChoosing(true)}
+        />
+      </Card>
+      <FieldError error={error} />
+      {choosing && <MemberSheet memberIds={memberIds} onChange={onChange} onClose={() => setChoosing(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { SearchedList } from '@/components/routing/searched-list';
+import { useReachability } from '@/components/routing/use-reachability';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { cn } from '@/components/ui/cn';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useTexts } from '@/hooks/use-texts';
+import { commonTexts } from '@/locales/common';
+import { groupTexts } from '@/locales/groups';
+import type { Member } from '@shared/contracts/members';
+
+interface Props {
+  memberIds: string[];
+  onChange: (memberIds: string[]) => void;
+  onClose: () => void;
+}
+
+/** Members are ticked in the order in which they will ring, and each tick shows that place. */
+export function MemberSheet({ memberIds, onChange, onClose }: Props) {
+  const t = useTexts(groupTexts);
+  const common = useTexts(commonTexts);
+  const reach = useReachability();
+
+  function row(member: Member) {
+    const place = memberIds.indexOf(member.id) + 1;
+    const { text, tone } = reach.ofMember(member);
+    return (
+      <Touchable
+        haptic
+        role="checkbox"
+        aria-checked={place > 0}
+        onPress={() => onChange(place > 0 ? memberIds.filter((id) => id !== member.id) : [...memberIds, member.id])}
+      >
+        <ListRow
+          title={member.name}
+          detail={text}
+          leading={<Avatar name={member.name} dot={tone} />}
+          trailing={
+            <View
+              className={cn(
+                'min-h-7 min-w-7 items-center justify-center rounded-full px-1',
+                place > 0 ? 'bg-primary-solid' : 'border-2 border-outline',
+              )}
+            >
+              <Text variant="label" tone="on-solid" tabular>
+                {place || ''}
+              </Text>
+            </View>
+          }
+        />
+      </Touchable>
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('members')}
+      size="tall"
+      scroll={false}
+      onClose={onClose}
+      footer={<Button label={common('done')} onPress={onClose} />}
+    >
+      <SearchedList items={reach.members} textOf={({ name, email }) => `${name} ${email}`} row={row} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { View } from 'react-native';
+import { Dropdown } from '@/components/ui/dropdown';
+import type { OptionLook } from '@/components/ui/dropdown-option';
+import type { FieldProps } from '@/components/ui/field';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { editorPages, useCreateInPlace } from '@/hooks/use-in-place';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useTexts } from '@/hooks/use-texts';
+import { targetTexts } from '@/locales/targets';
+import type { TargetType } from '@shared/contracts/targets';
+import type { ReferenceType } from '@shared/routing/references';
+import { useTargets } from './use-targets';
+
+interface Props<Type> extends FieldProps {
+  types?: readonly Type[];
+  value: string | null | undefined;
+  onChange: (target: { type: NoInfer<Type>; id: string }) => unknown;
+  /** Lets the field be left without a choice. */
+  none?: OptionLook & { onChoose: () => unknown };
+  /** The record being edited, which cannot lead to itself. */
+  exceptId?: string;
+}
+
+/** Chooses where a call goes. What is missing can be made on the spot, and what is chosen can be opened. */
+export function TargetField<Type extends ReferenceType = TargetType>(props: Props<Type>) {
+  const { types, value, onChange, none, exceptId, label, hint, error } = props;
+  const t = useTexts(targetTexts);
+  const navigate = useNavigate();
+  const createInPlace = useCreateInPlace();
+  const targets = useTargets(types);
+  const chosen = targets.find(value);
+
+  const options = [
+    ...(none ? [{ ...none, value: null }] : []),
+    ...targets.creatable.map(({ type, ...look }) => ({
+      ...look,
+      icon: 'add' as const,
+      value: type,
+      onChoose: () => createInPlace(type, (id) => onChange({ type, id })),
+    })),
+    ...targets.options
+      .filter(({ id }) => id !== exceptId)
+      .map(({ type, id, ...look }) => ({ ...look, value: id, onChoose: () => onChange({ type, id }) })),
+  ];
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-start gap-1">
+        <Dropdown<string | null>
+          label={label}
+          error={error}
+          options={options}
+          value={value ?? null}
+          onChange={(picked) => options.find((option) => option.value === picked)?.onChoose()}
+          className="flex-1"
+        />
+        {chosen && (
+          <IconButton
+            icon="edit"
+            tone="muted"
+            label={t('edit', { name: chosen.label })}
+            onPress={() => navigate.open(editorPages[chosen.type as ReferenceType], { id: chosen.id })}
+            className="-mr-1.5 mt-[27px]"
+          />
+        )}
+      </View>
+      {hint && !error ? <Text variant="detail">{hint}</Text> : null}
+    </View>
+  );
+}
+
+interface FormWithTarget<Role extends string> {
+  values: Partial<Record<`${Role}TargetId`, string | null>>;
+  set(name: `${Role}TargetType` | `${Role}TargetId`, value: string): void;
+  errorAt(name: string): string | undefined;
+}
+
+/** Binds a TargetField to a pair of fields such as `overflowTargetType` and `overflowTargetId`. */
+export const targetFieldOf = <Role extends string>(form: FormWithTarget<NoInfer<Role>>, role: Role) => ({
+  value: form.values[`${role}TargetId`],
+  error: form.errorAt(`${role}TargetId`),
+  onChange({ type, id }: { type: TargetType; id: string }) {
+    form.set(`${role}TargetType`, type);
+    form.set(`${role}TargetId`, id);
+  },
+});

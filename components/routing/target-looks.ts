@@ -1,0 +1,11 @@
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/components/ui/tones';
+import type { ReferenceType } from '@shared/routing/references';
+
+export const targetLooks: Record<ReferenceType, { icon: IconName; tone: Tone }> = {
+  member: { icon: 'person', tone: 'primary' },
+  group: { icon: 'groups', tone: 'success' },
+  menu: { icon: 'dialpad', tone: 'accent' },
+  message: { icon: 'graphic-eq', tone: 'warning' },
+  schedule: { icon: 'schedule', tone: 'muted' },
+};

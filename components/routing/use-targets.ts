@@ -1,0 +1,53 @@
+import { useHoursWording } from '@/components/schedules/use-hours-wording';
+import type { MadeInPlace } from '@/hooks/use-in-place';
+import { useResourceList } from '@/hooks/use-resource';
+import { useTexts } from '@/hooks/use-texts';
+import { targetTexts } from '@/locales/targets';
+import type { Named } from '@shared/contracts/fields';
+import type { TargetType } from '@shared/contracts/targets';
+import type { ReferenceType } from '@shared/routing/references';
+import { targetLooks } from './target-looks';
+import { useReachability } from './use-reachability';
+
+/** Members go last, since they are the many. */
+const everyTarget: readonly ReferenceType[] = ['group', 'menu', 'message', 'member'];
+
+/** What a call can be led to, each with its look and how it stands right now. */
+export function useTargets<Type extends ReferenceType = TargetType>(types = everyTarget as readonly Type[]) {
+  const t = useTexts(targetTexts);
+  const hours = useHoursWording();
+  const reach = useReachability();
+  const wanted = (type: ReferenceType) => ({ enabled: types.some((each) => each === type) });
+  const { data: groups = [] } = useResourceList('groups', wanted('group'));
+  const { data: menus = [] } = useResourceList('menus', wanted('menu'));
+  const { data: messages = [] } = useResourceList('messages', wanted('message'));
+  const { data: schedules = [] } = useResourceList('schedules', wanted('schedule'));
+
+  const described =
+    <Item extends Named>(items: Item[], factOf: (item: Item) => string) =>
+    (type: Type) =>
+      items.map((item) => ({
+        ...targetLooks[type as ReferenceType],
+        type,
+        id: item.id,
+        label: item.name,
+        detail: type === 'schedule' ? factOf(item) : `${t(type as ReferenceType)} · ${factOf(item)}`,
+      }));
+
+  const optionsOf = {
+    member: described(reach.members, (member) => reach.ofMember(member).text),
+    group: described(groups, (group) => reach.ofGroup(group).text),
+    menu: described(menus, (menu) => t('keys', { count: menu.options.length })),
+    message: described(messages, (message) => t(message.takesVoicemail ? 'takesVoicemail' : 'endsCall')),
+    schedule: described(schedules, (schedule) => hours.week(schedule.weekly)),
+  };
+  const options = types.flatMap((type) => optionsOf[type](type));
+
+  return {
+    options,
+    find: (id: string | null | undefined) => options.find((option) => option.id === id),
+    creatable: types
+      .filter((type): type is Type & MadeInPlace => type !== 'member')
+      .map((type) => ({ type, label: t(`new_${type as MadeInPlace}`), tone: targetLooks[type].tone })),
+  };
+}

@@ -1,0 +1,38 @@
+import { defineMemberService } from '@/lib/auth/member-scope';
+import { newId } from '@/lib/navigation/routes';
+import { useMemberService } from './use-member-service';
+import { useNavigate } from './use-navigate';
+
+export const editorPages = {
+  member: 'Member',
+  group: 'Group',
+  menu: 'Menu',
+  message: 'Message',
+  schedule: 'Schedule',
+} as const;
+
+export type MadeInPlace = Exclude<keyof typeof editorPages, 'member'>;
+
+/** The forms that wait for a new record, by the id of the page on which it is being made. */
+const waitingForms = defineMemberService(() => new Map<string, (id: string) => unknown>());
+
+/** Opens a new record's editor over the present form, which keeps its draft and gets the id once it is saved. */
+export function useCreateInPlace() {
+  const navigate = useNavigate();
+  const waiting = useMemberService(waitingForms);
+  return (type: MadeInPlace, onCreated: (id: string) => unknown) => {
+    // An id of its own lets a new menu's page open over another new menu's.
+    const pageId = `${newId}-${waiting.size + 1}`;
+    waiting.set(pageId, onCreated);
+    navigate.open(editorPages[type], { id: pageId });
+  };
+}
+
+/** The other end, for an editor's page. */
+export function useInPlacePage(pageId: string) {
+  const waiting = useMemberService(waitingForms);
+  return {
+    recordId: pageId.startsWith(newId) ? newId : pageId,
+    handBack: (id: string) => waiting.get(pageId)?.(id),
+  };
+}

@@ -1,0 +1,61 @@
+import { defineTexts } from '@/lib/i18n/define-texts';
+
+export const numberTexts = defineTexts({
+  title: { en: 'Numbers', fi: 'Numerot', sv: 'Nummer' },
+  newNumber: { en: 'New number', fi: 'Uusi numero', sv: 'Nytt nummer' },
+  emptyTitle: { en: 'No numbers yet', fi: 'Ei vielä numeroita', sv: 'Inga nummer än' },
+  emptyMessage: {
+    en: 'Add a number that your customers call, and choose who answers it.',
+    fi: 'Lisää numero, johon asiakkaasi soittavat, ja valitse, kuka siihen vastaa.',
+    sv: 'Lägg till ett nummer som kunderna ringer, och välj vem som svarar.',
+  },
+  addFirst: { en: 'Add your first number', fi: 'Lisää ensimmäinen numerosi', sv: 'Lägg till ditt första nummer' },
+  hint: {
+    en: 'Choose a number to see where its calls go.',
+    fi: 'Valitse numero, niin näet, minne sen puhelut ohjataan.',
+    sv: 'Välj ett nummer för att se vart samtalen går.',
+  },
+  phoneNumber: { en: 'Phone number', fi: 'Puhelinnumero', sv: 'Telefonnummer' },
+  prefixes: {
+    en: 'Your numbers start with %{prefixes}.',
+    fi: 'Numeronne alkavat näin: %{prefixes}.',
+    sv: 'Era nummer börjar med %{prefixes}.',
+  },
+  labelPlaceholder: { en: 'Main number', fi: 'Päänumero', sv: 'Huvudnummer' },
+  kind: { en: 'Kind of number', fi: 'Numeron tyyppi', sv: 'Typ av nummer' },
+  local: { en: 'Local', fi: 'Paikallisnumero', sv: 'Lokalnummer' },
+  business: { en: 'Business', fi: 'Yritysnumero', sv: 'Företagsnummer' },
+  routing: { en: 'Routing', fi: 'Ohjaus', sv: 'Styrning' },
+  entry: { en: 'Calls go to', fi: 'Puheluiden kohde', sv: 'Samtal går till' },
+  entryShort: { en: 'Calls go to', fi: 'Kohde', sv: 'Går till' },
+  closed: { en: 'When closed, calls go to', fi: 'Kohde suljettuna', sv: 'När det är stängt går samtal till' },
+  closedShort: { en: 'When closed', fi: 'Suljettuna', sv: 'Vid stängt' },
+  recording: { en: 'Recording', fi: 'Tallennus', sv: 'Inspelning' },
+  record: { en: 'Record calls', fi: 'Tallenna puhelut', sv: 'Spela in samtal' },
+  recordDetail: {
+    en: 'The other party hears an announcement first',
+    fi: 'Toinen osapuoli kuulee ensin ilmoituksen',
+    sv: 'Motparten hör först ett meddelande om det',
+  },
+  announcement: { en: 'Announcement', fi: 'Tallennusilmoitus', sv: 'Meddelande om inspelning' },
+  standardAnnouncement: { en: 'Standard announcement', fi: 'Vakioilmoitus', sv: 'Standardmeddelande' },
+  outgoing: { en: 'Outgoing calls', fi: 'Lähtevät puhelut', sv: 'Utgående samtal' },
+  display: { en: 'Allow as a display number', fi: 'Salli näkyväksi numeroksi', sv: 'Tillåt som visningsnummer' },
+  displayDetail: {
+    en: 'Members can show it to the people they call',
+    fi: 'Jäsenet voivat näyttää sen soittaessaan',
+    sv: 'Medlemmar kan visa det när de ringer',
+  },
+  routeMap: { en: 'Route map', fi: 'Reittikartta', sv: 'Samtalskarta' },
+  testCall: { en: 'Test call', fi: 'Testipuhelu', sv: 'Testsamtal' },
+  showsSaved: {
+    en: 'Your unsaved changes are not included',
+    fi: 'Tallentamattomat muutokset eivät ole mukana',
+    sv: 'Osparade ändringar är inte med',
+  },
+  deleteMessage: {
+    en: 'Calls to %{number} will no longer be taken. Its past calls stay in the log.',
+    fi: 'Numeroon %{number} ei enää oteta vastaan puheluita. Aiemmat puhelut säilyvät lokissa.',
+    sv: 'Samtal till %{number} tas inte längre emot. Tidigare samtal finns kvar i loggen.',
+  },
+});

@@ -1,0 +1,31 @@
+import { defineTexts } from '@/lib/i18n/define-texts';
+
+export const targetTexts = defineTexts({
+  member: { en: 'Member', fi: 'Jäsen', sv: 'Medlem' },
+  group: { en: 'Group', fi: 'Ryhmä', sv: 'Grupp' },
+  menu: { en: 'Voice menu', fi: 'Äänivalikko', sv: 'Talmeny' },
+  message: { en: 'Voice message', fi: 'Tiedote', sv: 'Talmeddelande' },
+  schedule: { en: 'Schedule', fi: 'Aukioloajat', sv: 'Öppettider' },
+  new_group: { en: 'New group', fi: 'Uusi ryhmä', sv: 'Ny grupp' },
+  new_menu: { en: 'New voice menu', fi: 'Uusi äänivalikko', sv: 'Ny talmeny' },
+  new_message: { en: 'New voice message', fi: 'Uusi tiedote', sv: 'Nytt talmeddelande' },
+  new_schedule: { en: 'New schedule', fi: 'Uudet aukioloajat', sv: 'Nya öppettider' },
+  edit: { en: 'Edit %{name}', fi: 'Muokkaa: %{name}', sv: 'Redigera %{name}' },
+  available: {
+    en: '%{available} of %{all} available',
+    fi: '%{available}/%{all} tavoitettavissa',
+    sv: '%{available} av %{all} tillgängliga',
+  },
+  isAvailable: { en: 'Available', fi: 'Tavoitettavissa', sv: 'Tillgänglig' },
+  notAvailable: { en: 'Not available', fi: 'Ei tavoitettavissa', sv: 'Inte tillgänglig' },
+  noMembers: { en: 'No members', fi: 'Ei jäseniä', sv: 'Inga medlemmar' },
+  noLicence: { en: 'No licence', fi: 'Ei lisenssiä', sv: 'Ingen licens' },
+  noMobile: { en: 'No mobile number', fi: 'Ei matkapuhelinnumeroa', sv: 'Inget mobilnummer' },
+  keys: {
+    en: { one: '1 key', other: '%{count} keys' },
+    fi: { one: '1 valinta', other: '%{count} valintaa' },
+    sv: { one: '1 val', other: '%{count} val' },
+  },
+  takesVoicemail: { en: 'takes voicemail', fi: 'voi jättää viestin', sv: 'tar emot meddelande' },
+  endsCall: { en: 'ends the call', fi: 'päättää puhelun', sv: 'avslutar samtalet' },
+});
