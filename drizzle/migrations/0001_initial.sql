@@ -171,8 +171,9 @@ CREATE TABLE "members" (
 	"chosen_state" "chosen_state" DEFAULT 'available' NOT NULL,
 	"state_until" timestamp (3) with time zone,
 	"state_note" text,
-	"state_changed_at" timestamp (3) with time zone NOT NULL,
+	"state_changed_at" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
 	"state_set_by_id" uuid,
+	"state_due_at" timestamp (3) with time zone,
 	"state_revision" integer DEFAULT 0 NOT NULL,
 	"reserved_call_id" uuid,
 	"in_call" boolean DEFAULT false NOT NULL,
@@ -335,6 +336,7 @@ CREATE INDEX "recordings_by_age" ON "recordings" USING btree ("org_id","started_
 CREATE UNIQUE INDEX "licences_member" ON "licences" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "licences_org" ON "licences" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_email" ON "members" USING btree ("email") WHERE "members"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "members_state_due" ON "members" USING btree ("state_due_at");--> statement-breakpoint
 CREATE INDEX "members_org" ON "members" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "groups_org" ON "groups" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "menus_org" ON "menus" USING btree ("org_id");--> statement-breakpoint

@@ -27,8 +27,13 @@ export const members = pgTable(
     chosenState: chosenState().notNull().default('available'),
     stateUntil: moment(),
     stateNote: text(),
-    stateChangedAt: moment().notNull(),
+    /** The start of 1970 until the first choice. */
+    stateChangedAt: moment()
+      .notNull()
+      .default(sql`'epoch'`),
     stateSetById: uuid(),
+    /** When the return time passes or the working hours turn, and devices must be told. */
+    stateDueAt: moment(),
     stateRevision: integer().notNull().default(0),
     /** The one call that is ringing this member or that they are in. */
     reservedCallId: uuid(),
@@ -42,6 +47,7 @@ export const members = pgTable(
     uniqueIndex('members_email')
       .on(table.email)
       .where(sql`${table.removedAt} is null`),
+    index('members_state_due').on(table.stateDueAt),
     index('members_org').on(table.orgId),
     isE164('members_mobile_number', table.mobileNumber),
   ],
