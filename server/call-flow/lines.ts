@@ -26,8 +26,8 @@ export type LineCommand =
   /** Goes on until stopped. The line is answered and outside any bridge. */
   | { type: 'start_background'; lineId: string; background: Background }
   | { type: 'stop_background'; lineId: string; background: Background }
-  /** Makes the bridge if it does not exist. */
-  | { type: 'join_bridge'; bridgeId: string; lineIds: string[] }
+  /** Makes the bridge if it does not exist. `recorded` says that a line in it will be recorded. */
+  | { type: 'join_bridge'; bridgeId: string; lineIds: string[]; recorded?: boolean }
   | { type: 'leave_bridge'; bridgeId: string; lineId: string }
   | { type: 'destroy_bridge'; bridgeId: string }
   /** Silences what the line's party says. */

@@ -46,7 +46,8 @@ function* startHearing(call: Call, lineId: string, hears: Hearing): Generator<Li
   if (typeof hears !== 'string') yield { type: 'play', lineId, playbackId: hears.id, sounds: hears.sounds };
   else if (lineId === call.unansweredLineId) yield { type: 'signal_ringing', lineId };
   else if (hears === 'music' || hears === 'ringback') yield { type: 'start_background', lineId, background: hears };
-  else if (hears === 'conversation' && bridgeId) yield { type: 'join_bridge', bridgeId, lineIds: [lineId] };
+  else if (hears === 'conversation' && bridgeId)
+    yield { type: 'join_bridge', bridgeId, lineIds: [lineId], recorded: call.mayRecord };
 }
 
 function* stopHearing(call: Call, lineId: string, hears: Hearing): Generator<LineCommand> {
