@@ -39,6 +39,7 @@ const config: ExpoConfig = {
   android: {
     package: identifier,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
@@ -53,6 +54,8 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: palettes.light.primary },
+  // Pushes need the publisher's own Expo project and, on Android, its Firebase file. The app works without them.
+  extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-asset',

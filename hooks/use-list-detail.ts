@@ -1,5 +1,5 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { PageName, PageParams } from '@/lib/navigation/routes';
 import { useMemberService } from './use-member-service';
 import { useNavigate } from './use-navigate';
@@ -18,8 +18,13 @@ export function useListDetail(page: DetailPage) {
   const forms = useMemberService(openForms);
   const confirmDiscard = useConfirmDiscard();
 
+  // Kept out of `open`, which would otherwise change with every choice and redraw all the rows.
+  const present = useRef(params?.selected);
+  useEffect(() => void (present.current = params?.selected), [params?.selected]);
+
   const select = useCallback(
     async (selected: string | undefined) => {
+      if (selected === present.current) return;
       const dirty = [...forms].some((form) => form.routeKey === key && form.isDirty());
       if (!dirty || (await confirmDiscard())) setParams({ selected });
     },

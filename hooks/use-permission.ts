@@ -11,7 +11,7 @@ export function usePermission(kind: 'contacts' | 'push' | 'microphone') {
   const { data: state = 'undetermined' } = useQuery({
     queryKey: ['permission', kind],
     queryFn: () => device[kind].permission(),
-    staleTime: 0,
+    staleTime: Infinity,
     meta: { persist: false },
   });
 

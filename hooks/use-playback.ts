@@ -40,8 +40,8 @@ export function usePlayback({ uri, durationSec: statedSec, autoPlay, onPlay }: P
 
   useEffect(() => {
     if (startSec === null) return;
-    const subscription = player.addListener('playbackStatusUpdate', ({ isLoaded }) => {
-      if (!isLoaded) return;
+    const subscription = player.addListener('playbackStatusUpdate', ({ duration }) => {
+      if (!duration) return;
       setStartSec(null);
       void player.seekTo(startSec);
     });
@@ -64,7 +64,8 @@ export function usePlayback({ uri, durationSec: statedSec, autoPlay, onPlay }: P
     durationSec,
     speed,
     toggle: () => (playing ? player.pause() : play()),
-    seek: (seconds: number) => (status.isLoaded ? void player.seekTo(seconds) : setStartSec(seconds)),
+    seek: (seconds: number) =>
+      loadedUri.current && status.duration ? void player.seekTo(seconds) : setStartSec(seconds),
     nextSpeed() {
       const next = speeds[speeds.indexOf(speed) + 1] ?? 1;
       setSpeed(next);

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '@/components/ui/cn';
 import { Logo } from '@/components/ui/logo';
@@ -37,6 +37,17 @@ function Brand({ size }: { size: number }) {
   );
 }
 
+function SmallBrand() {
+  return (
+    <View className="flex-row items-center gap-3 py-5">
+      <Logo inverted size={44} />
+      <Text variant="display" tone="on-solid">
+        Luuri
+      </Text>
+    </View>
+  );
+}
+
 interface Props {
   title: string;
   message: string;
@@ -47,6 +58,7 @@ interface Props {
 export function BrandLayout({ title, message, children }: Props) {
   const wide = useWide();
   const insets = useSafeAreaInsets();
+  const short = useWindowDimensions().height < 700;
   const typing = useKeyboardShown();
   return (
     <ScrollView role="main" bounces={false} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
@@ -56,7 +68,7 @@ export function BrandLayout({ title, message, children }: Props) {
           className={cn('min-h-6 items-center justify-center', wide ? 'flex-1' : 'grow')}
           style={{ paddingTop: insets.top }}
         >
-          {(wide || !typing) && <Brand size={wide ? 104 : 72} />}
+          {wide || !(typing || short) ? <Brand size={wide ? 104 : 72} /> : <SmallBrand />}
         </View>
         <View
           className={cn('justify-center bg-background', wide ? 'flex-1' : 'rounded-t-[28px]')}

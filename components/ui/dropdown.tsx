@@ -4,6 +4,7 @@ import { Dropdown as ElementDropdown, type IDropdownRef } from 'react-native-ele
 import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
 import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
 import { commonTexts } from '@/locales/common';
 import { matchesSearch } from '@shared/search-text';
 import { cn } from './cn';
@@ -14,6 +15,7 @@ import { SearchField } from './search-field';
 import { Text } from './text';
 import { ThemeScope, useColors, useScheme } from './theme-scope';
 import { Touchable } from './touchable';
+import { useListboxKeys } from './use-listbox-keys';
 
 interface Props<Value> extends FieldProps {
   options: readonly (OptionLook & { value: Value })[];
@@ -32,6 +34,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
   const scheme = useScheme();
   const colors = useColors();
   const window = useWindowDimensions();
+  const wide = useWide();
   const typing = useKeyboardShown();
   const { feedback } = useServices();
   const listId = useId();
@@ -41,6 +44,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
   const [upwards, setUpwards] = useState(false);
   const [search, setSearch] = useState('');
 
+  useListboxKeys(listId, open);
   useEffect(() => list.current?.[open ? 'open' : 'close'](), [open]);
   // It gives way to a sheet that opens by itself, as an incoming call does.
   useEffect(
@@ -55,6 +59,13 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
     setOpen(true);
   }
 
+  function hide() {
+    setOpen(false);
+    // The search field takes the focus before the list can note where it came from.
+    if (open && Platform.OS === 'web')
+      requestAnimationFrame(() => document.activeElement === document.body && button.current?.focus());
+  }
+
   const chosen = options.find((option) => option.value === value);
   const rows = (open ? options : [])
     .filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, search))
@@ -62,7 +73,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
       ...option,
       chosen: option === chosen,
       choose() {
-        setOpen(false);
+        hide();
         onChange(option.value);
       },
     }));
@@ -79,7 +90,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
             valueField="label"
             placeholder=""
             onChange={(row: OptionRow) => row.choose()}
-            onBlur={() => setOpen(false)}
+            onBlur={hide}
             dropdownPosition={upwards && !typing ? 'top' : 'auto'}
             inverted={false}
             autoScroll={false}
@@ -87,7 +98,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
             renderRightIcon={() => null}
             renderInputSearch={() => (
               <ThemeScope scheme={scheme} className="flex-none gap-2 p-2">
-                <SearchField label={t('search')} value={search} onChange={setSearch} />
+                <SearchField label={t('search')} value={search} onChange={setSearch} autoFocus={wide} />
                 {rows.length === 0 && (
                   <Text variant="detail" className="p-2 text-center">
                     {t('noMatches')}

@@ -7,9 +7,10 @@ import { Backdrop } from './backdrop';
 import { cn } from './cn';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
-import { SlidingPanel, type SheetSize } from './sliding-panel';
+import type { SheetSize } from './sliding-panel';
 import { Text } from './text';
 import { useScheme } from './theme-scope';
+import { useSlidingPanel } from './use-sliding-panel';
 
 interface Props {
   title: string;
@@ -27,13 +28,15 @@ interface Props {
 export function Sheet({ title, onClose, size = 'fit', scroll = size !== 'full', dark, footer, children }: Props) {
   const t = useTexts(commonTexts);
   const scheme = useScheme();
-  const centred = useWide() && size !== 'full';
+  const { SlidingPanel } = useSlidingPanel();
+  const full = size === 'full';
+  const centred = (useWide() && !full) || !SlidingPanel;
   const close = () => void onClose();
   const backdrop = <Backdrop onPress={close} />;
 
   const content = (
     <>
-      {size !== 'full' && (
+      {!full && (
         <View className={cn('flex-row items-center gap-2 border-b border-border pb-1.5 pl-5 pr-2', centred && 'py-2')}>
           <Text variant="heading" level={2} numberOfLines={2} className="flex-1">
             {title}
@@ -55,11 +58,12 @@ export function Sheet({ title, onClose, size = 'fit', scroll = size !== 'full', 
   return (
     <Overlay label={title} scheme={dark ? 'call' : scheme} onRequestClose={close}>
       {centred ? (
-        <View className="flex-1 items-center justify-center p-8">
+        <View className={cn('flex-1 items-center justify-center', !full && 'px-3 py-8')}>
           {backdrop}
           <View
             className={cn(
-              'max-h-full w-[520px] overflow-hidden rounded-3xl border border-border bg-background',
+              'max-h-full w-full overflow-hidden bg-background',
+              full ? 'flex-1' : 'max-w-[520px] rounded-3xl border border-border',
               size === 'tall' && 'h-[720px]',
             )}
           >

@@ -12,7 +12,10 @@ const motion = { duration: 200 };
 
 function Handle() {
   return (
-    <View style={{ height: handleHeight + 1 }} className="-mb-px items-center rounded-t-3xl bg-background pt-2">
+    <View
+      style={{ height: handleHeight + 1 }}
+      className="-mb-px items-center rounded-t-[20px] border-t border-outline/60 bg-background pt-2"
+    >
       <View className="h-1 w-10 rounded-full bg-outline" />
     </View>
   );

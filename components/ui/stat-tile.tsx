@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function StatTile({ label, value, icon, tone, change, onPress }: Props) {
+  const cramped = useWindowDimensions().width < 380 && String(value).length > 8;
   return (
     <Card onPress={onPress} className="grow gap-0.5">
       {icon && (
@@ -24,7 +25,7 @@ export function StatTile({ label, value, icon, tone, change, onPress }: Props) {
           {onPress && <Icon name="chevron-right" tone="muted" size={18} />}
         </View>
       )}
-      <Text variant="figure" tabular>
+      <Text variant="figure" tabular className={cramped ? 'text-[18px] leading-[30px]' : undefined}>
         {value}
       </Text>
       <Text variant="caption">{label}</Text>
