@@ -39,6 +39,18 @@ export function createCompanyNumbers(parts: Parts, changed: () => void) {
     changed();
   }
 
+  /** Finds the number however the trunk spells it. A national spelling that fits two countries finds none. */
+  async function lookUp(spelled: string) {
+    const { byE164, countries } = await current();
+    const international = byE164.get(dialledDigits(spelled).replace(/^(\+|00)?/, '+'));
+    if (international) return international;
+    const national = [...countries].flatMap((country) => {
+      const number = byE164.get(readPhoneNumber(spelled, country).e164 ?? '');
+      return number ?? [];
+    });
+    return new Set(national).size === 1 ? national[0] : undefined;
+  }
+
   const listeners = [
     bus.listen(organisationEvents, ({ events }) => {
       if (events.some((event) => event.type === 'setup' && ['numbers', 'organisation'].includes(event.resource)))
@@ -48,18 +60,8 @@ export function createCompanyNumbers(parts: Parts, changed: () => void) {
   ];
 
   return {
-    /** Finds the number however the trunk spells it. A national spelling that fits two countries finds none. */
-    async find(spelled: string) {
-      await bus.caughtUp();
-      const { byE164, countries } = await current();
-      const international = byE164.get(dialledDigits(spelled).replace(/^(\+|00)?/, '+'));
-      if (international) return international;
-      const national = [...countries].flatMap((country) => {
-        const number = byE164.get(readPhoneNumber(spelled, country).e164 ?? '');
-        return number ?? [];
-      });
-      return new Set(national).size === 1 ? national[0] : undefined;
-    },
+    /** What is found may just have been deleted, which the call's first step sees. What is not found does not exist. */
+    find: async (spelled: string) => (await lookUp(spelled)) ?? bus.caughtUp().then(() => lookUp(spelled)),
     sendOutageNumbers: () =>
       oneAtATime(async () => {
         if (oneAtATime.pendingCount > 0) return;

@@ -34,7 +34,7 @@ export function createNewCalls(context: RunnerContext, numbers: CompanyNumbers) 
     if (!dialled) return 'unknown_number';
     const { orgId } = dialled;
     const fromE164 = readCaller(arrival, dialled);
-    if (board.isOwnLeg(orgId, fromE164)) return 'busy';
+    let refusal: HangUpReason | undefined;
 
     const hadRoom = await withRoom(runner, orgId, async () => {
       const known = await persist(() => identify(db, orgId, fromE164));
@@ -43,13 +43,15 @@ export function createNewCalls(context: RunnerContext, numbers: CompanyNumbers) 
         orgId,
         (facts) => {
           const number = facts.setup.numbers.get(dialled.id);
-          return number ? receiveCall({ ...incoming, number }, facts) : null;
+          if (number?.e164 !== dialled.e164) refusal = 'unknown_number';
+          else if (board.isOwnLeg(orgId, fromE164)) refusal = 'busy';
+          else return receiveCall({ ...incoming, number }, facts);
+          return null;
         },
         at,
       );
     });
-    if (!hadRoom) return 'congestion';
-    return runner.call ? undefined : 'unknown_number';
+    return hadRoom ? refusal : 'congestion';
   }
 
   return {
