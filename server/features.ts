@@ -5,6 +5,8 @@ import { callRoutes } from './calls/routes';
 import { groupRoutes } from './groups/routes';
 import { contactImportRoutes } from './contacts/import/routes';
 import { contactRoutes } from './contacts/routes';
+import { dueStates } from './availability/due-states';
+import { availabilityRoutes } from './availability/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
 import { licenceRoutes } from './licences/routes';
@@ -15,6 +17,7 @@ import { menuRoutes } from './menus/routes';
 import { messageFileCleanUp } from './messages/message-files';
 import { messageRoutes } from './messages/routes';
 import { numberRoutes } from './numbers/routes';
+import { memberRoutes } from './members/routes';
 import { organisationRoutes } from './organisations/routes';
 import { ringPushes } from './push/ring-pushes';
 import { recordingCollector } from './recordings/collector';
@@ -36,6 +39,8 @@ export const featureRoutes = (services: Services): Route[] => [
   ...auditRoutes(services),
   ...contactRoutes(services),
   ...contactImportRoutes(services),
+  ...availabilityRoutes(services),
+  ...memberRoutes(services),
   ...healthRoutes(services),
   ...licenceRoutes(services),
   ...organisationRoutes(services),
@@ -52,6 +57,7 @@ type Job = (services: Services) => () => unknown;
 
 export const featureJobs: Job[] = [
   // Every server process runs each of these.
+  dueStates,
   ringPushes,
   messageFileCleanUp,
   callLogging,

@@ -2,6 +2,7 @@
 export const limits = {
   nameLength: 100,
   stateNoteLength: 120,
+  returnTimeYears: 3,
   transferNoteLength: 200,
   callNoteLength: 2000,
   messageTextLength: 2000,

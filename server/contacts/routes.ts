@@ -1,21 +1,25 @@
 import { contacts } from '@/drizzle/schema';
+import { contactSearchTerms } from '@shared/contact-search';
 import { contactEndpoints, type Contact } from '@shared/contracts/contacts';
 import { id as idField } from '@shared/contracts/fields';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, like } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../database/database';
+import { containing } from '../database/like';
 import { found } from '../http/refusals';
 import { route } from '../http/route';
 import { toE164 } from '../phone/allowed-number';
 import type { Services } from '../services';
 import { assertVersion, changesIn } from '../setup/edits';
-import { matchingContacts } from './search';
 import { changeContacts, contactPage, saveContacts } from './store';
 
 const idLength = 36;
 
 const toContact = ({ searchText: _searchText, ...contact }: typeof contacts.$inferSelect): Contact => contact;
 const one = (orgId: string, id: string) => and(eq(contacts.orgId, orgId), eq(contacts.id, id));
+
+const matchingContacts = (search: string) =>
+  and(...contactSearchTerms(search).map((term) => like(contacts.searchText, containing(term))));
 
 async function findContact(db: Queries, orgId: string, id: string) {
   const [row] = await db.select().from(contacts).where(one(orgId, id));

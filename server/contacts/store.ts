@@ -1,11 +1,12 @@
 import { contactNumbers, contacts } from '@/drizzle/schema';
 import type { AuditEntry } from '@shared/contracts/audit';
 import type { Contact } from '@shared/contracts/contacts';
-import { searchText } from '@shared/search-text';
+import { contactSearchText } from '@shared/contact-search';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { publish } from '../events/topics';
 import type { Actor } from '../http/route';
+import { renameLoggedCallers } from '../log/caller-names';
 import type { Services } from '../services';
 import { audit } from '../setup/change-setup';
 
@@ -41,7 +42,7 @@ export async function* allContacts(db: Queries, orgId: string): AsyncGenerator<S
 export async function saveContacts(tx: Queries, orgId: string, saved: StoredContact[]): Promise<void> {
   const rows = saved.map((contact) => ({
     ...contact,
-    search_text: searchText([contact.name, contact.company ?? [], contact.numbers].flat().join(' ')),
+    search_text: contactSearchText(contact),
   }));
   // One JSON parameter instead of thousands keeps a large import from tying up the process.
   await tx.execute(sql`
@@ -82,6 +83,7 @@ export function changeContacts<Result>(
     return change({
       tx,
       async record(entry, numbers) {
+        await renameLoggedCallers(tx, actor.orgId, numbers);
         const now = clock.now();
         await audit(tx, actor, now, { ...entry, subjectType: 'contact' });
         await publish(tx, actor.orgId, {

@@ -50,6 +50,18 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
   let reconnect: NodeJS.Timeout | undefined;
   let closed = false;
 
+  let lastTrip: Promise<unknown> = Promise.resolve();
+  let nextTrip: Promise<unknown> | undefined;
+
+  // PostgreSQL sends waiting notifications before it answers a query. Those who ask during one share the next.
+  function caughtUp() {
+    const start = () => {
+      nextTrip = undefined;
+      return client.query('');
+    };
+    return (nextTrip ??= lastTrip = lastTrip.then(start, start));
+  }
+
   function deliver(topic: string, message: unknown) {
     if (closed) return;
     handlers.get(topic)?.forEach(async (handle) => {
@@ -80,7 +92,7 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
     client = connection;
 
     // A connection that only listens would never notice that its server is gone.
-    const probe = setInterval(() => connection.query('').catch(() => connection.end()), probeMs);
+    const probe = setInterval(() => caughtUp().catch(() => connection.end()), probeMs);
     connection.once('end', () => {
       clearInterval(probe);
       connectLater();
@@ -99,8 +111,7 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
       handlers.set(name, forTopic.add(handle));
       return () => forTopic.delete(handle);
     },
-    // PostgreSQL sends waiting notifications before it answers a query.
-    caughtUp: () => client.query(''),
+    caughtUp,
     async close() {
       closed = true;
       clearTimeout(reconnect);

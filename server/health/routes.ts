@@ -22,4 +22,9 @@ export const healthRoutes = ({ db, telephony }: Services) => [
     response.status(503);
     return { database, asterisk, code: 'unhealthy', message: `No answer from ${silent.join(' or ')}.` };
   }),
+
+  route(healthEndpoints.lines, async () => {
+    if ((await statusOf(telephony.isReachable())) === 'down') return { state: 'phone_system_down' as const };
+    return { state: (await statusOf(telephony.isTrunkUp())) === 'up' ? ('up' as const) : ('trunk_down' as const) };
+  }),
 ];

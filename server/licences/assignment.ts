@@ -1,6 +1,6 @@
 import { licences, members, type LicenceRow } from '@/drizzle/schema';
 import type { Named } from '@shared/contracts/fields';
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { isLicensed } from '../records/licence';
 import type { SetupChange } from '../setup/change-setup';
 import { lastAdministrator, noFreeLicence } from './refusals';
@@ -21,6 +21,10 @@ export async function handOver(change: SetupChange, member: Named, licenceId: st
       .update(licences)
       .set({ memberId: member.id })
       .where(and(ours, eq(licences.id, licenceId)));
+  await tx
+    .update(members)
+    .set({ version: sql`${members.version} + 1` })
+    .where(and(eq(members.orgId, organisation.id), eq(members.id, member.id)));
   await change.audit({
     action: licenceId ? 'assigned' : 'unassigned',
     subjectType: 'licence',

@@ -34,7 +34,6 @@ export async function createOrganisation(db: Queries, now: number, details: NewO
       email: adminEmail,
       name: adminName,
       role: 'admin',
-      stateChangedAt: at,
       updatedAt: at,
     });
     await tx

@@ -2,6 +2,7 @@ import { messages, organisations, type OrganisationRow } from '@/drizzle/schema'
 import { organisationEndpoints } from '@shared/contracts/organisation';
 import type { Language } from '@shared/language';
 import { and, eq, isNull } from 'drizzle-orm';
+import { reviewWorkingHours } from '../availability/state-changes';
 import { route } from '../http/route';
 import { toAllowedE164 } from '../phone/allowed-number';
 import { assertOutsideSwitchboard } from '../phone/outside-switchboard';
@@ -30,6 +31,8 @@ async function translateVoicemail({ tx, organisation, announce }: SetupChange, l
 }
 
 export const organisationRoutes = (services: Services) => [
+  route(organisationEndpoints.timezones, () => ({ items: Intl.supportedValuesOf('timeZone'), nextCursor: null })),
+
   route(organisationEndpoints.update, ({ actor, body }) =>
     changeSetup(services, actor, async (change) => {
       const { tx, organisation } = change;
@@ -43,6 +46,7 @@ export const organisationRoutes = (services: Services) => [
       if (changes.length === 0) return toOrganisation(organisation);
 
       await tx.update(organisations).set(edited).where(eq(organisations.id, actor.orgId));
+      if (edited.timezone !== organisation.timezone) await reviewWorkingHours(tx, actor.orgId, change.now);
       if (edited.language !== organisation.language) await translateVoicemail(change, edited.language);
       await change.audit({
         action: 'changed',

@@ -3,8 +3,14 @@ import { endpoint } from './endpoint';
 
 const status = z.enum(['up', 'down']);
 
-/** 503 when either is down, with an error's `code` and `message` beside them. */
 export const healthEndpoints = {
+  lines: endpoint({
+    method: 'get',
+    path: '/health/lines',
+    access: 'admin',
+    reply: z.object({ state: z.enum(['up', 'phone_system_down', 'trunk_down']) }),
+  }),
+  /** 503 when either is down, with an error's `code` and `message` beside them. */
   get: endpoint({
     method: 'get',
     path: '/health',

@@ -35,7 +35,7 @@ const ownFields = {
   displayNumberId: id.nullable(),
   language: language.nullable(),
   connectOnPickup: z.boolean(),
-  workingHours: weeklyHours.nullable(),
+  workingHours: weeklyHours.min(1).nullable(),
   fallbackTargetType,
   fallbackTargetId: id.nullable(),
 };

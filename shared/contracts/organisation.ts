@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { because } from '../validation/field-errors';
 import { endpoint } from './endpoint';
-import { id, instant, language, line, name, orNone, typedNumber, version } from './fields';
+import { id, instant, language, line, listOf, name, orNone, typedNumber, version } from './fields';
 import { changesTo } from './resource';
 
 function isTimezone(timeZone: string) {
@@ -45,6 +45,8 @@ export const organisation = z.object({
 export type Organisation = z.infer<typeof organisation>;
 
 export const organisationEndpoints = {
+  /** A phone's JavaScript engine cannot list them. */
+  timezones: endpoint({ method: 'get', path: '/timezones', access: 'admin', reply: listOf(z.string()) }),
   update: endpoint({
     method: 'patch',
     path: '/organisation',

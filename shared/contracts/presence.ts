@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { because } from '../validation/field-errors';
 import { endpoint } from './endpoint';
 import { id, instant, line, orNone } from './fields';
 
@@ -24,8 +25,14 @@ export const presence = z.object({
 });
 export type Presence = z.infer<typeof presence>;
 
+const automatic = because({
+  en: '“In a call” is set by the switchboard and cannot be chosen.',
+  fi: 'Vaihde asettaa Puhelussa-tilan itse, eikä sitä voi valita.',
+  sv: '”I samtal” ställs in av växeln och går inte att välja.',
+});
+
 const stateChoice = z.object({
-  state: z.enum(chosenStates),
+  state: z.custom<ChosenState>((state) => state !== 'in_call', automatic).pipe(z.enum(chosenStates)),
   stateUntil: instant.nullable().default(null),
   note: orNone(line(limits.stateNoteLength)).default(null),
   /** Both by the device's clock. Their difference tells how long the choice waited offline. */

@@ -65,7 +65,6 @@ export async function createFirm(server, { agents = 3, spareLicences = 2, ...org
       name: names[index - 1] ?? `Member ${index}`,
       email: emailOf(index),
       mobileNumber: mobileOf(index),
-      stateChangedAt: at,
       updatedAt: at,
       ...columns,
     };

@@ -1,0 +1,55 @@
+import { signIns } from '@/drizzle/schema';
+import { memberEndpoints } from '@shared/contracts/members';
+import { eq } from 'drizzle-orm';
+import type { Queries } from '../database/database';
+import { found } from '../http/refusals';
+import { route, type Actor } from '../http/route';
+import type { Services } from '../services';
+import { changeSetup } from '../setup/change-setup';
+import { listByName } from '../setup/setup-records';
+import { addMember, editMember, readMembers, removeMember } from './changes';
+import { invitationMail } from './invitation-mail';
+
+/** A phone gets the pushes of whoever signed in on it last. */
+async function setDeviceToken(tx: Queries, { signIn }: Actor, deviceToken: string | null) {
+  if (deviceToken) await tx.update(signIns).set({ deviceToken: null }).where(eq(signIns.deviceToken, deviceToken));
+  await tx.update(signIns).set({ deviceToken }).where(eq(signIns.id, signIn.id));
+}
+
+export function memberRoutes(services: Services) {
+  const { db, clock, mailer, log, settings } = services;
+
+  /** The member can sign in without it, so the save does not wait for the mail server. */
+  function invite({ member, organisation }: Actor, to: string) {
+    const invitation = { by: member.name, organisation: organisation.name, appUrl: `${settings.publicUrl}/app/` };
+    mailer
+      .send({ to, ...invitationMail(invitation, organisation.language) })
+      .catch((error: unknown) => log.warn({ err: error }, 'invitation not sent'));
+  }
+
+  return [
+    route(memberEndpoints.list, async ({ actor }) =>
+      listByName(actor, await readMembers(db, actor.organisation, clock.now())),
+    ),
+    route(memberEndpoints.get, async ({ actor, id }) =>
+      found((await readMembers(db, actor.organisation, clock.now(), id))[0]),
+    ),
+    route(memberEndpoints.create, async ({ actor, body }) => {
+      const member = await changeSetup(services, actor, (change) => addMember(change, body));
+      invite(actor, member.email);
+      return member;
+    }),
+    route(memberEndpoints.update, ({ actor, id, body }) =>
+      changeSetup(services, actor, (change) => editMember(change, id, body)),
+    ),
+    route(memberEndpoints.updateMe, ({ actor, body: { deviceToken, ...edit } }) =>
+      changeSetup(services, actor, async (change) => {
+        if (deviceToken !== undefined) await setDeviceToken(change.tx, actor, deviceToken);
+        return editMember(change, actor.member.id, edit);
+      }),
+    ),
+    route(memberEndpoints.remove, ({ actor, id }) =>
+      changeSetup(services, actor, (change) => removeMember(change, id)),
+    ),
+  ];
+}

@@ -1,0 +1,115 @@
+import { subcommands } from '@/server/operator/subcommands';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { createFirm, signedIn } from '../support/firm';
+import { startTestServer } from '../support/test-server';
+
+let server;
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.stop());
+
+const org = (name, options = {}) =>
+  subcommands[name].run(
+    Object.entries(options).flatMap(([option, value]) => [`--${option}`, `${value}`]),
+    server,
+  );
+
+describe('the org command', () => {
+  const details = (name, prefixes) => ({
+    name,
+    country: 'fi',
+    timezone: 'Europe/Helsinki',
+    'admin-email': `${name}@example.com`,
+    'admin-name': 'Maija Mäkelä',
+    'number-prefixes': prefixes,
+    licences: 3,
+    'valid-until': '2090-12-31',
+  });
+
+  test('creates an organisation whose administrator can start at once', async () => {
+    await org('create', details('Tammi', '+358 20 456, 0035813999'));
+    const admin = signedIn(server, 'tammi@example.com');
+    expect(await admin.get('/me')).toMatchObject({
+      member: { role: 'admin' },
+      organisation: { country: 'FI', language: 'fi', numberPrefixes: ['+35820456', '+35813999'] },
+      licence: { state: 'active', validUntil: '2090-12-31' },
+    });
+    expect(await org('list')).toContain('3 active, 1 in use, first ending 2090-12-31');
+  });
+
+  test('names every wrong option, and what already belongs to someone else', async () => {
+    await org('create', details('Kuusi', '+35820700'));
+    await expect(org('create', { ...details('Haapa', '09123'), timezone: 'Helsinki' })).rejects.toThrow(
+      /--timezone: .*\n--number-prefixes: /,
+    );
+    await expect(org('create', details('Haapa', '+358207001'))).rejects.toThrow('belongs to Kuusi');
+    await expect(org('create', details('Kuusi', '+35820800'))).rejects.toThrow('already a member');
+    await org('create', details('Haapa', '+35820800'));
+    await expect(org('allot-prefixes', { org: 'haapa', 'number-prefixes': '+358207' })).rejects.toThrow(
+      'belongs to Kuusi',
+    );
+  });
+
+  test('suspends, resumes, renews and adds licences of a running server', async () => {
+    const { orgId, admin, agents } = await createFirm(server, { agents: 1, spareLicences: 0 });
+    const { closed } = await agents[0].listen();
+    await org('suspend-licences', { org: orgId, member: agents[0].email });
+    expect(await closed).toMatchObject({ reason: 'licence' });
+    await org('resume-licences', { org: orgId });
+    await org('add-licences', { org: orgId, licences: 1, 'valid-until': '2080-01-01' });
+    await org('renew-licences', { org: orgId, 'valid-until': '2100-01-01' });
+    const { items } = await admin.get('/licences');
+    expect(items.map(({ state, validUntil }) => `${state} ${validUntil}`)).toEqual(Array(3).fill('active 2100-01-01'));
+  });
+});
+
+describe('licences', () => {
+  test('one licence goes to one member when two administrators assign it at once', async () => {
+    const firm = await createFirm(server, { agents: 0, spareLicences: 1 });
+    const unlicensed = [await firm.addMember({ licence: null }), await firm.addMember({ licence: null })];
+    const free = (await firm.admin.get('/licences')).items.find((licence) => !licence.memberId);
+    const replies = await Promise.all(
+      unlicensed.map(({ id }) => firm.admin.request('patch', `/licences/${free.id}`, { memberId: id })),
+    );
+    expect(replies.map((reply) => reply.status).sort()).toEqual([200, 409]);
+    const admitted = await Promise.all(unlicensed.map(async (member) => (await member.get('/me')).member.licensed));
+    expect(admitted).toEqual(replies.map((reply) => reply.status === 200));
+  });
+
+  test('the last licensed administrator keeps theirs', async () => {
+    const { admin } = await createFirm(server);
+    const { licence } = await admin.get('/me');
+    expect((await admin.request('patch', `/licences/${licence.id}`, { memberId: null })).body.code).toBe('last_admin');
+    expect((await admin.get('/me')).licence).toEqual(licence);
+  });
+});
+
+describe('organisation settings', () => {
+  test('a change is audited, and the standard voicemail follows the language', async () => {
+    const { admin, voicemailMessageId } = await createFirm(server);
+    await admin.patch('/organisation', { language: 'sv', outageNumber: '040 123 4567', version: 1 });
+    expect(await admin.get(`/messages/${voicemailMessageId}`)).toMatchObject({ name: 'Röstbrevlåda', language: 'sv' });
+    expect((await admin.get('/audit')).items).toMatchObject([
+      {
+        actorName: 'Maija Mäkelä',
+        subjectType: 'organisation',
+        changes: [
+          { field: 'language', from: 'en', to: 'sv' },
+          { field: 'outageNumber', from: null, to: '+358401234567' },
+        ],
+      },
+    ]);
+    expect((await admin.request('patch', '/organisation', { name: 'Late Oy', version: 1 })).body.code).toBe(
+      'edit_conflict',
+    );
+  });
+
+  test.each([
+    ['timezone', 'Mars/Olympus'],
+    ['outageNumber', '+46701234567'],
+    ['recordingRetentionDays', 0],
+  ])('%s cannot be %j', async (field, value) => {
+    const { admin } = await createFirm(server, { agents: 0 });
+    const { status, body } = await admin.request('patch', '/organisation', { [field]: value });
+    expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
+  });
+});
