@@ -85,6 +85,8 @@ export interface Transfer {
 export interface Route {
   target: Target | null;
   reason: RouteReason;
+  /** The key that chose the target. */
+  digit?: string;
 }
 
 /** What becomes of a caller whom nobody accepts. */

@@ -1,5 +1,5 @@
 import type { Playback } from './call';
-import { phasePlayback, runningRecording, runningVoicemail } from './holdings';
+import { phaseDeadline, phasePlayback, runningRecording, runningVoicemail } from './holdings';
 import type { LineEvent } from './lines';
 import { rulesOf } from './phases';
 import { endCall } from './phases/ended';
@@ -22,12 +22,14 @@ function onPlaybackEnded(turn: Turn, playbackId: string, failed: boolean) {
   playback.until = turn.now + timings.failedPlayback;
 }
 
+const isVoicemailFull = ({ call, now }: Turn) => now + timings.overrun >= (phaseDeadline(call) ?? Infinity);
+
 function onRecordingEnded(turn: Turn, recordingId: string, failed: boolean) {
   const { call } = turn;
   const isVoicemail = runningVoicemail(call)?.recordingId === recordingId;
   if (!isVoicemail && runningRecording(call)?.recordingId !== recordingId) return;
   if (failed) note(turn, { type: 'fault', fault: 'recording', name: null });
-  if (isVoicemail) endCall(turn, 'outside');
+  if (isVoicemail) endCall(turn, failed || isVoicemailFull(turn) ? 'switchboard' : 'outside');
   else if (call.recording) call.recording.stopped = true;
 }
 

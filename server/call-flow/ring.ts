@@ -2,7 +2,6 @@ import type { RingOutcome } from '@shared/contracts/timeline';
 import type { Call, Hunt, Ring } from './call';
 import type { EndCause, LineEvent } from './lines';
 import { blame } from './miss-reason';
-import { rulesOf } from './phases';
 import { playPrompt } from './playback';
 import type { Ringable } from './standing';
 import { timings } from './timings';
@@ -70,8 +69,7 @@ function accept(turn: Turn, hunt: Hunt, ring: Ring) {
   if (hunt.target.type === 'group' && hunt.memberIds.includes(member.id)) {
     turn.groupAnswer = { groupId: hunt.target.id, memberId: member.id };
   }
-  const { phase } = turn.call;
-  rulesOf(phase).accepted?.(turn, phase, { lineId, member, muted: false });
+  turn.taker = { lineId, member, muted: false };
 }
 
 /** A tap on Answer, Pick up or Call: it accepts a phone that is picked up, and claims the call for one that is not. */

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import { advanceHunt } from './advance-hunt';
 import type { Call } from './call';
 import type { Step } from './events';
 import type { Facts } from './facts';
+import { followRoute } from './follow-route';
 import { nextDeadline } from './holdings';
-import { advanceHunt } from './hunt';
 import { rulesOf } from './phases';
 import { huntOf, ringsOf } from './ring';
 import { connectedMembers, phaseSeats } from './seats';
@@ -18,15 +19,23 @@ export const beginTurn = (call: Call, facts: Facts): Turn => ({
   now: facts.now,
   entries: [],
   groupAnswer: null,
+  taker: null,
+  onward: null,
   answeredElsewhere: new Set(),
   signals: [],
 });
 
 /** Goes from target to target until someone rings, is waited for, or there is something to play. */
-function pursue(turn: Turn) {
-  for (let hunt = huntOf(turn.call); hunt && !advanceHunt(turn, hunt); hunt = huntOf(turn.call)) {
-    rulesOf(turn.call.phase).unanswered?.(turn, turn.call.phase);
-  }
+function pursue(turn: Turn): void {
+  const { call, taker, onward } = turn;
+  const hunt = huntOf(call);
+  turn.taker = null;
+  turn.onward = null;
+  if (taker) rulesOf(call.phase).accepted?.(turn, call.phase, taker);
+  else if (onward) followRoute(turn, onward.caller, onward);
+  else if (hunt && !advanceHunt(turn, hunt)) rulesOf(call.phase).unanswered?.(turn, call.phase);
+  else return;
+  pursue(turn);
 }
 
 function answerWhenNeeded(call: Call) {

@@ -1,7 +1,7 @@
 import type { Named } from '@shared/contracts/fields';
 import type { CallNotice } from '@shared/contracts/live-calls';
 import type { TimelineEntry } from '@shared/contracts/timeline';
-import type { Call } from './call';
+import type { Call, MemberParty, Party, Route } from './call';
 import type { Step } from './events';
 import type { Facts } from './facts';
 import type { LineCommand } from './lines';
@@ -13,6 +13,9 @@ export interface Turn {
   now: number;
   entries: TimelineEntry[];
   groupAnswer: Step['groupAnswer'];
+  /** A member who has just accepted, and a caller who has just been sent on. `settle` takes it from there. */
+  taker: MemberParty | null;
+  onward: (Route & { caller: Party }) | null;
   /** Lines whose handsets should not show a missed call. */
   answeredElsewhere: Set<string>;
   /** Commands that leave no trace in the state. All others follow from it. */

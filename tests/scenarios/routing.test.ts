@@ -201,6 +201,7 @@ scenario.onStandIn('a member is rung for 30 s, and a voicemail is cut at three m
   expect(call.x.status()).toBe('up');
   await world.phones.pass(1);
   await call.expectLogged({ status: 'voicemail', missReason: 'nobody_answered', waitSec: 31, hasVoicemail: true });
+  expect(await call.entries('hangup')).toMatchObject([{ party: 'switchboard' }]);
   await office.hangUpAndExpectNothingLeft();
 });
 

@@ -14,22 +14,20 @@ import { talking } from './talking';
 import { unreachable } from './unreachable';
 import { voicemail } from './voicemail';
 
-export function rulesOf<Name extends Phase['name']>({ name }: { name: Name }): PhaseRules<Name> {
-  // Phases lead to each other, so their modules form a cycle and the table cannot be built while they load.
-  const rules: { [Each in Phase['name']]: PhaseRules<Each> } = {
-    announcement,
-    menu,
-    ringing,
-    unreachable,
-    message,
-    voicemail,
-    calling_agent: callingAgent,
-    dialling,
-    talking,
-    offering,
-    consulting,
-    caller_left: callerLeft,
-    ended,
-  };
-  return rules[name];
-}
+const rules: { [Each in Phase['name']]: PhaseRules<Each> } = {
+  announcement,
+  menu,
+  ringing,
+  unreachable,
+  message,
+  voicemail,
+  calling_agent: callingAgent,
+  dialling,
+  talking,
+  offering,
+  consulting,
+  caller_left: callerLeft,
+  ended,
+};
+
+export const rulesOf = <Name extends Phase['name']>({ name }: { name: Name }): PhaseRules<Name> => rules[name];

@@ -4,7 +4,6 @@ import { blame } from '../miss-reason';
 import { playMessage } from '../playback';
 import { route, takeHop } from '../route';
 import { named, note, type Turn } from '../turn';
-import { whereabouts } from '../whereabouts';
 import type { PhaseRules } from './phase-rules';
 
 function awaitKey(turn: Turn, phase: PhaseNamed<'menu'>) {
@@ -36,9 +35,7 @@ function follow(turn: Turn, phase: PhaseNamed<'menu'>, option: MenuOption) {
   const previousId = call.menuTrail.at(-2);
   if (option.targetId !== null) {
     const { digit, targetType, targetId } = option;
-    route(turn, phase.caller, { target: { type: targetType, id: targetId }, reason: 'key' });
-    const at = whereabouts(call.phase);
-    call.menuChoice = at && { digit, name: at.name };
+    route(turn, phase.caller, { target: { type: targetType, id: targetId }, reason: 'key', digit });
   } else if (option.targetType === 'back' && previousId) {
     call.menuChoice = null;
     route(turn, phase.caller, { target: { type: 'menu', id: previousId }, reason: 'key' });

@@ -13,6 +13,9 @@ export const says = Object.fromEntries(Object.entries(prompts).map(([name, { en 
 /** The two fields that name a target, such as `overflowTargetType` and `overflowTargetId`. */
 export const targeting = (role: string, { type, id }) => ({ [`${role}TargetType`]: type, [`${role}TargetId`]: id });
 
+/** Matches a live call that is ringing exactly these members. */
+export const ringing = (...members) => ({ rings: members.map(({ id }) => ({ member: { id } })) });
+
 const download = async (url) => Buffer.from(await (await fetch(url)).arrayBuffer());
 
 /** A firm with the agents A, B, C and D, set up and run through the API as its own people would. */
