@@ -10,22 +10,21 @@ type Filters = Record<string, string | undefined> | undefined;
 
 export type TabParams = {
   Home: undefined;
-  Calls: Listing;
+  Calls: undefined;
   Log: Filters;
   Reports: Filters;
-  Settings: Listing;
+  Settings: undefined;
 };
 
 export type PageParams = {
-  Dialer: { to?: string; displayNumberId?: string } | undefined;
-  ActiveCall: { id?: string } | undefined;
+  Dialer: undefined;
+  ActiveCall: undefined;
   CallDetail: Editing;
   CallBacks: Listing;
   Team: undefined;
   Profile: undefined;
   Answering: undefined;
   WorkingHours: undefined;
-  Permissions: undefined;
   Admin: undefined;
   Members: Listing;
   Member: Editing;
@@ -40,7 +39,7 @@ export type PageParams = {
   Menus: Listing;
   Menu: Editing;
   Contacts: Listing;
-  Contact: Editing & { number?: string; name?: string };
+  Contact: Editing;
   ContactImport: undefined;
   Organisation: undefined;
   Audit: undefined;
@@ -70,7 +69,6 @@ export const pagePaths: Record<PageName, string> = {
   Profile: 'settings/profile',
   Answering: 'settings/answering',
   WorkingHours: 'settings/working-hours',
-  Permissions: 'settings/permissions',
   Admin: 'admin',
   Members: 'admin/members',
   Member: 'admin/members/:id',

@@ -1,0 +1,36 @@
+import { AttentionList } from '@/components/admin/attention-list';
+import { FirstSteps } from '@/components/admin/first-steps';
+import { Launcher } from '@/components/admin/launcher';
+import { LineStatus } from '@/components/admin/line-status';
+import { LiveFigures } from '@/components/admin/live-figures';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { SectionLabel } from '@/components/ui/section-label';
+import { useMe } from '@/hooks/use-me';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useResourceList } from '@/hooks/use-resource';
+import { useTexts } from '@/hooks/use-texts';
+import { adminTexts } from '@/locales/admin';
+
+export default function AdminScreen() {
+  const t = useTexts(adminTexts);
+  return (
+    <Screen title={t('title')} subtitle={useMe().organisation.name} onBack={useNavigate().back}>
+      <LineStatus />
+      <QueryView query={useResourceList('numbers')} markStale>
+        {(numbers) =>
+          numbers.length === 0 ? (
+            <FirstSteps />
+          ) : (
+            <>
+              <LiveFigures />
+              <AttentionList />
+            </>
+          )
+        }
+      </QueryView>
+      <SectionLabel>{t('setUp')}</SectionLabel>
+      <Launcher />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { LicenceSummary } from '@/components/members/licence-summary';
+import { MemberEditor } from '@/components/members/member-editor';
+import { MemberRow } from '@/components/presence/member-row';
+import { LoadedEditor } from '@/components/routing/editor-page';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { SplitView } from '@/components/ui/split-view';
+import { useListDetail } from '@/hooks/use-list-detail';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useResourceList } from '@/hooks/use-resource';
+import { useTexts } from '@/hooks/use-texts';
+import { newId } from '@/lib/navigation/routes';
+import { commonTexts } from '@/locales/common';
+import { memberTexts } from '@/locales/members';
+import { matchesContact } from '@shared/contact-search';
+import type { Member } from '@shared/contracts/members';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+
+const matching =
+  (search: string) =>
+  ({ name, email, mobileNumber }: Member) =>
+    matchesContact({ name: `${name} ${email}`, numbers: [mobileNumber ?? ''] }, search);
+
+export default function MembersScreen() {
+  const t = useTexts(memberTexts);
+  const common = useTexts(commonTexts);
+  const members = useResourceList('members');
+  const { selectedId, open, close } = useListDetail('Member');
+  const [search, setSearch] = useState('');
+
+  const list = (
+    <Screen
+      scroll={false}
+      title={t('title')}
+      onBack={useNavigate().back}
+      add={{ label: t('addMember'), onPress: () => open(newId) }}
+    >
+      <SearchField label={t('search')} value={search} onChange={setSearch} className="mx-4 mb-1 mt-3" />
+      <QueryView query={members} markStale>
+        {(all) => (
+          <FlatList
+            data={search ? all.filter(matching(search)) : all}
+            extraData={selectedId}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow pb-4"
+            ListHeaderComponent={<View className="px-4 pb-2">{!search && <LicenceSummary />}</View>}
+            renderItem={({ item }) => (
+              <MemberRow
+                member={item}
+                detail={item.role === 'admin' ? `${t('admin')} · ${item.email}` : item.email}
+                selected={item.id === selectedId}
+                onPress={() => open(item.id)}
+              />
+            )}
+            ListEmptyComponent={<EmptyState icon="search-off" tone="muted" title={common('noMatches')} />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+
+  const detail = selectedId && (
+    <LoadedEditor
+      key={selectedId}
+      resource="members"
+      route="Member"
+      Editor={MemberEditor}
+      id={selectedId}
+      onSaved={({ id }) => open(id)}
+      onClose={close}
+    />
+  );
+  return <SplitView list={list} detail={detail} hint={t('chooseHint')} icon="person" />;
+}

@@ -1,0 +1,49 @@
+import { ActiveCall } from '@/components/call/active-call';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Loading } from '@/components/ui/loading';
+import { Text } from '@/components/ui/text';
+import { AlwaysDark } from '@/components/ui/theme-scope';
+import { useLiveCallCounts, useLiveCallService, useOwnCall } from '@/hooks/use-live-calls';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useTexts } from '@/hooks/use-texts';
+import { callTexts } from '@/locales/calls';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+export function ActiveCallScreen() {
+  const t = useTexts(callTexts);
+  const nav = useNavigate();
+  const call = useOwnCall();
+  const { waiting } = useLiveCallCounts();
+  const fetched = useStore(useLiveCallService().store, ({ calls, error }) => Boolean(calls ?? error));
+  const over = useIsFocused() && fetched && !call;
+
+  const leave = useEffectEvent(nav.back);
+  useEffect(() => {
+    if (over) leave();
+  }, [over]);
+
+  if (!call) return <AlwaysDark>{!fetched && <Loading />}</AlwaysDark>;
+  const header = (
+    <View className="flex-row items-center gap-1 p-2">
+      <IconButton icon="expand-more" tone="muted" label={t('minimise')} onPress={nav.back} />
+      <Text variant="label" tone="muted" level={1} className="flex-1">
+        {t('yourCall')}
+      </Text>
+      {waiting > 0 && (
+        <Button
+          compact
+          variant="tinted"
+          tone="warning"
+          icon="hourglass-top"
+          label={t('waitingCount', { count: waiting })}
+          onPress={() => nav.open('Calls')}
+        />
+      )}
+    </View>
+  );
+  return <ActiveCall key={call.id} call={call} header={header} />;
+}

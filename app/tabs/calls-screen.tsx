@@ -1,0 +1,34 @@
+import { ActiveCall } from '@/components/call/active-call';
+import { LiveCallList } from '@/components/calls/live-call-list';
+import { Dialer } from '@/components/dialer/dialer';
+import { Screen } from '@/components/ui/screen';
+import { SplitView } from '@/components/ui/split-view';
+import { useLiveCallCounts, useOwnCall } from '@/hooks/use-live-calls';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
+import { callTexts } from '@/locales/calls';
+import { dialerTexts } from '@/locales/dialer';
+
+function DeskPhone() {
+  const call = useOwnCall();
+  return call ? <ActiveCall key={call.id} call={call} /> : <Dialer />;
+}
+
+export function CallsScreen() {
+  const t = useTexts(callTexts);
+  const dialerTitle = useTexts(dialerTexts)('title');
+  const nav = useNavigate();
+  const { live, waiting } = useLiveCallCounts();
+  const dialer = useWide()
+    ? undefined
+    : ({ label: dialerTitle, icon: 'dialpad', onPress: () => nav.open('Dialer') } as const);
+  const counts = `${t('waitingCount', { count: waiting })} · ${t('inProgressCount', { count: live - waiting })}`;
+
+  const list = (
+    <Screen scroll={false} title={t('title')} subtitle={live > 0 ? counts : undefined} add={dialer}>
+      <LiveCallList whenEmpty={dialer && { ...dialer, label: t('makeCall') }} />
+    </Screen>
+  );
+  return <SplitView list={list} detail={<DeskPhone />} hint={dialerTitle} icon="dialpad" />;
+}

@@ -1,0 +1,4 @@
+import { TeamList } from '@/components/presence/team-list';
+import { useNavigate } from '@/hooks/use-navigate';
+
+export const TeamScreen = () => <TeamList onBack={useNavigate().back} />;

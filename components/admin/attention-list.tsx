@@ -1,0 +1,57 @@
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/row-group';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { useFormat } from '@/hooks/use-format';
+import { useLicences } from '@/hooks/use-licences';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useResourceList } from '@/hooks/use-resource';
+import { useTexts } from '@/hooks/use-texts';
+import { concernsOf } from '@/lib/admin/attention';
+import { adminTexts } from '@/locales/admin';
+import { useState } from 'react';
+
+const looks = {
+  missingAudio: { icon: 'volume-off', tone: 'danger' },
+  emptyGroup: { icon: 'group-off', tone: 'warning' },
+  noMobile: { icon: 'phonelink-erase', tone: 'warning' },
+  noLicence: { icon: 'key-off', tone: 'warning' },
+  licenceEnding: { icon: 'event-busy', tone: 'warning' },
+} as const;
+
+const shownAtFirst = 4;
+
+export function AttentionList() {
+  const t = useTexts(adminTexts);
+  const f = useFormat();
+  const nav = useNavigate();
+  const [shown, setShown] = useState(shownAtFirst);
+  const setup = {
+    members: useResourceList('members').data ?? [],
+    licences: useLicences().all,
+    groups: useResourceList('groups').data ?? [],
+    messages: useResourceList('messages').data ?? [],
+  };
+  const concerns = concernsOf(setup, f.today());
+  if (concerns.length === 0) return null;
+
+  return (
+    <RowGroup label={t('attention')}>
+      {concerns.slice(0, shown).map(({ kind, page, id, name, lastDay }) => (
+        <SettingsRow
+          key={kind + id}
+          {...looks[kind]}
+          title={name}
+          detail={t(kind, { day: lastDay ? f.day(lastDay) : '' })}
+          onPress={() => nav.open(page, { id })}
+        />
+      ))}
+      {concerns.length > shown && (
+        <Button
+          variant="plain"
+          label={t('showMore', { count: concerns.length - shown })}
+          onPress={() => setShown(shown * 5)}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,50 @@
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { RowGroup } from '@/components/ui/row-group';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { useMe } from '@/hooks/use-me';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useResourceList } from '@/hooks/use-resource';
+import { useTexts } from '@/hooks/use-texts';
+import { newId } from '@/lib/navigation/routes';
+import { adminTexts } from '@/locales/admin';
+import { commonTexts } from '@/locales/common';
+
+/** What an organisation without numbers sees. */
+export function FirstSteps() {
+  const t = useTexts(adminTexts);
+  const common = useTexts(commonTexts);
+  const nav = useNavigate();
+  const { member } = useMe();
+  const members = useResourceList('members').data ?? [];
+  const groups = useResourceList('groups').data ?? [];
+  const steps = [
+    { name: 'ownMobile', icon: 'smartphone', page: 'Member', id: member.id, done: member.mobileNumber !== null },
+    { name: 'colleagues', icon: 'person-add', page: 'Member', id: newId, done: members.length > 1 },
+    { name: 'firstGroup', icon: 'groups', page: 'Group', id: newId, done: groups.length > 0 },
+  ] as const;
+
+  return (
+    <>
+      <Card className="p-0">
+        <EmptyState
+          icon="add-call"
+          message={t('firstNumberHint')}
+          action={{ label: t('firstNumber'), icon: 'add', onPress: () => nav.open('Number', { id: newId }) }}
+        />
+      </Card>
+      <RowGroup label={t('checklist')}>
+        {steps.map(({ name, icon, page, id, done }) => (
+          <SettingsRow
+            key={name}
+            icon={done ? 'check' : icon}
+            tone={done ? 'success' : 'primary'}
+            title={t(name)}
+            detail={done ? common('done') : t(`${name}Hint`)}
+            onPress={() => nav.open(page, { id })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

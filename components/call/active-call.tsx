@@ -1,0 +1,107 @@
+import { Elapsed } from '@/components/calls/elapsed';
+import { Badge } from '@/components/ui/badge';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { AlwaysDark } from '@/components/ui/theme-scope';
+import { useCallControl } from '@/hooks/use-call-control';
+import { useMe } from '@/hooks/use-me';
+import { useOnline } from '@/hooks/use-online';
+import { useTexts } from '@/hooks/use-texts';
+import { consultationOf, ringOf } from '@/lib/calls/roles';
+import { callTexts, noticeTexts } from '@/locales/calls';
+import type { LiveCall } from '@shared/contracts/live-calls';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CallControls } from './call-controls';
+import { CallLayout, useLowWindow } from './call-layout';
+import { CallerHeading } from './caller-heading';
+import { ConsultationControls, ConsultationParties } from './consultation';
+
+function Progress({ call }: { call: LiveCall }) {
+  const t = useTexts(callTexts);
+  if (!call.answeredAt)
+    return (
+      <Text variant="heading" tone="primary">
+        {t('calling')}
+      </Text>
+    );
+  const tone = call.heldSince ? 'warning' : 'success';
+  const recording = call.recording === 'on' && !call.heldSince;
+  return (
+    <View className="flex-row flex-wrap items-center justify-center gap-2">
+      {call.heldSince && (
+        <Text variant="heading" tone={tone}>
+          {t('onHold')}
+        </Text>
+      )}
+      <Elapsed since={call.heldSince ?? call.answeredAt} variant="heading" tone={tone} />
+      {call.recording !== 'not_allowed' && (
+        <Badge dot tone={recording ? 'danger' : 'muted'} label={t(recording ? 'recording' : 'recordingPaused')} />
+      )}
+    </View>
+  );
+}
+
+/** The member's own call, on the call screen or beside the list on a desk. */
+export function ActiveCall({ call, header }: { call: LiveCall; header?: ReactNode }) {
+  const t = useTexts(callTexts);
+  const notices = useTexts(noticeTexts);
+  const { id } = useMe().member;
+  const low = useLowWindow();
+  const online = useOnline();
+  const { control, acting } = useCallControl(call.id);
+  const ring = ringOf(call, id);
+  const announced = consultationOf(call);
+  const transfer = announced && [announced.from.id, announced.consultingWith?.id].includes(id) ? announced : null;
+  const notice = !transfer && call.notice?.memberIds.includes(id) ? call.notice : null;
+  // The target's Decline already is their way out.
+  const canHangUp = transfer?.consultingWith?.id !== id || transfer.stage === 'caller_left';
+
+  const controls = (
+    <>
+      {notice && <Notice tone="warning" message={notices(notice.kind, { name: notice.name ?? '' })} />}
+      {ring ? (
+        <Notice
+          tone="success"
+          icon="phonelink-ring"
+          title={t(ring.pickedUp ? 'confirmHandset' : 'pickUpPhone')}
+          message={t(ring.pickedUp ? 'confirmHandsetHint' : 'ringsYouFirst')}
+          action={ring.pickedUp ? { label: t('connect'), onPress: () => control('answer') } : undefined}
+        />
+      ) : transfer ? (
+        <ConsultationControls call={call} transfer={transfer} />
+      ) : (
+        <CallControls call={call} />
+      )}
+      {canHangUp && (
+        <IconButton
+          variant="solid"
+          tone="danger"
+          size={low ? 60 : 72}
+          icon="call-end"
+          label={t('hangUp')}
+          busy={acting === 'hangUp'}
+          disabled={!online}
+          onPress={() => control('hangUp')}
+          className="self-center"
+        />
+      )}
+    </>
+  );
+
+  return (
+    <AlwaysDark>
+      {header}
+      <CallLayout controls={controls}>
+        {transfer ? (
+          <ConsultationParties call={call} transfer={transfer} />
+        ) : (
+          <CallerHeading call={call} avatarSize={low ? 0 : 96}>
+            <Progress call={call} />
+          </CallerHeading>
+        )}
+      </CallLayout>
+    </AlwaysDark>
+  );
+}

@@ -1,0 +1,55 @@
+import { useCallWords } from '@/components/calls/use-call-words';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/use-me';
+import { useTexts } from '@/hooks/use-texts';
+import { callTexts } from '@/locales/calls';
+import type { LiveCall } from '@shared/contracts/live-calls';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface Props {
+  call: LiveCall;
+  /** 0 leaves it out. */
+  avatarSize: number;
+  /** Between the name and how the call came. */
+  children?: ReactNode;
+}
+
+/** Who is on the line, and which way they came. */
+export function CallerHeading({ call, avatarSize, children }: Props) {
+  const t = useTexts(callTexts);
+  const { name, number, known, line } = useCallWords(call, useMe().member.id);
+  const { menuChoice, groupName } = call;
+  return (
+    <View className="w-full items-center gap-3">
+      {avatarSize > 0 && (
+        <View className="rounded-full border border-primary/30 bg-primary/10">
+          <Avatar name={known ? name : null} size={avatarSize} />
+        </View>
+      )}
+      <View className="w-full items-center gap-1">
+        <Text
+          variant={name.length > 18 ? 'figure' : 'display'}
+          level={2}
+          numberOfLines={2}
+          className="max-w-full text-center"
+        >
+          {name}
+        </Text>
+        {number ? (
+          <Text tabular tone="muted" selectable>
+            {number}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+      <View className="max-w-full flex-row flex-wrap justify-center gap-1.5">
+        <Badge tone="primary" icon={call.direction === 'inbound' ? 'call-received' : 'call-made'} label={line} />
+        {menuChoice && <Badge tone="accent" icon="dialpad" label={t('pressed', menuChoice)} />}
+        {groupName && groupName !== menuChoice?.name ? <Badge tone="success" icon="groups" label={groupName} /> : null}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import { useCallWords } from '@/components/calls/use-call-words';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useCallControl } from '@/hooks/use-call-control';
+import { useMe } from '@/hooks/use-me';
+import { useTexts } from '@/hooks/use-texts';
+import { transferTexts } from '@/locales/transfer';
+import type { LiveCall } from '@shared/contracts/live-calls';
+import { View } from 'react-native';
+import { ControlButton, ControlGrid } from './control-button';
+
+interface Props {
+  call: LiveCall;
+  transfer: NonNullable<LiveCall['transfer']>;
+}
+
+const standings = {
+  talking: { tone: 'success', icon: 'graphic-eq' },
+  held: { tone: 'warning', icon: 'pause' },
+  ringing: { tone: 'primary', icon: 'ring-volume' },
+  withCaller: { tone: 'warning', icon: 'swap-calls' },
+  withColleague: { tone: 'muted', icon: 'swap-calls' },
+  left: { tone: 'danger', icon: 'call-end' },
+} as const;
+
+/** How the caller and the colleague stand at each stage, as each side sees it. */
+const views = {
+  agent: { ringing: ['held', 'ringing'], consulting: ['held', 'talking'], swapped: ['talking', 'held'] },
+  target: { ringing: ['held', 'ringing'], consulting: ['held', 'talking'], swapped: ['withColleague', 'withCaller'] },
+} as const;
+
+function Party({ name, known, standing }: { name: string; known: boolean; standing: keyof typeof standings }) {
+  const t = useTexts(transferTexts);
+  return (
+    <View role="group" aria-label={name}>
+      <Card selected={standing === 'talking'} className="flex-row items-center gap-3.5">
+        <Avatar name={known ? name : null} size={56} tone={standings[standing].tone} />
+        <View className="flex-1 gap-1.5">
+          <Text variant="heading" numberOfLines={1}>
+            {name}
+          </Text>
+          <Badge {...standings[standing]} label={t(standing)} />
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+export function ConsultationParties({ call, transfer }: Props) {
+  const t = useTexts(transferTexts);
+  const { id } = useMe().member;
+  const caller = useCallWords(call, transfer.from.id);
+  const side = transfer.from.id === id ? 'agent' : 'target';
+  const colleague = side === 'agent' ? (transfer.consultingWith ?? transfer.to) : transfer.from;
+  const { stage } = transfer;
+  const [callerStanding, colleagueStanding] =
+    stage === 'caller_left' || stage === 'returned' ? (['left', 'talking'] as const) : views[side][stage];
+  return (
+    <View className="gap-3 self-stretch">
+      <Text variant="title" level={2} className="text-center">
+        {t('consultation')}
+      </Text>
+      <Party name={caller.name} known={caller.known} standing={callerStanding} />
+      <Party known name={colleague.name} standing={colleagueStanding} />
+      <Notice tone="accent" icon="sticky-note-2" message={transfer.note} />
+    </View>
+  );
+}
+
+export function ConsultationControls({ call, transfer }: Props) {
+  const t = useTexts(transferTexts);
+  const { control, acting } = useCallControl(call.id);
+  const isAgent = transfer.from.id === useMe().member.id;
+  if (transfer.stage === 'caller_left') return null;
+  return (
+    <ControlGrid>
+      <ControlButton
+        icon={isAgent ? 'undo' : 'close'}
+        label={t(isAgent ? 'cancel' : 'decline')}
+        tone={!isAgent && 'danger'}
+        busy={acting === 'cancelTransfer'}
+        onPress={() => control('cancelTransfer')}
+      />
+      {isAgent && (
+        <ControlButton
+          icon="swap-calls"
+          label={t('swap')}
+          busy={acting === 'swapTransfer'}
+          disabled={transfer.stage === 'ringing'}
+          onPress={() => control('swapTransfer')}
+        />
+      )}
+      <ControlButton
+        icon="check"
+        label={t(isAgent ? 'complete' : 'accept')}
+        tone="success"
+        busy={acting === 'completeTransfer'}
+        onPress={() => control('completeTransfer')}
+      />
+    </ControlGrid>
+  );
+}

@@ -1,0 +1,52 @@
+import { cn } from '@/components/ui/cn';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
+import { tones, type Tone } from '@/components/ui/tones';
+import { Touchable } from '@/components/ui/touchable';
+import { useSingleTap } from '@/hooks/use-act-once';
+import { useOnline } from '@/hooks/use-online';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLowWindow } from './call-layout';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  /** Fills the circle, for a control that is switched on or that ends something. */
+  tone?: Tone | false;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function ControlButton({ icon, label, onPress, tone, busy, disabled }: Props) {
+  const size = useLowWindow() ? 56 : 80;
+  const online = useOnline();
+  const ink = tone ? 'on-solid' : 'foreground';
+  return (
+    <Touchable
+      haptic
+      aria-busy={busy}
+      disabled={disabled || !online}
+      onPress={useSingleTap(onPress)}
+      className="w-1/3 items-center gap-1.5 rounded-2xl"
+    >
+      <View
+        style={{ width: size, height: size }}
+        className={cn('items-center justify-center rounded-full', tone ? tones[tone].solid : 'bg-raised')}
+      >
+        {busy ? <Spinner tone={ink} /> : <Icon name={icon} tone={ink} size={size === 80 ? 30 : 24} />}
+      </View>
+      <Text variant="detail" tone="foreground" className="text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ControlGrid({ children }: { children: ReactNode }) {
+  return (
+    <View className={cn('flex-row flex-wrap justify-center', useLowWindow() ? 'gap-y-2' : 'gap-y-4')}>{children}</View>
+  );
+}

@@ -1,0 +1,32 @@
+import { Keypad } from '@/components/ui/keypad';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/hooks/use-services';
+import { useTexts } from '@/hooks/use-texts';
+import { callTexts } from '@/locales/calls';
+import { callEndpoints } from '@shared/contracts/live-calls';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useLowWindow } from './call-layout';
+
+/** Keys for the far end's menus. */
+export function ToneSheet({ callId, onClose }: { callId: string; onClose: () => void }) {
+  const t = useTexts(callTexts);
+  const { api } = useServices();
+  const [sent, setSent] = useState('');
+  const { mutate: send } = useMutation({
+    // The scope sends quick presses one after another, in the order in which they were made.
+    scope: { id: callId },
+    mutationFn: (digits: string) => api.call(callEndpoints.sendDigits, { id: callId, body: { digits } }),
+    onSuccess: (_call, digit) => setSent((before) => (before + digit).slice(-14)),
+  });
+
+  return (
+    <Sheet dark title={t('keypad')} onClose={onClose}>
+      <Text tabular variant={sent ? 'display' : 'detail'} className="min-h-9 text-center leading-[36px]">
+        {sent || t('keypadHint')}
+      </Text>
+      <Keypad size={useLowWindow() ? 60 : 76} onPress={(key) => send(key)} />
+    </Sheet>
+  );
+}

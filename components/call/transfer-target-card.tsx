@@ -1,0 +1,50 @@
+import { MemberRow } from '@/components/presence/member-row';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { cn } from '@/components/ui/cn';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Spinner } from '@/components/ui/spinner';
+import { Text } from '@/components/ui/text';
+import { useTexts } from '@/hooks/use-texts';
+import type { TransferTarget } from '@/lib/calls/transfer-targets';
+import { transferTexts } from '@/locales/transfer';
+import { View } from 'react-native';
+
+interface Props {
+  target: TransferTarget;
+  busy: boolean;
+  /** Left out for one that cannot be chosen. */
+  onPress?: () => unknown;
+}
+
+export function TransferTargetCard({ target: { name, member, available, timesUsed }, busy, onPress }: Props) {
+  const t = useTexts(transferTexts);
+  const trailing = onPress && (
+    <View className="flex-row items-center gap-1">
+      {timesUsed > 0 && <Text variant="caption">{t('used', { count: timesUsed })}</Text>}
+      {busy ? <Spinner /> : <Icon name="chevron-right" tone="muted" />}
+    </View>
+  );
+  const row = { onPress, trailing, className: 'px-3.5' };
+  return (
+    <View className={cn('overflow-hidden rounded-[14px] border border-border', onPress && 'bg-surface')}>
+      {member ? (
+        <MemberRow member={member} {...row} />
+      ) : (
+        <ListRow
+          leading={<Avatar icon="groups" tone="success" />}
+          title={name}
+          badge={
+            <Badge
+              dot
+              tone={available ? 'success' : 'muted'}
+              label={available ? t('availableCount', { count: available }) : t('nobodyAvailable')}
+            />
+          }
+          {...row}
+        />
+      )}
+    </View>
+  );
+}

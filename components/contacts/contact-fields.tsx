@@ -1,0 +1,59 @@
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { TextField } from '@/components/ui/text-field';
+import type { Form } from '@/hooks/use-form';
+import { useFormat } from '@/hooks/use-format';
+import { useTexts } from '@/hooks/use-texts';
+import { commonTexts } from '@/locales/common';
+import { contactTexts } from '@/locales/contacts';
+import type { Contact, contactEndpoints } from '@shared/contracts/contacts';
+import type { InputOf } from '@shared/contracts/endpoint';
+import { limits } from '@shared/limits';
+import { View } from 'react-native';
+
+type ContactValues = InputOf<typeof contactEndpoints.create, 'body'>;
+
+export function useContactValues({ name = '', company = '', numbers = [''], source }: Partial<Contact>): ContactValues {
+  const f = useFormat();
+  return { name, company: company ?? '', numbers: numbers.map((number) => f.phone(number)), source };
+}
+
+export function ContactFields({ form }: { form: Form<ContactValues> }) {
+  const t = useTexts(contactTexts);
+  const common = useTexts(commonTexts);
+  const { numbers } = form.values;
+  return (
+    <>
+      <TextField label={common('name')} autoCapitalize="words" {...form.field('name')} />
+      <TextField label={t('company')} autoCapitalize="words" {...form.field('company')} />
+      {numbers.map((_, index) => {
+        const label = index === 0 ? t('number') : t('furtherNumber', { place: index + 1 });
+        const others = numbers.filter((_, other) => other !== index);
+        return (
+          <View key={index} className="flex-row items-start gap-1">
+            <TextField label={label} inputMode="tel" className="flex-1" {...form.field(`numbers.${index}`)} />
+            {others.length > 0 && (
+              <IconButton
+                icon="remove-circle-outline"
+                tone="muted"
+                label={common('removeNamed', { name: label })}
+                onPress={() => form.set('numbers', others)}
+                className="mt-[26px]"
+              />
+            )}
+          </View>
+        );
+      })}
+      {numbers.length < limits.contactNumbers && (
+        <Button
+          compact
+          variant="plain"
+          icon="add"
+          label={t('addNumber')}
+          onPress={() => form.set('numbers', [...numbers, ''])}
+          className="self-start"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { IconButton } from '@/components/ui/icon-button';
+import { Keypad } from '@/components/ui/keypad';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/hooks/use-me';
+import { useOnline } from '@/hooks/use-online';
+import { usePermission } from '@/hooks/use-permission';
+import { useLanguage, useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
+import { editEntry, formatEntry } from '@/lib/calls/pad-entry';
+import { dialerTexts } from '@/locales/dialer';
+import { isShortNumber, numberProblems, readPhoneNumber } from '@shared/phone/phone-number';
+import { getStringAsync } from 'expo-clipboard';
+import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
+
+export interface PadEntry {
+  digits: string;
+  /** Whose number it is, until it is edited. */
+  name?: string;
+  problem?: string;
+}
+
+interface Props {
+  entry: PadEntry;
+  onChange: (entry: PadEntry) => void;
+  busy: boolean;
+  onCall: (to: string) => unknown;
+}
+
+/** The header, the selectors, the entry and the gaps between five rows of keys. */
+const heightBesideKeys = 380;
+
+export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCall }: Props) {
+  const t = useTexts(dialerTexts);
+  const language = useLanguage();
+  const { country } = useMe().organisation;
+  const online = useOnline();
+  const microphone = usePermission('microphone');
+  const { width, height } = useWindowDimensions();
+  const keySize = Math.max(48, Math.min(80, Math.floor((height - heightBesideKeys) / 5)));
+  const text = formatEntry(digits, country);
+  const short = isShortNumber(digits);
+  const canCall = short || (digits !== '' && online && microphone.state !== 'denied');
+  const edit = (edited: string) => onChange({ digits: editEntry(digits, edited, country) });
+
+  async function paste() {
+    const copied = await getStringAsync().catch(() => '');
+    if (/\d/.test(copied)) onChange({ digits: editEntry('', copied, country) });
+    else onChange({ digits, problem: t('nothingToPaste') });
+  }
+
+  function call() {
+    const reading = readPhoneNumber(digits, country);
+    if (!short && reading.problem) onChange({ digits, problem: numberProblems[reading.problem][language] });
+    else if (canCall) onCall(digits);
+  }
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center gap-3 px-4 pb-3">
+      <View>
+        <TextInput
+          aria-label={t('number')}
+          aria-invalid={Boolean(problem)}
+          value={text}
+          onChangeText={edit}
+          onSubmitEditing={call}
+          inputMode="none"
+          showSoftInputOnFocus={false}
+          autoComplete="off"
+          autoFocus={useWide()}
+          allowFontScaling={false}
+          className="h-14 text-center font-light text-foreground web:outline-none"
+          style={{ fontSize: Math.min(36, (Math.min(width, 480) * 1.45) / text.length) }}
+        />
+        <Text role="status" variant="detail" tone={problem ? 'danger' : 'primary'} className="min-h-[18px] text-center">
+          {problem ?? name ?? (short ? t('shortNumber') : '')}
+        </Text>
+      </View>
+      <Keypad
+        letters={keySize > 56}
+        size={keySize}
+        onPress={(key) => edit(text + key)}
+        onLongPress={(key) => edit(text + (key === '0' ? '+' : key))}
+      />
+      <View className="flex-row items-center justify-between self-center" style={{ width: keySize * 3 + 24 }}>
+        <IconButton icon="content-paste" tone="muted" label={t('paste')} onPress={paste} className="flex-1" />
+        <IconButton
+          icon="call"
+          variant="solid"
+          tone="success"
+          size={Math.min(72, keySize + 4)}
+          label={t('call')}
+          busy={busy}
+          disabled={!canCall}
+          onPress={call}
+          className="mx-3"
+        />
+        <IconButton
+          icon="backspace"
+          tone="muted"
+          label={t('erase')}
+          disabled={!digits}
+          onPress={() => onChange({ digits: digits.slice(0, -1) })}
+          onLongPress={() => onChange({ digits: '' })}
+          className="flex-1"
+        />
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,76 @@
+import { DisplayNumberField } from '@/components/settings/display-number';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Segmented } from '@/components/ui/segmented';
+import { useFormat } from '@/hooks/use-format';
+import { useMe } from '@/hooks/use-me';
+import { usePermission } from '@/hooks/use-permission';
+import { usePlaceCall, type Callee } from '@/hooks/use-place-call';
+import { useResourceList } from '@/hooks/use-resource';
+import { useTexts } from '@/hooks/use-texts';
+import { commonTexts } from '@/locales/common';
+import { dialerTexts } from '@/locales/dialer';
+import { displayNumberOf } from '@shared/phone/display-number';
+import { dialledDigits } from '@shared/phone/phone-number';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ContactPicker } from './contact-picker';
+import { DialPad, type PadEntry } from './dial-pad';
+import type { NumberActions } from './number-row';
+import { RecentPicker } from './recent-picker';
+
+const sources = ['keypad', 'contacts', 'recent'] as const;
+
+export function Dialer({ onBack }: { onBack?: () => void }) {
+  const t = useTexts(dialerTexts);
+  const common = useTexts(commonTexts);
+  const f = useFormat();
+  const { member } = useMe();
+  const microphone = usePermission('microphone');
+  const numbers = useResourceList('numbers').data;
+  const { placeCall, placing } = usePlaceCall();
+  const [source, setSource] = useState<(typeof sources)[number]>('keypad');
+  const [entry, setEntry] = useState<PadEntry>({ digits: '' });
+  const [chosenId, setChosenId] = useState<string>();
+  const shown = displayNumberOf(numbers ?? [], chosenId ?? member.displayNumberId);
+
+  const call = (callee: Callee) => placeCall(callee.to ? { ...callee, displayNumberId: shown?.id } : callee);
+  const actions: NumberActions = {
+    onCall: call,
+    onPick(e164, name) {
+      setEntry({ digits: dialledDigits(f.phone(e164)), name });
+      setSource('keypad');
+    },
+  };
+
+  return (
+    <Screen scroll={false} title={t('title')} onBack={onBack}>
+      <View className="w-full max-w-[480px] flex-1 self-center">
+        <View className="gap-3 px-4 pt-3">
+          <Segmented
+            label={t('source')}
+            options={sources.map((value) => ({ value, label: t(value) }))}
+            value={source}
+            onChange={setSource}
+          />
+          {microphone.state === 'denied' ? (
+            <Notice
+              tone="warning"
+              icon="mic-off"
+              title={t('microphoneDenied')}
+              message={t('microphoneHint')}
+              action={{ label: common('openSettings'), onPress: microphone.openSettings }}
+            />
+          ) : (
+            <DisplayNumberField chosenId={shown?.id ?? null} onChange={setChosenId} />
+          )}
+        </View>
+        {source === 'keypad' && (
+          <DialPad entry={entry} onChange={setEntry} busy={placing} onCall={(to) => call({ to })} />
+        )}
+        {source === 'contacts' && <ContactPicker {...actions} />}
+        {source === 'recent' && <RecentPicker {...actions} />}
+      </View>
+    </Screen>
+  );
+}

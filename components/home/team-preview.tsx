@@ -1,0 +1,30 @@
+import { MemberRow } from '@/components/presence/member-row';
+import { useColleagues } from '@/components/presence/team-list';
+import { RowGroup } from '@/components/ui/row-group';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useTexts } from '@/hooks/use-texts';
+import { homeTexts } from '@/locales/home';
+
+/** A small firm fits whole. */
+const shown = 12;
+
+export function TeamPreview() {
+  const t = useTexts(homeTexts);
+  const nav = useNavigate();
+  const { all, counts } = useColleagues();
+  if (all.length === 0) return null;
+  return (
+    <RowGroup label={t('team')}>
+      <SettingsRow
+        icon="person-search"
+        title={t('findColleague')}
+        detail={t('availableOf', counts)}
+        onPress={() => nav.open('Team')}
+      />
+      {all.slice(0, shown).map((member) => (
+        <MemberRow key={member.id} member={member} className="px-3.5" />
+      ))}
+    </RowGroup>
+  );
+}

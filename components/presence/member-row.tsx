@@ -1,0 +1,31 @@
+import { TalkingTo } from '@/components/calls/talking-to';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { ListRow } from '@/components/ui/list-row';
+import { useFormat } from '@/hooks/use-format';
+import { useTexts } from '@/hooks/use-texts';
+import { stateTexts } from '@/locales/states';
+import type { Member } from '@shared/contracts/members';
+import { memo, type ComponentProps } from 'react';
+import { stateLooks } from './state-looks';
+
+type Props = { member: Member } & Partial<ComponentProps<typeof ListRow>>;
+
+/** A colleague with their state, and their return time, note or present call. */
+export const MemberRow = memo(function MemberRow({ member, ...row }: Props) {
+  const t = useTexts(stateTexts);
+  const f = useFormat();
+  const { id, name, state, stateUntil, note, licensed, mobileNumber } = member;
+  const obstacle = !licensed ? 'noLicence' : !mobileNumber ? 'noMobile' : null;
+  const look = obstacle ? ({ tone: 'muted', icon: 'phone-disabled' } as const) : stateLooks[state];
+  const detail = [stateUntil && t('back', { when: f.when(stateUntil) }), note].filter(Boolean).join(' · ');
+  return (
+    <ListRow
+      leading={<Avatar name={name} dot={look.tone} />}
+      title={name}
+      badge={<Badge {...look} label={t(obstacle ?? state)} />}
+      detail={state === 'in_call' ? <TalkingTo memberId={id} /> : detail || undefined}
+      {...row}
+    />
+  );
+});

@@ -1,0 +1,59 @@
+import { cn } from '@/components/ui/cn';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { TileGrid } from '@/components/ui/tile-grid';
+import { tones } from '@/components/ui/tones';
+import { Touchable } from '@/components/ui/touchable';
+import { useTexts } from '@/hooks/use-texts';
+import { stateTexts } from '@/locales/states';
+import { chosenStates, type ChosenState } from '@shared/contracts/presence';
+import { View } from 'react-native';
+import { stateLooks } from './state-looks';
+
+export function StateButtons({ value, onChange }: { value: ChosenState; onChange: (state: ChosenState) => unknown }) {
+  const t = useTexts(stateTexts);
+  return (
+    <View role="radiogroup" aria-label={t('state')}>
+      <TileGrid>
+        {chosenStates.map((state) => {
+          const { tone, icon } = stateLooks[state];
+          const chosen = state === value;
+          return (
+            <Touchable
+              key={state}
+              haptic
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(state)}
+              className={cn(
+                'grow gap-2.5 rounded-[14px] border p-3',
+                chosen ? [tones[tone].solid, 'border-transparent'] : 'border-border bg-surface',
+              )}
+            >
+              <View className="flex-row items-start justify-between">
+                <View
+                  className={cn(
+                    'h-9 w-9 items-center justify-center rounded-[10px]',
+                    chosen ? 'bg-on-solid/20' : tones[tone].tint,
+                  )}
+                >
+                  <Icon name={icon} tone={chosen ? 'on-solid' : tone} size={22} />
+                </View>
+                {chosen && <Icon name="done" tone="on-solid" />}
+              </View>
+              <Text
+                variant="name"
+                tone={chosen ? 'on-solid' : 'foreground'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                className="-mr-2"
+              >
+                {t(state)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </TileGrid>
+    </View>
+  );
+}

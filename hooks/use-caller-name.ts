@@ -1,0 +1,19 @@
+import { outsideNumberOf } from '@shared/log/call-facts';
+import { callTexts } from '@/locales/calls';
+import type { CallRecord } from '@shared/contracts/call-records';
+import { useDeviceContacts } from './use-device-contacts';
+import { useFormat } from './use-format';
+import { useTexts } from './use-texts';
+
+/** Names a call's other party: by the shared contacts, then by this device's, and otherwise by the number. */
+export function useCallerName() {
+  const t = useTexts(callTexts);
+  const f = useFormat();
+  const deviceContacts = useDeviceContacts();
+  return (call: CallRecord) => {
+    const e164 = outsideNumberOf(call);
+    const number = e164 && f.phone(e164);
+    const name = call.callerName ?? deviceContacts?.byNumber.get(e164 ?? '')?.name;
+    return { name: name ?? number ?? t('withheld'), number, e164, known: Boolean(name) };
+  };
+}

@@ -1,0 +1,60 @@
+import { importTexts } from '@/locales/contact-import';
+import { contactImportEndpoints } from '@shared/contracts/contact-import';
+import { limits } from '@shared/limits';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useMe } from './use-me';
+import { useServices } from './use-services';
+import { useSocketEvent } from './use-socket-event';
+import { useTexts } from './use-texts';
+
+/** Ten megabytes take a while on a mobile network. */
+const timeoutMs = 120_000;
+/** The screen shows a failure in place, where it stays to be read. */
+const onError = () => {};
+
+/** A file is first previewed, and saved only when the administrator has seen what it would do. */
+export function useContactImport() {
+  const t = useTexts(importTexts);
+  const { api, device } = useServices();
+  const { id } = useMe().member;
+  const [fileName, setFileName] = useState<string>();
+  const [progress, setProgress] = useState({ stage: 'uploading' as 'uploading' | 'reading' | 'saving', done: 0 });
+
+  useSocketEvent('import_progress', ({ memberId, saved, total }) => {
+    if (memberId === id) setProgress({ stage: 'saving', done: saved / total });
+  });
+
+  function send(file: ArrayBuffer, preview: boolean) {
+    const onProgress = (done: number) => setProgress({ stage: done < 1 ? 'uploading' : 'reading', done });
+    onProgress(0);
+    return api.call(contactImportEndpoints.run, { file, query: { preview: `${preview}` }, onProgress, timeoutMs });
+  }
+
+  const saving = useMutation({ mutationFn: (file: ArrayBuffer) => send(file, false), onError });
+  const previewing = useMutation({
+    async mutationFn({ uri, size }: { uri: string; size: number }) {
+      if (size > limits.importBytes) throw new Error(t('tooLarge', { megabytes: limits.importBytes / 1024 ** 2 }));
+      const file = await device.files.read(uri);
+      return { file, result: await send(file, true) };
+    },
+    onError,
+  });
+
+  return {
+    fileName,
+    progress: previewing.isPending || saving.isPending ? progress : null,
+    result: saving.data ?? previewing.data?.result,
+    saved: saving.isSuccess,
+    failure: (saving.error ?? previewing.error)?.message,
+    async choose() {
+      // Phones give CSV and vCard files many different types, so none is ruled out here.
+      const picked = await device.files.pick(['*/*']);
+      if (!picked) return;
+      setFileName(picked.name);
+      saving.reset();
+      previewing.mutate(picked);
+    },
+    save: () => previewing.data && saving.mutate(previewing.data.file),
+  };
+}

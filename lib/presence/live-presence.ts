@@ -1,0 +1,26 @@
+import { listKey } from '@/lib/api/resources';
+import type { Member } from '@shared/contracts/members';
+import type { Presence } from '@shared/contracts/presence';
+import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+
+export const withNewer = <Known extends Presence>(known: Known, heard: Presence | undefined): Known =>
+  heard && heard.stateRevision > known.stateRevision ? { ...known, ...heard } : known;
+
+/** Keeps the cached members' states live. What was heard is remembered, so that an older fetch cannot undo it. */
+export function followPresence(queryClient: QueryClient) {
+  const heard = createStore<Partial<Record<string, Presence>>>(() => ({}));
+  const withHeard = (member: Member) => withNewer(member, heard.getState()[member.id]);
+
+  queryClient.setQueryDefaults(listKey('members'), {
+    structuralSharing: (before, members) => replaceEqualDeep(before, (members as Member[]).map(withHeard)),
+  });
+
+  function receive(memberId: string, presence: Presence) {
+    if (presence.stateRevision <= (heard.getState()[memberId]?.stateRevision ?? -1)) return;
+    heard.setState({ [memberId]: presence });
+    queryClient.setQueryData<Member[]>(listKey('members'), (members) => members?.map(withHeard));
+  }
+
+  return { heard, receive };
+}

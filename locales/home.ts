@@ -1,0 +1,113 @@
+import { defineTexts } from '@/lib/i18n/define-texts';
+
+export const homeTexts = defineTexts({
+  rings: { en: 'Calls ring on your phone', fi: 'Puhelut hälyttävät puhelimessasi', sv: 'Samtal ringer i din telefon' },
+  inGroups: {
+    en: { one: 'You get calls from %{groups}', other: 'You get calls from %{groups}' },
+    fi: { one: 'Saat puheluita ryhmästä %{groups}', other: 'Saat puheluita ryhmistä %{groups}' },
+    sv: { one: 'Du får samtal från %{groups}', other: 'Du får samtal från %{groups}' },
+  },
+  noGroup: {
+    en: 'You get only direct calls and transfers, as you are in no group',
+    fi: 'Saat vain suorat ja siirretyt puhelut, koska et kuulu ryhmiin',
+    sv: 'Du får bara direkta och kopplade samtal, eftersom du inte är med i någon grupp',
+  },
+  notAvailable: {
+    en: 'You get no calls until you are Available again',
+    fi: 'Et saa puheluita ennen kuin olet taas tavoitettavissa',
+    sv: 'Du får inga samtal förrän du är tillgänglig igen',
+  },
+  notUntil: {
+    en: 'You get no calls until you are back (%{when})',
+    fi: 'Et saa puheluita ennen paluutasi (%{when})',
+    sv: 'Du får inga samtal förrän du är tillbaka (%{when})',
+  },
+  inCall: {
+    en: 'You are in a call, so no other call rings you',
+    fi: 'Olet puhelussa, joten muut puhelut eivät hälytä',
+    sv: 'Du är i ett samtal, så inga andra samtal ringer',
+  },
+  outsideHours: {
+    en: 'You get no calls outside your working hours, unless you tap Available',
+    fi: 'Et saa puheluita työaikasi ulkopuolella, ellet valitse Tavoitettavissa',
+    sv: 'Du får inga samtal utanför din arbetstid, om du inte väljer Tillgänglig',
+  },
+  noMobile: {
+    en: 'You get no calls, as Luuri has no mobile number to ring',
+    fi: 'Et saa puheluita, koska matkapuhelinnumerosi puuttuu',
+    sv: 'Du får inga samtal, eftersom ditt mobilnummer saknas',
+  },
+  addMobile: { en: 'Add your mobile number', fi: 'Lisää matkapuhelinnumerosi', sv: 'Lägg till ditt mobilnummer' },
+  pending: { en: 'Waiting to be sent', fi: 'Odottaa lähetystä', sv: 'Väntar på att skickas' },
+  lost: {
+    en: 'Your change to %{state} was not saved',
+    fi: 'Tilaa %{state} ei tallennettu',
+    sv: 'Din ändring till %{state} sparades inte',
+  },
+  overtaken: {
+    en: 'A newer choice was made while this device was offline.',
+    fi: 'Tilaasi muutettiin myöhemmin muualla, kun tällä laitteella ei ollut yhteyttä.',
+    sv: 'Ett nyare val gjordes medan den här enheten var offline.',
+  },
+  setBy: {
+    en: '%{name} set you to %{state} (%{when}).',
+    fi: '%{name} asetti tilaksesi %{state} (%{when}).',
+    sv: '%{name} satte dig som %{state} (%{when}).',
+  },
+  anAdministrator: { en: 'An administrator', fi: 'Pääkäyttäjä', sv: 'En administratör' },
+
+  pushDenied: {
+    en: 'Incoming calls won’t ring when the app is closed',
+    fi: 'Saapuvat puhelut eivät hälytä sovelluksessa, kun se on suljettu',
+    sv: 'Inkommande samtal ringer inte i appen när den är stängd',
+  },
+  pushDeniedHint: {
+    en: 'Notifications are turned off. Your mobile still gets the call, but without the caller’s name.',
+    fi: 'Ilmoitukset on estetty. Puhelu tulee silti puhelimeesi, mutta ilman soittajan nimeä.',
+    sv: 'Aviseringar är avstängda. Samtalet kommer ändå till din mobil, men utan uppringarens namn.',
+  },
+  notSetUp: {
+    en: 'Your switchboard has no number yet',
+    fi: 'Vaihteellasi ei ole vielä numeroa',
+    sv: 'Din växel har inget nummer ännu',
+  },
+  notSetUpHint: {
+    en: 'It takes about five minutes to get it ringing.',
+    fi: 'Käyttöönotto vie noin viisi minuuttia.',
+    sv: 'Det tar ungefär fem minuter att komma igång.',
+  },
+  setUp: { en: 'Set it up', fi: 'Aloita käyttöönotto', sv: 'Kom igång' },
+
+  groups: { en: 'Groups', fi: 'Ryhmät', sv: 'Grupper' },
+  availableOf: {
+    en: '%{available} of %{all} available',
+    fi: '%{available}/%{all} tavoitettavissa',
+    sv: '%{available} av %{all} tillgängliga',
+  },
+  nobodyAvailable: { en: 'Nobody available', fi: 'Ei ketään tavoitettavissa', sv: 'Ingen tillgänglig' },
+  leftEmpty: {
+    en: 'Nobody is available in %{name} now',
+    fi: 'Ryhmässä %{name} ei ole nyt ketään tavoitettavissa',
+    sv: 'Nu är ingen tillgänglig i %{name}',
+  },
+  noGroups: { en: 'No groups yet', fi: 'Ei vielä ryhmiä', sv: 'Inga grupper ännu' },
+  noGroupsHint: {
+    en: 'You can join them here once an administrator has made some.',
+    fi: 'Voit liittyä ryhmiin tästä, kun pääkäyttäjä on luonut niitä.',
+    sv: 'Du kan gå med här när en administratör har skapat några.',
+  },
+
+  team: { en: 'Team', fi: 'Tiimi', sv: 'Teamet' },
+  findColleague: { en: 'Find or call a colleague', fi: 'Etsi kollega tai soita', sv: 'Sök eller ring en kollega' },
+  searchTeam: { en: 'Search colleagues', fi: 'Hae kollegaa', sv: 'Sök kollegor' },
+  noColleagues: {
+    en: 'Your colleagues show here once an administrator has added them.',
+    fi: 'Kollegasi näkyvät tässä, kun pääkäyttäjä on lisännyt heidät.',
+    sv: 'Dina kollegor visas här när en administratör har lagt till dem.',
+  },
+  setForColleague: {
+    en: 'A tap saves at once, and they see that you set it.',
+    fi: 'Valinta tallentuu heti, ja hän näkee, että sinä teit sen.',
+    sv: 'Valet sparas direkt, och personen ser att det var du som gjorde det.',
+  },
+});
