@@ -4,7 +4,10 @@ import { CallSync } from '@/components/calls/call-sync';
 import { OwnCallBar } from '@/components/calls/own-call-bar';
 import { WaitingBadge } from '@/components/calls/waiting-badge';
 import { PresenceSync } from '@/components/presence/presence-sync';
+import { CallBackBadge, LogSync } from '@/components/log/log-sync';
 import type { RouteName, TabName } from '@/lib/navigation/routes';
+import { CallDetailScreen } from './log/call-detail-screen';
+import { LogScreen } from './tabs/log-screen';
 import { ActiveCallScreen } from './call/active-call-screen';
 import { DialerScreen } from './call/dialer-screen';
 import { CallsScreen } from './tabs/calls-screen';
@@ -15,6 +18,8 @@ import { TeamScreen } from './tabs/team-screen';
 /** What only administrators see is loaded when it is first opened. */
 export const screens: Partial<Record<RouteName, ComponentType>> = {
   // Everyone
+  Log: LogScreen,
+  CallDetail: CallDetailScreen,
   Home: HomeScreen,
   Team: TeamScreen,
   Calls: CallsScreen,
@@ -25,6 +30,7 @@ export const screens: Partial<Record<RouteName, ComponentType>> = {
   Answering: lazy(() => import('./settings/answering-screen')),
   WorkingHours: lazy(() => import('./settings/working-hours-screen')),
   // Administrators
+  Reports: lazy(() => import('./tabs/reports-screen')),
   Admin: lazy(() => import('./admin/admin-screen')),
   Members: lazy(() => import('./admin/members-screen')),
   Member: lazy(() => import('./admin/member-screen')),
@@ -42,9 +48,9 @@ export const screens: Partial<Record<RouteName, ComponentType>> = {
 };
 
 /** They live for as long as a licensed member is signed in. */
-export const alwaysMounted: ComponentType[] = [PresenceSync, CallSync, IncomingSheet];
+export const alwaysMounted: ComponentType[] = [LogSync, PresenceSync, CallSync, IncomingSheet];
 
 /** Drawn above every screen. */
 export const bars: ComponentType[] = [OwnCallBar];
 
-export const tabBadges: Partial<Record<TabName, ComponentType>> = { Calls: WaitingBadge };
+export const tabBadges: Partial<Record<TabName, ComponentType>> = { Log: CallBackBadge, Calls: WaitingBadge };

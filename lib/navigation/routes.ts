@@ -20,7 +20,6 @@ export type PageParams = {
   Dialer: undefined;
   ActiveCall: undefined;
   CallDetail: Editing;
-  CallBacks: Listing;
   Team: undefined;
   Profile: undefined;
   Answering: undefined;
@@ -64,7 +63,6 @@ export const pagePaths: Record<PageName, string> = {
   Dialer: 'dialer',
   ActiveCall: 'call',
   CallDetail: 'log/:id',
-  CallBacks: 'call-backs',
   Team: 'team',
   Profile: 'settings/profile',
   Answering: 'settings/answering',
@@ -101,7 +99,6 @@ const tabsOfPages: Partial<Record<PageName, TabName>> = {
   Dialer: 'Calls',
   ActiveCall: 'Calls',
   CallDetail: 'Log',
-  CallBacks: 'Log',
 };
 
 /** The tab that the side rail marks while this route is open. */

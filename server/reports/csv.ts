@@ -1,9 +1,23 @@
 import { unansweredReasons, type Report } from '@shared/contracts/reports';
 import type { Language } from '@shared/language';
+import { reportWording } from '@shared/log/report-wording';
 import { stringify } from 'csv-stringify/sync';
-import { csvWording } from './csv-wording';
+
+const csvWording = {
+  ...reportWording,
+  title: { en: 'Call report', fi: 'Puheluraportti', sv: 'Samtalsrapport' },
+  figure: { en: 'Figure', fi: 'Tunnusluku', sv: 'Nyckeltal' },
+  period: { en: 'Period', fi: 'Ajanjakso', sv: 'Period' },
+  previous: { en: 'Period before', fi: 'Edellinen jakso', sv: 'Föregående period' },
+  from: { en: 'First day', fi: 'Ensimmäinen päivä', sv: 'Första dag' },
+  to: { en: 'Last day', fi: 'Viimeinen päivä', sv: 'Sista dag' },
+  hour: { en: 'Hour', fi: 'Tunti', sv: 'Timme' },
+  reason: { en: 'Why unanswered', fi: 'Miksi ei vastattu', sv: 'Varför obesvarat' },
+};
 
 type Label = keyof typeof csvWording;
+
+const units: Partial<Record<Label, string>> = { averageWaitSec: ' (s)', averageTalkSec: ' (s)', talkSec: ' (s)' };
 
 /** Excel splits columns at its region's list separator, which is a semicolon where the decimal mark is a comma. */
 const dialects: Record<Language, { delimiter: string; decimalMark: string }> = {
@@ -17,7 +31,7 @@ const rates = ['answeredPercent', 'averageWaitSec', 'averageTalkSec'] as const;
 
 export function reportCsv(report: Report, organisationName: string, language: Language): string {
   const { totals, previous } = report;
-  const label = (key: Label) => csvWording[key][language];
+  const label = (key: Label) => csvWording[key][language] + (units[key] ?? '');
   const heading = (...keys: Label[]) => [[], keys.map(label)];
   const table = <Column extends Label, Row extends Record<Column, number>>(
     title: Label,

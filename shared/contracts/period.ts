@@ -38,4 +38,5 @@ const periodWithinLimit = z.refine<Period>(
   },
 );
 
-export const reportPeriod = z.object({ from: day, to: day }).check(periodInOrder, periodWithinLimit);
+export const anyPeriod = z.object({ from: day, to: day }).check(periodInOrder);
+export const reportPeriod = anyPeriod.check(periodWithinLimit);

@@ -17,7 +17,6 @@ export const figureFilters = {
 
 /** The same for the rows of a report's breakdowns. */
 export const rowFilters = {
-  hour: (hour: number): LogFilter => ({ direction: 'inbound', hour }),
   member: (member: string): LogFilter => ({ member, outcome: 'answered' }),
   group: (group: string): LogFilter => ({ direction: 'inbound', group }),
   reason: (reason: LogFilter['reason']): LogFilter => ({ direction: 'inbound', reason }),

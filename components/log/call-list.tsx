@@ -1,0 +1,95 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { FlatList, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { SectionLabel } from '@/components/ui/section-label';
+import { useFormat } from '@/hooks/use-format';
+import type { useLog } from '@/hooks/use-log';
+import { useTexts } from '@/hooks/use-texts';
+import { useToday } from '@/hooks/use-today';
+import { layOutDays, type LogLine } from '@/lib/log/day-groups';
+import { logTexts } from '@/locales/log';
+import type { CallRecord } from '@shared/contracts/call-records';
+import { CallRow } from './call-row';
+import { morePages } from './more-pages';
+
+interface Props {
+  calls: CallRecord[];
+  query: ReturnType<typeof useLog>;
+  selectedId?: string;
+  onOpen: (id: string) => unknown;
+}
+
+const endOf = (call: CallRecord) => call.endedAt ?? '';
+const latestEnd = (calls: CallRecord[]) => calls.map(endOf).reduce((a, b) => (a > b ? a : b), '');
+
+function DayHeading({ day, height }: { day: string; height: number }) {
+  const f = useFormat();
+  useToday();
+  return (
+    <View style={{ height }} className="justify-end border-b border-border bg-background px-4 pb-1.5">
+      <SectionLabel className="pt-0">{f.dayHeading(day)}</SectionLabel>
+    </View>
+  );
+}
+
+export function CallList({ calls, query, selectedId, onOpen }: Props) {
+  const t = useTexts(logTexts);
+  const f = useFormat();
+  const list = useRef<FlatList<LogLine>>(null);
+  const textScale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  // Set while the reader is away from the top. Calls that end after it wait, so that nothing moves under their eyes.
+  const [heldAfter, setHeldAfter] = useState<string | null>(null);
+
+  const shown = useMemo(
+    () => (heldAfter ? calls.filter((call) => endOf(call) <= heldAfter) : calls),
+    [calls, heldAfter],
+  );
+  const lines = useMemo(
+    () => layOutDays(shown, f, { heading: Math.ceil(18 + 14 * textScale), call: Math.ceil(26 + 42 * textScale) }),
+    [shown, f, textScale],
+  );
+  const headings = useMemo(() => lines.flatMap(({ call, index }) => (call ? [] : index)), [lines]);
+
+  const renderItem = useCallback(
+    ({ item: { call, day, length } }: { item: LogLine }) =>
+      call ? (
+        <CallRow call={call} height={length} selected={call.id === selectedId} onOpen={onOpen} />
+      ) : (
+        <DayHeading day={day} height={length} />
+      ),
+    [selectedId, onOpen],
+  );
+
+  function onScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent) {
+    // A list that is hidden behind another page reports that it is at the top.
+    if (layoutMeasurement.height > 0) setHeldAfter(contentOffset.y < 8 ? null : (heldAfter ?? latestEnd(calls)));
+  }
+
+  const waiting = calls.length - shown.length;
+  return (
+    <View className="flex-1">
+      <FlatList
+        ref={list}
+        data={lines}
+        renderItem={renderItem}
+        getItemLayout={(data, index) => data?.[index] ?? { index, offset: 0, length: 0 }}
+        stickyHeaderIndices={headings}
+        initialNumToRender={14}
+        maxToRenderPerBatch={6}
+        windowSize={5}
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
+        keyboardShouldPersistTaps="handled"
+        {...morePages(query)}
+      />
+      {waiting > 0 && (
+        <Button
+          compact
+          icon="arrow-upward"
+          label={t('newCalls', { count: waiting })}
+          onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
+          className="absolute top-2 z-20 self-center rounded-full"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { cn } from '@/components/ui/cn';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useCallerName } from '@/hooks/use-caller-name';
+import { useFormat } from '@/hooks/use-format';
+import { useTexts } from '@/hooks/use-texts';
+import { logTexts } from '@/locales/log';
+import type { CallRecord } from '@shared/contracts/call-records';
+import { lookOf } from './call-look';
+
+interface Props {
+  call: CallRecord;
+  /** Fixed, so that a badge or a name that arrives later moves no row. */
+  height: number;
+  selected: boolean;
+  onOpen: (id: string) => unknown;
+}
+
+export const CallRow = memo(function CallRow({ call, height, selected, onOpen }: Props) {
+  const t = useTexts(logTexts);
+  const f = useFormat();
+  const { name, known } = useCallerName()(call);
+  const { icon, tone, status } = lookOf(call);
+  const answered = status === 'answered';
+  const time = f.time(call.startedAt);
+  const why = call.direction === 'inbound' && call.missReason && t(call.missReason);
+  const detail = [why || call.handlerName, call.groupName].filter(Boolean).join(' · ') || t(call.direction);
+  const marks = [call.hasRecording && t('recorded'), call.hasVoicemail && t('messageLeft'), call.note && t('note')];
+  const spoken = [name, t(call.direction), t(status), detail, time, answered && f.duration(call.talkSec), ...marks];
+
+  return (
+    <Touchable
+      label={[...new Set(spoken)].filter(Boolean).join(', ')}
+      aria-current={selected}
+      onPress={() => onOpen(call.id)}
+      style={{ height }}
+      className={cn(
+        'flex-row items-center gap-3 border-b border-border px-5',
+        selected ? 'bg-primary/10' : 'web:hover:bg-muted/5',
+      )}
+    >
+      <Avatar name={known ? name : null} tone={answered ? 'primary' : tone} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="name" tone={tone === 'danger' ? tone : undefined} numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+          {call.hasRecording && <Badge dot tone="danger" label={t('recordedBadge')} className="shrink-0" />}
+          {call.note ? <Icon name="sticky-note-2" tone="muted" size={15} /> : null}
+          <Text variant="caption" tabular className="ml-auto pl-1">
+            {time}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-1">
+          <Icon name={icon} tone={tone} size={15} />
+          <Text variant="detail" numberOfLines={1} className="flex-1 pr-1">
+            {detail}
+          </Text>
+          {call.hasVoicemail ? (
+            <Badge icon="play-arrow" tone="warning" label={t('messageLeft')} className="shrink-0" />
+          ) : (
+            <Text variant="caption" tabular tone={answered ? undefined : tone}>
+              {answered ? f.timer(call.talkSec) : t(status)}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+});

@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryView } from '@/components/ui/query-view';
+import { SearchField } from '@/components/ui/search-field';
+import { useDebounced } from '@/hooks/use-debounced';
+import { useLog } from '@/hooks/use-log';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useTexts } from '@/hooks/use-texts';
+import { itemsOf } from '@/lib/log/pages';
+import { filterOf, isFiltered } from '@/lib/log/queries';
+import { logTexts } from '@/locales/log';
+import { CallList } from './call-list';
+import { FilterChips } from './filter-chips';
+
+type Params = Record<string, string | undefined>;
+
+interface Props {
+  params: Params;
+  onChange: (change: Params) => unknown;
+  selectedId?: string;
+  onOpen: (id: string) => unknown;
+}
+
+export function FilteredLog({ params, onChange, ...selection }: Props) {
+  const t = useTexts(logTexts);
+  const nav = useNavigate();
+  const settledSearch = useDebounced(params.search, 200);
+  const filter = filterOf({ ...params, search: params.search && settledSearch });
+  const query = useLog(filter);
+  const calls = useMemo(() => itemsOf(query.data), [query.data]);
+  const clearAll = () => onChange(Object.fromEntries(Object.keys(filter).map((name) => [name, undefined])));
+
+  function content() {
+    if (calls.length > 0) return <CallList key={JSON.stringify(filter)} calls={calls} query={query} {...selection} />;
+    return isFiltered(filter) ? (
+      <EmptyState
+        icon="search-off"
+        tone="muted"
+        title={t('noMatches')}
+        message={t('noMatchesHint')}
+        action={{ label: t('clearFilters'), onPress: clearAll }}
+      />
+    ) : (
+      <EmptyState
+        icon="history"
+        title={t('empty')}
+        message={t('emptyHint')}
+        action={{ label: t('makeCall'), icon: 'dialpad', onPress: () => nav.open('Dialer') }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        label={t('search')}
+        value={params.search ?? ''}
+        onChange={(search) => onChange({ search: search || undefined })}
+        className="mx-4 mb-1 mt-3"
+      />
+      <FilterChips filter={filter} onChange={onChange} />
+      <QueryView query={query} markStale>
+        {content}
+      </QueryView>
+    </>
+  );
+}
