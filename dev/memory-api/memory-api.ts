@@ -21,9 +21,11 @@ export async function startMemoryApi() {
   const answers = new Map<Endpoint, Answer<never>>();
   const listening = new Set<WebSocket>();
 
+  const routes = express.Router();
   const app = express()
     .use((request, _response, next) => (network.reachable ? next() : request.socket.destroy()))
-    .use(express.json(), express.raw({ limit: Infinity }));
+    .use(express.json(), express.raw({ limit: Infinity }), routes)
+    .use((_request, response) => void response.status(404).json({ code: 'not_found', message: 'No such route.' }));
 
   async function respond(endpoint: Endpoint, request: Request, response: Response) {
     const refuse = (status: number, code: string, message = code) =>
@@ -55,7 +57,7 @@ export async function startMemoryApi() {
 
   /** Adds a route, or changes how one answers. */
   function on<E extends Endpoint>(endpoint: E, answer: Answer<E>) {
-    if (!answers.has(endpoint)) app[endpoint.method](endpoint.path, respond.bind(null, endpoint));
+    if (!answers.has(endpoint)) routes[endpoint.method](endpoint.path, respond.bind(null, endpoint));
     answers.set(endpoint, answer as Answer<never>);
   }
 
@@ -63,7 +65,7 @@ export async function startMemoryApi() {
   const rotateTokens = () => Object.assign(auth, newTokens(), { mailedCode: null });
 
   // Lets a later route such as /menus/usage past an earlier /menus/:id.
-  app.param('id', (_request, _response, next, id: string) => (/^[\da-f-]{36}$/.test(id) ? next() : next('route')));
+  routes.param('id', (_request, _response, next, id: string) => (/^[\da-f-]{36}$/.test(id) ? next() : next('route')));
   on(authEndpoints.signIn, ({ body: { code } }) => {
     if (code) return code === auth.mailedCode ? rotateTokens() : refused;
     auth.mailedCode = String(randomInt(100_000, 1_000_000));
