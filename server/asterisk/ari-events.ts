@@ -5,6 +5,7 @@ import { eventTypes, type AriEvent } from './ari-types';
 import { application } from './names';
 
 const reconnectMs = 500;
+const closingMs = 500;
 const heartbeatMs = 1000;
 const mostMissedBeats = 5;
 
@@ -73,6 +74,8 @@ export function followEvents(ari: AriClient, listener: AriListener, log: Logger)
     stopped = true;
     clearTimeout(retry);
     if (socket.readyState === WebSocket.CLOSED) return;
-    await new Promise((closed) => socket.once('close', closed).terminate());
+    const impatience = setTimeout(() => socket.terminate(), closingMs);
+    await new Promise((closed) => socket.once('close', closed).close());
+    clearTimeout(impatience);
   };
 }

@@ -19,6 +19,12 @@ const backgrounds: Record<Background, string> = { ringback: 'ring', music: 'moh'
 /** How the bridge routes say that a channel has gone, or is not where it was thought to be. */
 const notThere = [400, 422];
 
+/**
+ * A bridge of two relays packets with their sender's numbering, and after a transfer a recorder drops the new party's
+ * as late. `video_sfu` is ARI's one way to ask for a bridge that always mixes, and so numbers its own.
+ */
+const [relaying, remixing] = ['mixing', 'mixing,video_sfu'];
+
 const channel = (lineId: string) => path`/channels/${lineId}`;
 const bridge = (bridgeId: string) => path`/bridges/${bridgeId}`;
 
@@ -48,13 +54,13 @@ export function createPerformer({ ari, recordings, numberFormat, soundUrl }: Par
   }
 
   /** Gives the lines that are in the bridge already. */
-  async function openBridge(bridgeId: string) {
-    const existed = (await unlessExists(ari.post(bridge(bridgeId), { type: 'mixing' }))) === null;
+  async function openBridge(bridgeId: string, type: string) {
+    const existed = (await unlessExists(ari.post(bridge(bridgeId), { type }))) === null;
     return existed ? (await ari.get<Bridge>(bridge(bridgeId))).channels : [];
   }
 
-  async function joinBridge(bridgeId: string, lineIds: string[]) {
-    const present = await onceSettled([404], () => openBridge(bridgeId));
+  async function joinBridge({ bridgeId, lineIds, recorded }: Extract<LineCommand, { type: 'join_bridge' }>) {
+    const present = await onceSettled([404], () => openBridge(bridgeId, recorded ? remixing : relaying));
     const add = (lineId: string) => unless(notThere, ari.post(`${bridge(bridgeId)}/addChannel`, { channel: lineId }));
     await Promise.all(lineIds.filter((lineId) => !present.includes(lineId)).map(add));
   }
@@ -73,7 +79,7 @@ export function createPerformer({ ari, recordings, numberFormat, soundUrl }: Par
             endpoint: `PJSIP/${spellNumber(command.to, numberFormat)}@${trunkEndpoint}`,
             callerId: spellNumber(command.callerId, numberFormat),
             timeout: Math.ceil(command.timeoutSec),
-            formats: codecs,
+            formats: codecs.join(),
             context: contexts.dialled,
             extension: 's',
           }),
@@ -94,7 +100,7 @@ export function createPerformer({ ari, recordings, numberFormat, soundUrl }: Par
       case 'stop_background':
         return unlessGone(ari.delete(`${channel(command.lineId)}/${backgrounds[command.background]}`));
       case 'join_bridge':
-        return joinBridge(command.bridgeId, command.lineIds);
+        return joinBridge(command);
       case 'leave_bridge':
         return unlessMissing(
           unless(notThere, ari.post(`${bridge(command.bridgeId)}/removeChannel`, { channel: command.lineId })),

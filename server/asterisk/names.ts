@@ -4,7 +4,7 @@ export const application = 'luuri';
 export const trunkEndpoint = 'trunk';
 /** The trunk again, only to be pinged. Asterisk would stop dialling through an endpoint whose pings go unanswered. */
 export const probeEndpoint = 'trunk-probe';
-export const codecs = 'alaw,ulaw';
+export const codecs = ['alaw', 'ulaw'] as const;
 export const outageFamily = 'luuri-outage';
 
 export const contexts = {

@@ -1,5 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import { z } from 'zod';
+import { codecs } from './names';
 
 const hostPattern = String.raw`(?:[a-z\d][a-z\d.-]*|\[[a-f\d:]+\])`;
 const shaped = (pattern: string, expected: string) =>
@@ -42,6 +43,7 @@ export const configSettings = {
   SIP_TRUNK: address,
   SIP_TRUNK_SOURCES: networks.default([]),
   SIP_TRANSPORT: z.enum(['udp', 'tcp', 'tls'], 'should be udp, tcp or tls').default('udp'),
+  SIP_CODEC: z.enum(codecs, 'should be alaw or ulaw').default('alaw'),
   SIP_DOMAIN: host.optional(),
   SIP_USERNAME: shaped(String.raw`[\w.+~-]+(@${hostPattern})?`, 'a SIP user name').optional(),
   SIP_PASSWORD: oneLine.optional(),

@@ -214,6 +214,36 @@ describe.concurrent('the Asterisk adapter', () => {
     await eventually(async () => expect((await phones.leftovers()).lines).toHaveLength(3));
   });
 
+  for (const [codec, recorded] of [
+    ['alaw', true],
+    ['alaw', false],
+    ['ulaw', false],
+  ]) {
+    test(`carries each new party's voice to and from a caller on ${codec}, recorded: ${recorded}`, async (context) => {
+      const { phones, telephony, perform, answeredCaller, answeredMember, expectEvent } = await startAdapter(context, {
+        codec,
+        env: { SIP_CODEC: codec },
+      });
+      const [x, a, b] = [await answeredCaller(), await answeredMember(anna), await answeredMember(ben)];
+      if (recorded) await perform({ type: 'record_conversation', lineId: x.lineId, recordingId: 'talk' });
+      for (const [leaving, staying] of [
+        [a, x],
+        [x, b],
+        [b, a],
+        [a, x],
+      ]) {
+        await perform({ type: 'join_bridge', bridgeId: 'talk', lineIds: [leaving.lineId, staying.lineId], recorded });
+        await expectTalking(leaving, staying);
+        await perform({ type: 'leave_bridge', bridgeId: 'talk', lineId: leaving.lineId });
+      }
+      expect(x.sip.received.filter(({ status }) => !status)).toEqual([]);
+      if (!recorded) return;
+      await x.hangUp();
+      await expectEvent({ type: 'recording_ended', recordingId: 'talk', failed: false });
+      expect(await phones.voicesIn(await telephony.fetchRecording('talk'))).toEqual([outsider, anna, ben]);
+    });
+  }
+
   test('finishes a recording and leaves no recorder when the call ends with no server', async (context) => {
     const { phones, telephony, perform, x, a } = await startTalking(context);
     await perform({ type: 'record_conversation', lineId: x.lineId, recordingId: 'talk' });

@@ -96,6 +96,23 @@ describe.concurrent('two pairs behind Kamailio', () => {
     }
   });
 
+  test('an Asterisk that is being taken out keeps its call and gets no new ones', async (context) => {
+    const { pairs, office, main, answer, lineCounts } = await startCluster(context);
+    const [first, toB] = [await office.call(main), await office.number(office.b)];
+    const aLine = await answer(first, office.a);
+    const { asterisk } = pairs[(await lineCounts()).indexOf(2)];
+    const stopped = asterisk.command('core stop gracefully');
+    await eventually(async () => expect(await asterisk.command('core show uptime')).toContain('shutdown'));
+    for (let turn = 0; turn < pairs.length; turn++) {
+      const call = await office.call(toB);
+      await answer(call, office.b);
+      await call.x.hangUp();
+      await call.expectLogged({ status: 'completed' });
+    }
+    await expectTalking(first.x, aLine);
+    await Promise.all([first.x.hangUp(), aLine.hangUp(), stopped]);
+  });
+
   test('with no server at all the outage number rings, and a stranger is turned away', async (context) => {
     const { port, phones, pairs, office, main } = await startCluster(context);
     const outageNumber = office.firm.nextOutsider();

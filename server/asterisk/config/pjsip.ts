@@ -1,4 +1,4 @@
-import { codecs, contexts, probeEndpoint, trunkEndpoint } from '../names';
+import { contexts, probeEndpoint, trunkEndpoint } from '../names';
 import type { ConfigSettings } from '../settings';
 import { registeredContact } from './dialplan';
 import { section } from './section';
@@ -43,7 +43,8 @@ function endpoint(settings: ConfigSettings) {
       outbound_auth: settings.SIP_USERNAME && trunkEndpoint,
       outbound_proxy: proxy,
       from_domain: settings.SIP_USERNAME ? domain : settings.SIP_DOMAIN,
-      allow: `!all,${codecs}`,
+      // With two codecs a bridge may convert between them, and Debian's build then goes silent after a transfer.
+      allow: `!all,${settings.SIP_CODEC}`,
       dtmf_mode: 'auto',
       media_encryption: settings.SIP_SRTP ? 'sdes' : 'no',
       direct_media: false,

@@ -4,8 +4,8 @@ import { createVoices } from '@/tests/scenarios/support/tones';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createEar } from './ear';
 import type { SipCall } from './sip/call';
-import { userIn, type Headers } from './sip/message';
-import { startTrunk, type TrunkOptions } from './sip/trunk';
+import { userIn } from './sip/message';
+import { startTrunk, type Dialling, type TrunkOptions } from './sip/trunk';
 
 export interface SipPhonesOptions extends TrunkOptions {
   speech?: ToneSpeech;
@@ -42,7 +42,7 @@ export async function startSipPhones(switchboardPort: () => number, options: Sip
   return {
     trunk,
     speech,
-    async dial({ from, to, spelled = from, withheld, ...sip }: OutsideCall & { target?: string; headers?: Headers }) {
+    async dial({ from, to, spelled = from, withheld, ...sip }: OutsideCall & Partial<Dialling>) {
       // The harder form of a withheld number: it stands in From all the same.
       const headers = withheld ? { Privacy: 'id' } : {};
       return lines.get(await trunk.dial({ port: switchboardPort(), party: from, from: spelled, to, headers, ...sip }));

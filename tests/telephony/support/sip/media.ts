@@ -2,33 +2,22 @@ import { framesOf, tone } from '@/tests/scenarios/support/tones';
 import { randomInt } from 'node:crypto';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
+import { codecs, type CodecName } from './g711';
 
-const alawType = 8;
 const keyType = 101;
 const keys = '0123456789*#';
 const frameMs = 20;
 const frameSamples = 160;
 const framesBetweenKeys = 8;
 
-const alawLevels = Int16Array.from({ length: 256 }, (_, byte) => {
-  const code = byte ^ 0x55;
-  const [segment, step] = [(code >> 4) & 7, ((code & 15) << 4) + 8];
-  return (code & 0x80 ? 1 : -1) * (segment ? (step + 256) << (segment - 1) : step);
-});
-
-const toAlaw = (sample: number) =>
-  alawLevels.reduce(
-    (best, level, byte) => (Math.abs(level - sample) < Math.abs(alawLevels[best] - sample) ? byte : best),
-    0,
-  );
-
 export type Media = Awaited<ReturnType<typeof openMedia>>;
 
 /** One party's RTP: it sends a steady tone and key presses, and decodes what comes back. */
-export async function openMedia(voiceHz: number) {
+export async function openMedia(voiceHz: number, codecName: CodecName = 'alaw') {
+  const codec = codecs[codecName];
   const socket = createSocket('udp4').bind(0, '127.0.0.1');
   await once(socket, 'listening');
-  const voice = Uint8Array.from(framesOf(tone(voiceHz, frameMs / 1000))[0], toAlaw);
+  const voice = Uint8Array.from(framesOf(tone(voiceHz, frameMs / 1000))[0], codec.encode);
   const source = randomInt(2 ** 31);
   const listeners: ((frame: Int16Array) => void)[] = [];
   /** What to do at each coming frame in place of speaking. */
@@ -37,15 +26,16 @@ export async function openMedia(voiceHz: number) {
   const closed = once(socket, 'close');
   let open = true;
   let remotePort = 0;
-  let sequence = 0;
+  // Phones start numbering anywhere. Each new voice starts well behind the last, which is the hard case.
+  let sequence = -100 * voiceHz;
   let framesSent = 0;
   let timer: NodeJS.Timeout;
 
   socket.on('message', (packet) => {
     const [type, payload] = [packet[1] & 0x7f, packet.subarray(12)];
     if (type === keyType) keysReceived.set(packet.readUInt32BE(4), keys[payload[0]]);
-    if (type !== alawType || !listeners.length) return;
-    const frame = new Int16Array(payload).map((byte) => alawLevels[byte]);
+    if (type !== codec.type || !listeners.length) return;
+    const frame = new Int16Array(payload).map(codec.decode);
     for (const listener of listeners) listener(frame);
   });
 
@@ -57,7 +47,7 @@ export async function openMedia(voiceHz: number) {
     socket.send([header, payload], remotePort, '127.0.0.1');
   }
 
-  const speak = () => send(alawType, framesSent, voice);
+  const speak = () => send(codec.type, framesSent, voice);
 
   /** RFC 4733: every packet of a key carries its first frame's time, and the last is sent three times. */
   function sendKey(key: string, framesHeld: number, isLast: boolean) {
@@ -73,8 +63,8 @@ export async function openMedia(voiceHz: number) {
       's=-',
       'c=IN IP4 127.0.0.1',
       't=0 0',
-      `m=audio ${socket.address().port} RTP/AVP ${alawType} ${keyType}`,
-      `a=rtpmap:${alawType} PCMA/8000`,
+      `m=audio ${socket.address().port} RTP/AVP ${codec.type} ${keyType}`,
+      `a=rtpmap:${codec.type} ${codec.name}/8000`,
       `a=rtpmap:${keyType} telephone-event/8000`,
       'a=sendrecv\r\n',
     ].join('\r\n'),

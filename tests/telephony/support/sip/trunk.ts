@@ -1,6 +1,7 @@
 import type { Handset } from '@/tests/scenarios/support/phone-world';
 import { SipCall } from './call';
 import { createChallenge, type Account } from './digest';
+import type { CodecName } from './g711';
 import { openMedia } from './media';
 import { formatResponse, userIn, type Headers, type SipMessage } from './message';
 import { openTransport, type Send, type TransportOptions } from './transport';
@@ -19,9 +20,10 @@ const behaviours: Record<Handset, Behaviour> = {
 export interface TrunkOptions extends TransportOptions {
   /** Challenges every registration and call for this password. */
   account?: Account;
+  codec?: CodecName;
 }
 
-interface Dialling {
+export interface Dialling {
   port: number;
   party: string;
   /** The users of From, To and the Request-URI. */
@@ -33,7 +35,7 @@ interface Dialling {
 
 /** The operator: a SIP trunk and registrar on loopback, with every phone in the world behind it. */
 export async function startTrunk(voiceOf: (party: string) => number, options: TrunkOptions = {}) {
-  const { protocol = 'udp', host = '127.0.0.1', certificate, account } = options;
+  const { protocol = 'udp', host = '127.0.0.1', certificate, account, codec } = options;
   const challenge = account && createChallenge(account);
   const calls: SipCall[] = [];
   const listeners: Behaviour[] = [];
@@ -45,7 +47,7 @@ export async function startTrunk(voiceOf: (party: string) => number, options: Tr
   const address = `${host}:${transport.port}`;
 
   const newCall = async (party: string, send: Send) =>
-    new SipCall(party, await openMedia(voiceOf(party)), { send, protocol, address });
+    new SipCall(party, await openMedia(voiceOf(party), codec), { send, protocol, address });
 
   function announce(call: SipCall) {
     calls.push(call);
