@@ -6,9 +6,10 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { Suspense, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/frame/error-boundary';
+import { GestureRoot } from '@/components/ui/gesture-root';
 import { Toast } from '@/components/ui/toast';
 import { ServicesContext } from '@/hooks/use-services';
 import type { Services } from '@/lib/services';
@@ -34,7 +35,11 @@ export function Root({ services: starting }: { services: Promise<Services> }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <AppTheme>
             <ErrorBoundary>
-              <Gate />
+              <Suspense>
+                <GestureRoot>
+                  <Gate />
+                </GestureRoot>
+              </Suspense>
             </ErrorBoundary>
             <Toast />
           </AppTheme>

@@ -15,7 +15,10 @@ import { HomeScreen } from './tabs/home-screen';
 import { SettingsScreen } from './tabs/settings-screen';
 import { TeamScreen } from './tabs/team-screen';
 
-/** What only administrators see is loaded when it is first opened. */
+/** A screen that daily work does not need is loaded when the first of its kind is opened. */
+const later = (name: keyof typeof import('./later-screens')) =>
+  lazy<ComponentType>(async () => ({ default: (await import('./later-screens'))[name] }));
+
 export const screens: Partial<Record<RouteName, ComponentType>> = {
   // Everyone
   Log: LogScreen,
@@ -26,25 +29,25 @@ export const screens: Partial<Record<RouteName, ComponentType>> = {
   Dialer: DialerScreen,
   ActiveCall: ActiveCallScreen,
   Settings: SettingsScreen,
-  Profile: lazy(() => import('./settings/profile-screen')),
-  Answering: lazy(() => import('./settings/answering-screen')),
-  WorkingHours: lazy(() => import('./settings/working-hours-screen')),
+  Profile: later('Profile'),
+  Answering: later('Answering'),
+  WorkingHours: later('WorkingHours'),
   // Administrators
-  Reports: lazy(() => import('./tabs/reports-screen')),
-  Admin: lazy(() => import('./admin/admin-screen')),
-  Members: lazy(() => import('./admin/members-screen')),
-  Member: lazy(() => import('./admin/member-screen')),
-  Contacts: lazy(() => import('./admin/contacts-screen')),
-  Contact: lazy(() => import('./admin/contact-screen')),
-  ContactImport: lazy(() => import('./admin/contact-import-screen')),
-  Organisation: lazy(() => import('./admin/organisation-screen')),
-  Audit: lazy(() => import('./admin/audit-screen')),
-  Numbers: lazy(() => import('./admin/numbers-screen')),
-  Number: lazy(() => import('./admin/number-screen')),
-  Groups: lazy(() => import('./admin/groups-screen')),
-  Group: lazy(() => import('./admin/group-screen')),
-  Schedules: lazy(() => import('./admin/schedules-screen')),
-  Schedule: lazy(() => import('./admin/schedule-screen')),
+  Reports: later('Reports'),
+  Admin: later('Admin'),
+  Members: later('Members'),
+  Member: later('Member'),
+  Contacts: later('Contacts'),
+  Contact: later('Contact'),
+  ContactImport: later('ContactImport'),
+  Organisation: later('Organisation'),
+  Audit: later('Audit'),
+  Numbers: later('Numbers'),
+  Number: later('Number'),
+  Groups: later('Groups'),
+  Group: later('Group'),
+  Schedules: later('Schedules'),
+  Schedule: later('Schedule'),
 };
 
 /** They live for as long as a licensed member is signed in. */

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useColors } from '@/components/ui/theme-scope';
-import { useSlidingPanel } from '@/components/ui/use-sliding-panel';
+import { useLateParts } from '@/components/ui/use-late-parts';
 import { useMe } from '@/hooks/use-me';
 import { useServices } from '@/hooks/use-services';
 import { stayInSync } from '@/lib/api/stay-in-sync';
@@ -28,8 +28,8 @@ function LiveParts() {
   const memberId = useMe().member.id;
   useEffect(() => stayInSync(services, memberId), [services, memberId]);
   useEffect(() => services.feedback.dropQuestion, [services]);
-  // Starts its download, to have it before the first sheet opens.
-  useSlidingPanel();
+  // Starts their download, to have them before the first sheet or dropdown opens.
+  useLateParts();
   return alwaysMounted.map((Part, index) => <Part key={index} />);
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useId, useRef, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, View, type Role } from 'react-native';
-import { Dropdown as ElementDropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import type { IDropdownRef } from 'react-native-element-dropdown';
 import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
 import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
@@ -15,6 +15,7 @@ import { SearchField } from './search-field';
 import { Text } from './text';
 import { ThemeScope, useColors, useScheme } from './theme-scope';
 import { Touchable } from './touchable';
+import { useLateParts } from './use-late-parts';
 import { useListboxKeys } from './use-listbox-keys';
 
 interface Props<Value> extends FieldProps {
@@ -37,6 +38,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
   const wide = useWide();
   const typing = useKeyboardShown();
   const { feedback } = useServices();
+  const { ElementDropdown } = useLateParts();
   const listId = useId();
   const button = useRef<View>(null);
   const list = useRef<IDropdownRef>(null);
@@ -45,7 +47,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
   const [search, setSearch] = useState('');
 
   useListboxKeys(listId, open);
-  useEffect(() => list.current?.[open ? 'open' : 'close'](), [open]);
+  useEffect(() => list.current?.[open ? 'open' : 'close'](), [open, ElementDropdown]);
   // It gives way to a sheet that opens by itself, as an incoming call does.
   useEffect(
     () => feedback.store.subscribe((now, before) => now.layers !== before.layers && setOpen(false)),
@@ -82,47 +84,49 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
     <Field {...field}>
       <View>
         <View aria-hidden={!open} className="absolute inset-0 opacity-0 web:invisible">
-          <ElementDropdown
-            ref={list}
-            mode="auto"
-            data={rows}
-            labelField="label"
-            valueField="label"
-            placeholder=""
-            onChange={(row: OptionRow) => row.choose()}
-            onBlur={hide}
-            dropdownPosition={upwards && !typing ? 'top' : 'auto'}
-            inverted={false}
-            autoScroll={false}
-            search={options.length >= searchableFrom}
-            renderRightIcon={() => null}
-            renderInputSearch={() => (
-              <ThemeScope scheme={scheme} className="flex-none gap-2 p-2">
-                <SearchField label={t('search')} value={search} onChange={setSearch} autoFocus={wide} />
-                {rows.length === 0 && (
-                  <Text variant="detail" className="p-2 text-center">
-                    {t('noMatches')}
-                  </Text>
-                )}
-              </ThemeScope>
-            )}
-            flatListProps={{
-              id: listId,
-              role: listRole,
-              accessibilityLabel: field.label,
-              CellRendererComponent: OptionCell,
-              initialNumToRender: 30,
-            }}
-            style={StyleSheet.absoluteFill}
-            containerStyle={{
-              overflow: 'hidden',
-              marginVertical: 4,
-              borderRadius: 14,
-              borderWidth: 1,
-              borderColor: colors.outline,
-              backgroundColor: colors.surface,
-            }}
-          />
+          {ElementDropdown && (
+            <ElementDropdown
+              ref={list}
+              mode="auto"
+              data={rows}
+              labelField="label"
+              valueField="label"
+              placeholder=""
+              onChange={(row: OptionRow) => row.choose()}
+              onBlur={hide}
+              dropdownPosition={upwards && !typing ? 'top' : 'auto'}
+              inverted={false}
+              autoScroll={false}
+              search={options.length >= searchableFrom}
+              renderRightIcon={() => null}
+              renderInputSearch={() => (
+                <ThemeScope scheme={scheme} className="flex-none gap-2 p-2">
+                  <SearchField label={t('search')} value={search} onChange={setSearch} autoFocus={wide} />
+                  {rows.length === 0 && (
+                    <Text variant="detail" className="p-2 text-center">
+                      {t('noMatches')}
+                    </Text>
+                  )}
+                </ThemeScope>
+              )}
+              flatListProps={{
+                id: listId,
+                role: listRole,
+                accessibilityLabel: field.label,
+                CellRendererComponent: OptionCell,
+                initialNumToRender: 30,
+              }}
+              style={StyleSheet.absoluteFill}
+              containerStyle={{
+                overflow: 'hidden',
+                marginVertical: 4,
+                borderRadius: 14,
+                borderWidth: 1,
+                borderColor: colors.outline,
+                backgroundColor: colors.surface,
+              }}
+            />
+          )}
         </View>
         <Touchable
           ref={button}

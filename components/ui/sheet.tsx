@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
@@ -10,7 +10,7 @@ import { Overlay } from './overlay';
 import type { SheetSize } from './sliding-panel';
 import { Text } from './text';
 import { useScheme } from './theme-scope';
-import { useSlidingPanel } from './use-sliding-panel';
+import { useLateParts } from './use-late-parts';
 
 interface Props {
   title: string;
@@ -28,7 +28,8 @@ interface Props {
 export function Sheet({ title, onClose, size = 'fit', scroll = size !== 'full', dark, footer, children }: Props) {
   const t = useTexts(commonTexts);
   const scheme = useScheme();
-  const { SlidingPanel } = useSlidingPanel();
+  // An incoming call cannot wait for a download, so a sheet that opens before the panel has come does without.
+  const [{ SlidingPanel }] = useState(useLateParts());
   const full = size === 'full';
   const centred = (useWide() && !full) || !SlidingPanel;
   const close = () => void onClose();

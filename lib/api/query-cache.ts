@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type DehydratedState, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -10,6 +10,7 @@ import type { MemberStorage } from '@/lib/auth/member-storage';
 
 const keptForMs = 14 * 24 * 60 * 60 * 1000;
 const keptPages = 2;
+const keptOfAKind = 10;
 
 export const createQueryClient = (onFailedChange: (error: Error) => void) =>
   new QueryClient({
@@ -37,6 +38,18 @@ const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceo
 const firstPages = (data: unknown) =>
   isPaged(data) ? { pages: data.pages.slice(0, keptPages), pageParams: data.pageParams.slice(0, keptPages) } : data;
 
+/** Keeps filters and opened calls from piling up past what the storage holds. Short keys are the unfiltered views. */
+function mostUseful(queries: DehydratedState['queries']) {
+  const counts = new Map<unknown, number>();
+  return [...queries]
+    .sort((a, b) => a.queryHash.length - b.queryHash.length || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(({ queryKey: [kind] }) => {
+      const count = (counts.get(kind) ?? 0) + 1;
+      counts.set(kind, count);
+      return count <= keptOfAKind;
+    });
+}
+
 /** Fills the cache from the member's storage, and keeps saving it there until the returned function is called. */
 export async function persistCache(queryClient: QueryClient, storage: MemberStorage) {
   const persister = createAsyncStoragePersister({
@@ -45,7 +58,7 @@ export async function persistCache(queryClient: QueryClient, storage: MemberStor
     retry: removeOldestQuery,
     // What a failed refetch left in the cache is still the best there is, but its error is not worth keeping.
     serialize: (client) => {
-      const queries = client.clientState.queries.map((query) => ({
+      const queries = mostUseful(client.clientState.queries).map((query) => ({
         ...query,
         state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
       }));

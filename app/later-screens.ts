@@ -1,0 +1,19 @@
+// One download for all of them. Apart, whatever two of them share would be added to the app's first download.
+export { default as Profile } from './settings/profile-screen';
+export { default as Answering } from './settings/answering-screen';
+export { default as WorkingHours } from './settings/working-hours-screen';
+export { default as Reports } from './tabs/reports-screen';
+export { default as Admin } from './admin/admin-screen';
+export { default as Members } from './admin/members-screen';
+export { default as Member } from './admin/member-screen';
+export { default as Contacts } from './admin/contacts-screen';
+export { default as Contact } from './admin/contact-screen';
+export { default as ContactImport } from './admin/contact-import-screen';
+export { default as Organisation } from './admin/organisation-screen';
+export { default as Audit } from './admin/audit-screen';
+export { default as Numbers } from './admin/numbers-screen';
+export { default as Number } from './admin/number-screen';
+export { default as Groups } from './admin/groups-screen';
+export { default as Group } from './admin/group-screen';
+export { default as Schedules } from './admin/schedules-screen';
+export { default as Schedule } from './admin/schedule-screen';
