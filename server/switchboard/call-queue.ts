@@ -4,7 +4,8 @@ type Job = () => Promise<unknown>;
 export function createCallQueue(emptied: () => void) {
   let tail: Promise<unknown> = Promise.resolve();
   let length = 0;
-  let parking: { reached: Promise<unknown>; resume: (job: Job) => void } | undefined;
+  let parking: { reached: Promise<unknown>; left: Promise<unknown> } | undefined;
+  let handOver: (firstJob: Job) => void = () => {};
   let isParked = false;
 
   function add<Result>(job: () => Promise<Result>): Promise<Result> {
@@ -17,29 +18,27 @@ export function createCallQueue(emptied: () => void) {
 
   return {
     add,
-    /** With the job that is running. */
-    length: () => length,
     isBusy: () => length > 0 && !isParked,
     isParking: () => parking !== undefined,
     /** Resolves when the jobs that came before are done. */
     park(): Promise<unknown> {
       if (parking) return parking.reached;
       const reached = tail;
-      const firstJob = new Promise<Job>((resume) => (parking = { reached, resume }));
-      const own = parking;
-      void add(async () => {
-        isParked = parking === own;
-        await (
-          await firstJob
-        )();
+      const firstJob = new Promise<Job>((resolve) => (handOver = resolve));
+      const left = add(() => {
+        isParked = parking?.reached === reached;
+        return firstJob.then((job) => job());
       });
+      parking = { reached, left };
       return reached;
     },
-    /** `firstJob` runs ahead of those that waited. */
-    resume(firstJob: Job) {
-      parking?.resume(firstJob);
+    /** If the queue is parked, runs `firstJob` ahead of those that waited, and resolves when it is done. */
+    async resume(firstJob: Job) {
+      const left = parking?.left;
+      handOver(firstJob);
       parking = undefined;
       isParked = false;
+      await left;
     },
   };
 }

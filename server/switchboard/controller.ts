@@ -63,10 +63,7 @@ export function createController(parts: Parts) {
     inBackground,
     hasLock: () => hasLock,
     receive: newCalls.receive,
-    recovered() {
-      inBackground(persist(numbers.sendOutageNumbers));
-      context.tellHooks((joined) => joined.recordingEnded?.(null));
-    },
+    recovered: () => inBackground(persist(numbers.sendOutageNumbers)),
   });
 
   const hasBusyCalls = () => hasLock && [...runners.values()].some(({ queue }) => queue.isBusy());

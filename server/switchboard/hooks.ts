@@ -2,7 +2,7 @@ import type { CallRecord } from '@shared/contracts/call-records';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import type { Queries } from '../database/database';
 
-export interface StartedRecording {
+interface StartedRecording {
   orgId: string;
   callId: string;
   recordingId: string;

@@ -22,9 +22,10 @@ export function createLink(context: RunnerContext, { receive, recovered, hasLock
   /** Set while recovering. What the snapshot says of these lines may be out of date. */
   let recovery: { reportedLineIds: Set<string> } | undefined;
 
-  function resumeAll(firstJob: (runner: CallRunner) => Promise<void>) {
-    for (const runner of runners.values()) runner.queue.resume(() => runner.guarded(() => firstJob(runner)));
-  }
+  const resumeAll = (firstJob: (runner: CallRunner) => Promise<void>) =>
+    Promise.all(
+      [...runners.values()].map((runner) => runner.queue.resume(() => runner.guarded(() => firstJob(runner)))),
+    );
 
   function openGap() {
     const since = gap?.since ?? clock.now();
@@ -40,7 +41,7 @@ export function createLink(context: RunnerContext, { receive, recovered, hasLock
     const lostAt = Math.min(gap?.since ?? Infinity, snapshot.startedAt);
     gap?.cancelLimit();
     gap = recovery = undefined;
-    resumeAll((runner) =>
+    const caughtUp = resumeAll((runner) =>
       runner.call && wasLostInRestart(runner.call, snapshot.startedAt, statuses)
         ? closeAsLost(runner, lostAt)
         : catchUp(context, runner, statuses),
@@ -48,6 +49,7 @@ export function createLink(context: RunnerContext, { receive, recovered, hasLock
     const lines = snapshot.lines.filter(({ lineId }) => !reportedLineIds.has(lineId));
     for (const { arrival, status } of lines) if (arrival && status !== 'up') receive(arrival);
     inBackground(orphans.clear({ ...snapshot, lines }));
+    inBackground(caughtUp.then(() => context.tellHooks((hooks) => hooks.recordingEnded?.(null))));
     log.info({ node: telephony.node, calls: runners.size }, 'in control of the phone system');
     recovered();
   }

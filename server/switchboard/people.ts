@@ -7,6 +7,7 @@ import { barOn } from '../phone/allowed-number';
 import { isLicensed } from '../records/licence';
 import { toPresence } from '../records/member';
 
+/** The member's choice, after the return time and working hours have had their say. */
 function availabilityOf(row: MemberRow, timezone: string, now: number) {
   const { state, stateUntil } = toPresence({ ...row, inCall: false }, timezone, now);
   return { state: state as MemberFacts['state'], returnsAt: stateUntil ? Date.parse(stateUntil) : null };

@@ -1,6 +1,9 @@
+import { calls } from '@/drizzle/schema';
+import type { CallRecord } from '@shared/contracts/call-records';
 import type { OrganisationEvent } from '@shared/contracts/events';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import { outsideNumberOf } from '@shared/log/call-facts';
+import { and, eq } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { isDeepStrictEqual } from 'node:util';
 import type { PoolClient } from 'pg';
@@ -11,7 +14,8 @@ import { liveCallOf, partsOf } from '../call-flow/views';
 import type { Queries } from '../database/database';
 import { isDatabaseDown } from '../database/failures';
 import { notificationPayloads } from '../events/bus';
-import { organisationEvents } from '../events/topics';
+import { organisationEvents, publish } from '../events/topics';
+import { toCallRecord } from '../records/call-record';
 import { stateEvent } from '../records/member';
 import type { FirmCache, ReservationChange } from './firm-cache';
 import { outlineOf } from './outline';
@@ -49,14 +53,22 @@ function changedView({ before, step: { call }, now }: StepToSave): LiveCall | nu
   return before && isDeepStrictEqual({ ...liveCallOf(before, now), revision: call.revision }, view) ? null : view;
 }
 
-const callEvent = (call: LiveCall, now: number): OrganisationEvent => ({
-  type: call.endedAt ? 'call_ended' : 'call',
+const about = <View extends CallRecord>(call: View, now: number) => ({
   callId: call.id,
   status: call.status,
   handlerMemberId: call.handlerMemberId,
   at: new Date(now).toISOString(),
   call,
 });
+
+async function publishLogRow(db: Queries, { id, orgId }: Call, now: number) {
+  const rows = await db
+    .select()
+    .from(calls)
+    .where(and(eq(calls.orgId, orgId), eq(calls.id, id)));
+  const events = rows.map(toCallRecord).map((call) => ({ type: 'call_record', ...about(call, now) }) as const);
+  await publish(db, orgId, ...events);
+}
 
 export type SaveStep = ReturnType<typeof createSaveStep>;
 
@@ -116,8 +128,8 @@ export function createSaveStep({ db, log, hooks, processId }: Basics) {
     const memberIds = changes.map(({ row }) => row.id);
     const news = { sender: processId, orgId, callId: call.id, outline: outlineOf(call), memberIds, groupAnswer };
     const isNews = memberIds.length > 0 || !isDeepStrictEqual(before && outlineOf(before), news.outline);
-    const events = [
-      ...(view ? [callEvent(view, now)] : []),
+    const events: OrganisationEvent[] = [
+      ...(view ? [{ type: view.endedAt ? 'call_ended' : 'call', ...about(view, now) } as const] : []),
       ...changes
         .filter(({ basis, row }) => basis.row.inCall !== row.inCall)
         .map(({ row }) => stateEvent(row, firm.setup().organisation.timezone, now)),
@@ -142,6 +154,7 @@ export function createSaveStep({ db, log, hooks, processId }: Basics) {
     try {
       written = await persist(() => writeWithHooks(toSave, write));
       if (groupAnswer && written.outcome === 'saved') firm.noteGroupAnswer(groupAnswer);
+      if (written.isAmended && hasEnded(call)) await persist(() => publishLogRow(db, call, now));
       return { outcome: written.outcome, news };
     } finally {
       firm.settleClaims(changes, written?.rowVersions ?? {});

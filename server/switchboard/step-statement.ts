@@ -65,6 +65,7 @@ const text = `
     insert into calls (${logColumnList})
     select ${logColumnList} from won, json_populate_recordset(null::calls, $12::json)
     on conflict (id) do update set ${logUpdates.join()}
+    returning note is not null or has_recording or has_voicemail as amended
   ), timeline as (
     insert into call_events (call_id, org_id, position, at, entry)
     select $1, $2, place + (select coalesce(max(position), 0) from call_events where call_id = $1), $13::timestamptz, entry
@@ -79,6 +80,7 @@ const text = `
   select
     case when exists (select from won) then 'saved' when call then 'members_changed' else 'call_changed' end as outcome,
     (select coalesce(json_object_agg(id, row_version), '{}') from reservations) as "rowVersions",
+    exists (select from log_row where amended) as "isAmended",
     (select count(pg_notify('${busChannel}', payload)) from won, unnest($19::text[]) as payload)
   from latest`;
 
@@ -97,6 +99,8 @@ export interface StepWrite {
 export interface Written {
   outcome: 'saved' | 'members_changed' | 'call_changed';
   rowVersions: Record<string, string>;
+  /** The log row has a note or audio, which the call's own events know nothing of. */
+  isAmended: boolean;
 }
 
 export async function writeStep(client: Pool | PoolClient, write: StepWrite): Promise<Written> {

@@ -129,6 +129,16 @@ describe('a live call', () => {
     expect(await a.request('post', `/calls/${id}/hold`)).toMatchObject(refusal(409, 'call_ended'));
   });
 
+  it('keeps, on every device, a note that was written before it ended', async () => {
+    const { a, c, talk, hangUp } = await createReception(server);
+    const { x, id } = await talk(a);
+    await a.patch(`/calls/${id}`, { note: 'Wants an offer' });
+    const { events } = await c.listen();
+    await hangUp(x);
+    const latest = () => events.findLast(({ callId }) => callId === id)?.call;
+    await expect.poll(latest).toMatchObject({ status: 'completed', note: 'Wants an offer' });
+  });
+
   it('does not exist for another organisation', async () => {
     const [{ talk }, { admin: outsider }] = [await createReception(server), await createReception(server)];
     const { x, id } = await talk();

@@ -1,7 +1,7 @@
 import { members } from '@/drizzle/schema';
 import { limits } from '@shared/limits';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createReception } from '../support/reception';
 import { startTestServer } from '../support/test-server';
 
@@ -104,6 +104,16 @@ describe('an arriving call', () => {
     await act(() => lines.forEach((line) => server.network.hangUp(line)));
     expect(await live()).toEqual([]);
   });
+});
+
+it('a feature that fails as a call ends does not keep the call or its member', async () => {
+  const { a, talk, hangUp, logged, stateOf } = await createReception(server);
+  const { x, id } = await talk(a);
+  const logError = vi.spyOn(server.services.log, 'error').mockImplementationOnce(() => {});
+  const leave = server.services.switchboard.join({ callEnded: (tx) => tx.execute('select 1 / 0') });
+  await hangUp(x).finally(leave);
+  expect([(await logged(id)).status, await stateOf(a)]).toEqual(['completed', 'available']);
+  expect(logError).toHaveBeenCalledWith(expect.objectContaining({ callId: id }), expect.any(String));
 });
 
 describe('whom a call rings', () => {

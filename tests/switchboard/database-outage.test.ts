@@ -1,13 +1,13 @@
 import { startServer } from '@/server/start-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { startDatabaseProxy } from '../support/database-proxy';
+import { startProxy } from '../support/proxy';
 import { createReception } from '../support/reception';
 import { createTestDatabase } from '../support/test-database';
 import { startTestServer } from '../support/test-server';
 
 async function start(options = {}) {
   const database = await createTestDatabase();
-  const proxy = await startDatabaseProxy(database.url);
+  const proxy = await startProxy(database.url);
   const server = await startTestServer({}, { databaseUrl: proxy.url });
   onTestFinished(async () => {
     await server.stop();
