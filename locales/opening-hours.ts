@@ -2,6 +2,7 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const hoursTexts = defineTexts({
   closed: { en: 'Closed', fi: 'Suljettu', sv: 'Stängt' },
+  closedFrom: { en: '%{closed} from %{time}', fi: '%{closed} klo %{time} alkaen', sv: '%{closed} från %{time}' },
   allDay: { en: 'All day', fi: 'Koko päivä', sv: 'Hela dygnet' },
   setHours: { en: 'Set hours', fi: 'Kellonajat', sv: 'Vissa tider' },
   alwaysOpen: { en: 'Always open', fi: 'Aina avoinna', sv: 'Alltid öppet' },

@@ -16,11 +16,12 @@ export const targetTexts = defineTexts({
     fi: '%{available}/%{all} tavoitettavissa',
     sv: '%{available} av %{all} tillgängliga',
   },
-  isAvailable: { en: 'Available', fi: 'Tavoitettavissa', sv: 'Tillgänglig' },
-  notAvailable: { en: 'Not available', fi: 'Ei tavoitettavissa', sv: 'Inte tillgänglig' },
   noMembers: { en: 'No members', fi: 'Ei jäseniä', sv: 'Inga medlemmar' },
-  noLicence: { en: 'No licence', fi: 'Ei lisenssiä', sv: 'Ingen licens' },
-  noMobile: { en: 'No mobile number', fi: 'Ei matkapuhelinnumeroa', sv: 'Inget mobilnummer' },
+  members: {
+    en: { one: '1 member', other: '%{count} members' },
+    fi: { one: '1 jäsen', other: '%{count} jäsentä' },
+    sv: { one: '1 medlem', other: '%{count} medlemmar' },
+  },
   keys: {
     en: { one: '1 key', other: '%{count} keys' },
     fi: { one: '1 valinta', other: '%{count} valintaa' },

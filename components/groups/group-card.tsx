@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
 import { groupTexts } from '@/locales/groups';
+import { canBeRung } from '@shared/availability/can-be-rung';
 import type { Group } from '@shared/contracts/groups';
 
 const mostFaces = 4;
@@ -27,12 +28,7 @@ export function GroupCard({ group }: { group: Group }) {
           <Badge dot tone={tone} label={text} />
           <View className="flex-row items-center gap-1">
             {members.slice(0, mostFaces).map((member) => (
-              <Avatar
-                key={member.id}
-                name={member.name}
-                size={28}
-                tone={reach.ofMember(member).rings ? 'success' : 'muted'}
-              />
+              <Avatar key={member.id} name={member.name} size={28} tone={canBeRung(member) ? 'success' : 'muted'} />
             ))}
             {members.length > mostFaces && <Text variant="caption">+{members.length - mostFaces}</Text>}
           </View>

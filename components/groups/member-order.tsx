@@ -9,6 +9,7 @@ import { cn } from '@/components/ui/cn';
 import { FieldError } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { useTexts } from '@/hooks/use-texts';
 import { groupTexts } from '@/locales/groups';
@@ -80,6 +81,7 @@ export function MemberOrder({ value = [], onChange, error }: Props) {
     );
   }
 
+  if (!reach.query.data) return <QueryView query={reach.query}>{() => null}</QueryView>;
   return (
     <View className="gap-1.5">
       <Card className="overflow-hidden p-0">
@@ -100,7 +102,14 @@ export function MemberOrder({ value = [], onChange, error }: Props) {
         />
       </Card>
       <FieldError error={error} />
-      {choosing && <MemberSheet memberIds={memberIds} onChange={onChange} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <MemberSheet
+          everyone={reach.members}
+          memberIds={memberIds}
+          onChange={onChange}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </View>
   );
 }

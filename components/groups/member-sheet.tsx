@@ -1,10 +1,8 @@
 import { View } from 'react-native';
+import { MemberRow } from '@/components/presence/member-row';
 import { SearchedList } from '@/components/routing/searched-list';
-import { useReachability } from '@/components/routing/use-reachability';
-import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { cn } from '@/components/ui/cn';
-import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -14,20 +12,19 @@ import { groupTexts } from '@/locales/groups';
 import type { Member } from '@shared/contracts/members';
 
 interface Props {
+  everyone: Member[];
   memberIds: string[];
   onChange: (memberIds: string[]) => void;
   onClose: () => void;
 }
 
 /** Members are ticked in the order in which they will ring, and each tick shows that place. */
-export function MemberSheet({ memberIds, onChange, onClose }: Props) {
+export function MemberSheet({ everyone, memberIds, onChange, onClose }: Props) {
   const t = useTexts(groupTexts);
   const common = useTexts(commonTexts);
-  const reach = useReachability();
 
   function row(member: Member) {
     const place = memberIds.indexOf(member.id) + 1;
-    const { text, tone } = reach.ofMember(member);
     return (
       <Touchable
         haptic
@@ -35,10 +32,8 @@ export function MemberSheet({ memberIds, onChange, onClose }: Props) {
         aria-checked={place > 0}
         onPress={() => onChange(place > 0 ? memberIds.filter((id) => id !== member.id) : [...memberIds, member.id])}
       >
-        <ListRow
-          title={member.name}
-          detail={text}
-          leading={<Avatar name={member.name} dot={tone} />}
+        <MemberRow
+          member={member}
           trailing={
             <View
               className={cn(
@@ -64,7 +59,7 @@ export function MemberSheet({ memberIds, onChange, onClose }: Props) {
       onClose={onClose}
       footer={<Button label={common('done')} onPress={onClose} />}
     >
-      <SearchedList items={reach.members} textOf={({ name, email }) => `${name} ${email}`} row={row} />
+      <SearchedList items={everyone} textOf={({ name, email }) => `${name} ${email}`} row={row} />
     </Sheet>
   );
 }

@@ -1,31 +1,38 @@
+import { stateLooks } from '@/components/presence/state-looks';
 import type { Tone } from '@/components/ui/tones';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
+import { stateTexts } from '@/locales/states';
 import { targetTexts } from '@/locales/targets';
+import { canBeRung } from '@shared/availability/can-be-rung';
 import type { Group } from '@shared/contracts/groups';
 import type { Member } from '@shared/contracts/members';
+
+interface Standing {
+  text: string;
+  tone: Tone;
+}
 
 /** Whether a call would reach a member or a group right now, in words and in colour. */
 export function useReachability() {
   const t = useTexts(targetTexts);
-  const { data: everyone = [] } = useResourceList('members');
+  const states = useTexts(stateTexts);
+  const query = useResourceList('members');
+  const everyone = query.data ?? [];
+  const byId = new Map(everyone.map((member) => [member.id, member]));
 
-  function ofMember({ licensed, mobileNumber, state }: Member): { rings: boolean; text: string; tone: Tone } {
-    if (!licensed || !mobileNumber)
-      return { rings: false, text: t(licensed ? 'noMobile' : 'noLicence'), tone: 'muted' };
-    const rings = state === 'available';
-    return { rings, text: t(rings ? 'isAvailable' : 'notAvailable'), tone: rings ? 'success' : 'muted' };
+  const ofMember = ({ licensed, mobileNumber, state }: Member): Standing =>
+    licensed && mobileNumber
+      ? { text: states(state), tone: stateLooks[state].tone }
+      : { text: states(licensed ? 'noMobile' : 'noLicence'), tone: 'muted' };
+
+  function ofGroup({ memberIds }: Pick<Group, 'memberIds'>): Standing & { members: Member[] } {
+    const members = memberIds.flatMap((id) => byId.get(id) ?? []);
+    const [available, all] = [members.filter(canBeRung).length, memberIds.length];
+    if (all === 0) return { members, text: t('noMembers'), tone: 'warning' };
+    if (!query.data) return { members, text: t('members', { count: all }), tone: 'muted' };
+    return { members, text: t('available', { available, all }), tone: available > 0 ? 'success' : 'warning' };
   }
 
-  function ofGroup({ memberIds }: Pick<Group, 'memberIds'>): { members: Member[]; text: string; tone: Tone } {
-    const members = memberIds.flatMap((id) => everyone.find((member) => member.id === id) ?? []);
-    const available = members.filter((member) => ofMember(member).rings).length;
-    return {
-      members,
-      text: memberIds.length > 0 ? t('available', { available, all: memberIds.length }) : t('noMembers'),
-      tone: available > 0 ? 'success' : 'warning',
-    };
-  }
-
-  return { members: everyone, ofMember, ofGroup };
+  return { query, members: everyone, ofMember, ofGroup };
 }

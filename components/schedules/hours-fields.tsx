@@ -11,8 +11,7 @@ import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import { hoursTexts } from '@/locales/opening-hours';
 import { limits } from '@shared/limits';
-import { isWholeDay, toMinuteSpan, type Hours } from '@shared/schedule/spans';
-import { dayMinutes } from '@shared/schedule/wall-clock';
+import { isWholeDay, runsPastMidnight, type Hours } from '@shared/schedule/spans';
 import { officeDay, wholeDay } from '@shared/schedule/week';
 
 interface SpanProps {
@@ -28,7 +27,7 @@ function SpanFields({ span, error, onChange, onRemove }: SpanProps) {
   const f = useFormat();
   const { open, close } = span;
   return (
-    <View className="gap-1.5">
+    <View className="gap-1.5 pt-1">
       <View className="flex-row items-end gap-2">
         <TimeField
           label={t('from')}
@@ -49,12 +48,12 @@ function SpanFields({ span, error, onChange, onRemove }: SpanProps) {
             tone="muted"
             label={common('removeNamed', { name: `${f.clock(open)}–${f.clock(close)}` })}
             onPress={onRemove}
-            className="-mx-2 mb-0.5"
+            className="absolute -right-2.5 -top-4"
           />
         )}
       </View>
       <FieldError error={error} />
-      {open !== close && toMinuteSpan(span).to > dayMinutes && (
+      {open !== close && runsPastMidnight(span) && (
         <Text variant="detail">{t('overnight', { time: f.clock(close) })}</Text>
       )}
     </View>

@@ -18,7 +18,7 @@ export function ScheduleCard({ schedule }: { schedule: Schedule }) {
       <CardFacts>
         <OpenBadge schedule={schedule} />
         <Text variant="detail" tone="foreground">
-          {wording.week(schedule.weekly)}
+          {wording.week(schedule.weekly, '\n')}
         </Text>
         <View aria-hidden className="flex-row gap-1">
           {daysFromMonday.map((day) => (

@@ -39,13 +39,13 @@ export function useHoursWording() {
     /** Empty without hours. */
     spans,
     /** "Mon–Fri 08:00–16:00 · Sat 10:00–14:00" */
-    week: (weekly: WeeklySpan[]) =>
+    week: (weekly: WeeklySpan[], separator = ' · ') =>
       runsOfDays(weekly)
         .map(({ first, last, hours }) => {
           const days = first === last ? shortDay(first) : `${shortDay(first)}–${dayInSentence(last)}`;
           return `${days} ${spans(hours).toLowerCase()}`;
         })
-        .join(' · ') || t('closed'),
+        .join(separator) || t('closed'),
     /** "Open now, closes 16:00". Without a schedule it is always open. */
     status(schedule: OpeningHours | null | undefined) {
       const open = !schedule || isOpenAt(schedule, now, timezone);

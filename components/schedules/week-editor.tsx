@@ -9,7 +9,8 @@ import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
 import { hoursTexts } from '@/locales/opening-hours';
 import type { WeeklySpan } from '@shared/contracts/schedules';
-import { daysFromMonday, hoursOfDay } from '@shared/schedule/week';
+import { runsPastMidnight } from '@shared/schedule/spans';
+import { dayBefore, daysFromMonday, hoursOfDay } from '@shared/schedule/week';
 import { DayBar } from './day-bar';
 import { DaySheet } from './day-sheet';
 import { useHoursWording } from './use-hours-wording';
@@ -33,15 +34,21 @@ export function WeekEditor({ value: weekly, onChange, error, ...props }: Props) 
   const { closedLabel = t('closed') } = props;
   const today = new Date(f.today()).getUTCDay();
 
+  function closedText(day: number) {
+    const night = hoursOfDay(weekly, dayBefore(day)).find(runsPastMidnight);
+    return night ? t('closedFrom', { closed: closedLabel, time: f.clock(night.close) }) : closedLabel;
+  }
+
   return (
     <View className="gap-1.5">
       <Card className="overflow-hidden px-0 py-1.5">
         {daysFromMonday.map((day) => {
           const hours = wording.spans(hoursOfDay(weekly, day));
+          const text = hours || closedText(day);
           return (
             <Touchable
               key={day}
-              label={`${f.weekday(day)}: ${hours || closedLabel}`}
+              label={`${f.weekday(day)}: ${text}`}
               onPress={() => setEditedDay(day)}
               className="flex-row items-center gap-2 py-2 pl-3.5 pr-2 web:hover:bg-muted/5"
             >
@@ -50,7 +57,7 @@ export function WeekEditor({ value: weekly, onChange, error, ...props }: Props) 
               </Text>
               <View className="flex-1 gap-1">
                 <Text variant="detail" tabular tone={hours ? 'foreground' : 'muted'}>
-                  {hours || closedLabel}
+                  {text}
                 </Text>
                 <DayBar weekly={weekly} day={day} />
               </View>

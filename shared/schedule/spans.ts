@@ -6,15 +6,15 @@ export interface Hours {
 }
 
 /** Minutes from a day's midnight. `from` is inside the span and `to` is not. */
-export interface MinuteSpan {
+interface MinuteSpan {
   from: number;
   to: number;
 }
 
-export const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** Hours that run past midnight end beyond 1440. */
-export function toMinuteSpan({ open, close }: Hours): MinuteSpan {
+function toMinuteSpan({ open, close }: Hours): MinuteSpan {
   const [from, to] = [minutesOf(open), minutesOf(close)];
   return { from, to: to > from ? to : to + dayMinutes };
 }
@@ -27,3 +27,5 @@ export const spansWithinDay = (today: readonly Hours[], yesterday: readonly Hour
   ].filter(({ from, to }) => from < to);
 
 export const isWholeDay = (hours: Hours) => hours.open === '00:00' && toMinuteSpan(hours).to === dayMinutes;
+
+export const runsPastMidnight = (hours: Hours) => toMinuteSpan(hours).to > dayMinutes;

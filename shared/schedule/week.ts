@@ -2,6 +2,7 @@ import type { WeeklySpan } from '../contracts/schedules';
 import type { Hours } from './spans';
 
 export const daysFromMonday = [1, 2, 3, 4, 5, 6, 0];
+export const dayBefore = (day: number) => (day + 6) % 7;
 export const officeDay: Hours = { open: '08:00', close: '16:00' };
 export const wholeDay: Hours = { open: '00:00', close: '24:00' };
 
