@@ -1,6 +1,6 @@
 import type { LineEvent } from '@/server/call-flow/lines';
 import { startAsteriskWorld } from '@/tests/scenarios/support/asterisk-world';
-import { eventually, expectStatus } from '@/tests/scenarios/support/expectations';
+import { eventually, expectStatus, expectTalking } from '@/tests/scenarios/support/expectations';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect } from 'vitest';
@@ -78,4 +78,12 @@ export async function startAdapter({ onTestFinished }, options = {}) {
       return { ...line, lineId };
     },
   };
+}
+
+export async function startTalking(context) {
+  const adapter = await startAdapter(context);
+  const [x, a] = [await adapter.answeredCaller(), await adapter.answeredMember(anna)];
+  await adapter.perform({ type: 'join_bridge', bridgeId: 'talk', lineIds: [x.lineId, a.lineId] });
+  await expectTalking(x, a);
+  return { ...adapter, x, a };
 }

@@ -64,6 +64,7 @@ export async function deploy() {
   }
 
   return {
+    databaseUrl: database.url,
     mailbox,
     startServer,
     async close() {
