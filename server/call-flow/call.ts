@@ -113,7 +113,7 @@ export type Phase =
 export type PhaseNamed<Name extends Phase['name']> = Extract<Phase, { name: Name }>;
 
 /** A word to one member. Their line is hung up after it, unless the phase has a place for it. */
-export interface Aside {
+interface Aside {
   lineId: string;
   member: Named;
   playback: Playback;

@@ -88,7 +88,7 @@ export function buildFirm({
 
 export const counts = { member: 4, group: 3, menu: 3, message: 3 };
 
-export const mostly = (usual, ...rare) =>
+const mostly = (usual, ...rare) =>
   fc.oneof({ arbitrary: fc.constant(usual), weight: 6 }, { arbitrary: fc.constantFrom(...rare), weight: 1 });
 
 const targetOf = (...types) =>
