@@ -14,6 +14,13 @@ export async function startAsteriskWorld(options: AsteriskOptions & SipPhonesOpt
     asterisk,
     telephony: createAsteriskTelephony(asterisk.env, createLogger(process.env.LOG_LEVEL ?? 'error')),
     leftovers: asterisk.leftovers,
+    /** For a test that failed. */
+    printAccount() {
+      for (const { party, state, received } of phones.trunk.calls) {
+        console.log(party, state, received.map(({ method, status }) => status ?? method).join(' '));
+      }
+      console.log(asterisk.output());
+    },
     async close() {
       await asterisk.stop();
       phones.trunk.close();

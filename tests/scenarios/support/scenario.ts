@@ -30,9 +30,10 @@ export type Stage = Awaited<ReturnType<typeof setStage>>;
 const runWith = (define: typeof test.concurrent) => (name: string, play: (stage: Stage) => Promise<unknown>) => {
   const run =
     (isRestoring: boolean) =>
-    async ({ onTestFinished }) => {
+    async ({ onTestFinished, onTestFailed }) => {
       const stage = await setStage(isRestoring ? createRestoring() : undefined);
       onTestFinished(() => stage.server.stop().finally(stage.phones.close));
+      onTestFailed(() => stage.phones.printAccount?.());
       await play(stage);
     };
   define(name, run(false));
