@@ -65,3 +65,21 @@ test("the system's Back asks before it drops what was typed", async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
   await screen.findByRole('tab', { name: 'Home' });
 });
+
+test('an incoming call covers an open sheet, which is still there afterwards', async () => {
+  await openLink('admin/groups/new');
+  fireEvent.press(await screen.findByRole('button', { name: 'Add members' }));
+  await screen.findByRole('button', { name: 'Close' });
+
+  const { id, name } = server.records.me;
+  server.putCall({
+    rings: [{ member: { id, name }, since: new Date().toISOString(), claimed: false, pickedUp: false }],
+  });
+  const decline = await screen.findByRole('button', { name: 'Decline' });
+  const modalsAround = (element) => (element ? modalsAround(element.parent) + Number(element.type === 'Modal') : 0);
+  expect(modalsAround(decline)).toBe(Platform.OS === 'ios' ? 2 : 1);
+
+  fireEvent.press(decline);
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: 'Decline' }).length).toBe(0));
+  expect(screen.getByRole('button', { name: 'Close' })).toBeTruthy();
+});

@@ -12,7 +12,7 @@ jest.mock('expo-localization', () => jest.requireActual('./phone').nativeModules
 jest.mock('expo-notifications', () => jest.requireActual('./phone').nativeModules.notifications);
 jest.mock('expo-secure-store', () => jest.requireActual('./phone').nativeModules.secureStore);
 jest.mock('expo-sharing', () => jest.requireActual('./phone').nativeModules.sharing);
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('expo-constants', () => ({
   expoConfig: { version: '1.0.0', extra: { eas: { projectId: 'test-project' } } },
 }));
