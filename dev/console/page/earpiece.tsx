@@ -11,7 +11,7 @@ export function Earpiece({ line }: { line: LineView }) {
   function describe(): [icon: string, text: string] {
     const { ending, status, placed, sound, talkingWith } = line;
     if (ending) return ['call_end', ending];
-    if (status === 'ringing' && !placed) return ['ring_volume', `Rings, and shows ${spell(line.shows)}`];
+    if (status === 'ringing' && !placed) return ['ring_volume', `Call from ${spell(line.shows)}`];
     if (sound) return [soundIcons[sound.kind], sound.kind === 'speech' ? `“${sound.text}”` : sound.text];
     if (line.leavingVoicemail) return ['voicemail', 'Leaving a voicemail. Hang up when you have said enough.'];
     if (talkingWith.length > 0) return ['record_voice_over', `Talking with ${talkingWith.map(nameOf).join(' and ')}`];

@@ -7,13 +7,21 @@ export function Guide() {
   const email = state.logins[0]?.email ?? '';
   if (!organisation.members.some((member) => member.email === email)) return null;
 
+  const code = state.mails.find(({ to }) => to === email)?.code;
   const steps = [
     {
       title: 'Sign in',
       done: organisation.members.some(({ signedIn }) => signedIn),
       how: (
         <>
-          <AppLink>Open the app</AppLink> beside this page as <Copyable text={email} />. The code comes to the mailbox.
+          <AppLink>Open the app</AppLink> beside this page. Sign in as <Copyable text={email} />{' '}
+          {code ? (
+            <>
+              with the code <Copyable text={code} />
+            </>
+          ) : (
+            'and the code shows here.'
+          )}
         </>
       ),
     },

@@ -16,6 +16,8 @@ function Timer({ since }: { since: number }) {
   return <time>{Duration.fromMillis(Math.max(0, now - since)).toFormat('m:ss')}</time>;
 }
 
+const bringIntoView = (phone: HTMLElement | null) => void phone?.scrollIntoView({ block: 'nearest' });
+
 function OutsidePhone({ line }: { line: LineView }) {
   const { organisation, nameOf, spell, holdToEar } = useScene();
   const { id: lineId, status, placed } = line;
@@ -24,6 +26,7 @@ function OutsidePhone({ line }: { line: LineView }) {
 
   return (
     <article
+      ref={bringIntoView}
       className={`card phone ${status === 'ended' ? '' : 'call-colours'}`}
       aria-label={nameOf(line.number)}
       onClick={() => holdToEar(lineId)}

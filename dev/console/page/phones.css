@@ -1,6 +1,7 @@
 .phone {
   display: grid;
   gap: 10px;
+  scroll-margin: 40px;
   .actions > * {
     flex: 1;
     padding: 0 8px;
