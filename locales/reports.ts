@@ -12,7 +12,7 @@ export const reportTexts = defineTexts({
     sv: 'Inga samtal under perioden. Siffrorna fylls på när samtal avslutas.',
   },
   comparedWith: {
-    en: 'Changes are from %{period}.',
+    en: 'Compared with %{period}.',
     fi: 'Muutosten vertailujakso: %{period}.',
     sv: 'Förändringarna jämförs med %{period}.',
   },

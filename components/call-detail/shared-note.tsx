@@ -50,6 +50,7 @@ export function SharedNote({ call: { id, note } }: { call: CallDetail }) {
         placeholder={t('notePlaceholder')}
         {...form.field('note')}
         onChange={type}
+        inputClassName={form.values.note ? undefined : 'h-12 min-h-12'}
       />
       {form.dirty && !form.saving && note !== replaces && (
         <Notice tone="warning" title={t('noteChanged')} message={note} />

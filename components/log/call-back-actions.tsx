@@ -41,7 +41,7 @@ export function CallBackActions({ entry }: { entry: CallBack }) {
           compact
           icon="call"
           tone="success"
-          variant={isColleagues ? 'tinted' : 'solid'}
+          variant={takenBy && !isColleagues ? 'solid' : 'tinted'}
           label={t('callBack')}
           spokenLabel={`${t('callBack')}: ${name}`}
           busy={calling.isPending}

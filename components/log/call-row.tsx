@@ -21,6 +21,9 @@ interface Props {
   onOpen: (id: string) => unknown;
 }
 
+/** "4 min" is short, and unlike "4:24" is not mistaken for the time of day above it. */
+const roughly = (seconds: number) => (seconds < 60 ? seconds : Math.round(seconds / 60) * 60);
+
 export const CallRow = memo(function CallRow({ call, height, selected, onOpen }: Props) {
   const t = useTexts(logTexts);
   const f = useFormat();
@@ -65,7 +68,7 @@ export const CallRow = memo(function CallRow({ call, height, selected, onOpen }:
             <Badge icon="play-arrow" tone="warning" label={t('messageLeft')} className="shrink-0" />
           ) : (
             <Text variant="caption" tabular tone={answered ? undefined : tone}>
-              {answered ? f.timer(call.talkSec) : t(status)}
+              {answered ? f.duration(roughly(call.talkSec)) : t(status)}
             </Text>
           )}
         </View>

@@ -68,7 +68,9 @@ export function FigureTiles({ report, onOpen }: { report: Report; onOpen: (filte
           <StatTile
             key={tile.name}
             label={t(tile.name)}
-            value={write[tile.unit](totals[tile.name])}
+            value={
+              tile.unit === 'seconds' ? f.timer(Math.round(totals[tile.name])) : write[tile.unit](totals[tile.name])
+            }
             icon={tile.icon}
             tone={tile.tone}
             change={changeOf(tile)}

@@ -2,7 +2,7 @@ import { calls, facetsOf, fortnightSec, type CallRow } from '@/drizzle/schema';
 import { callDirections, callOutcomes, missReasons, type LogFilter } from '@shared/contracts/call-records';
 import { textCriteria } from '@shared/log/log-filter';
 import { minuteMs, wallTime } from '@shared/schedule/wall-clock';
-import { and, asc, desc, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { containing } from '../database/like';
 import { localHour, loggedCalls, type Firm } from './local-time';
@@ -102,7 +102,7 @@ export async function findCalls(
     ...terms.map(tellingParts).map(mentions),
   );
   // "offset 0" keeps the outer conditions out, since they would tempt the planner to read in order again.
-  const ids = sql`(
+  const ids = sql`array(
     select ${calls.id}
     from (select fortnight from generate_series(${first}::integer, ${last}) as fortnight order by 1 desc) as fortnights,
       lateral (select * from ${calls} where ${calls.endedAt} is not null and ${inFortnight} offset 0) as ${calls}
@@ -115,7 +115,7 @@ export async function findCalls(
     return tx
       .select()
       .from(calls)
-      .where(inArray(calls.id, ids))
+      .where(sql`${calls.id} = any(${ids})`)
       .orderBy(...newestFirst);
   });
 }

@@ -6,7 +6,9 @@ import { DateTime } from 'luxon';
 
 export type Firm = Pick<OrganisationRow, 'id' | 'country' | 'timezone'>;
 
-const startOf = (day: string, zone: string) => DateTime.fromISO(day, { zone }).toJSDate();
+/** Where the clocks are turned back to midnight it comes twice, and the day starts at the first. */
+const startOf = (day: string, zone: string) =>
+  new Date(Math.min(...DateTime.fromISO(day, { zone }).getPossibleOffsets().map(Number)));
 
 export const during = (time: Column, { from, to }: Partial<Period>, timezone: string) =>
   and(
