@@ -1,6 +1,7 @@
 import { IconButton } from '@/components/ui/icon-button';
 import { Keypad } from '@/components/ui/keypad';
 import { Text } from '@/components/ui/text';
+import { useColors } from '@/components/ui/theme-scope';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
 import { usePermission } from '@/hooks/use-permission';
@@ -33,6 +34,7 @@ export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCa
   const t = useTexts(dialerTexts);
   const language = useLanguage();
   const { country } = useMe().organisation;
+  const colors = useColors();
   const online = useOnline();
   const microphone = usePermission('microphone');
   const { width, height } = useWindowDimensions();
@@ -60,6 +62,8 @@ export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCa
         <TextInput
           aria-label={t('number')}
           aria-invalid={Boolean(problem)}
+          placeholder={t('number')}
+          placeholderTextColor={colors.muted}
           value={text}
           onChangeText={edit}
           onSubmitEditing={call}
@@ -69,7 +73,7 @@ export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCa
           autoFocus={useWide()}
           allowFontScaling={false}
           className="h-14 text-center font-light text-foreground web:outline-none"
-          style={{ fontSize: Math.min(36, (Math.min(width, 480) * 1.45) / text.length) }}
+          style={{ fontSize: text ? Math.min(36, (Math.min(width, 480) * 1.45) / text.length) : 22 }}
         />
         <Text role="status" variant="detail" tone={problem ? 'danger' : 'primary'} className="min-h-[18px] text-center">
           {problem ?? name ?? (short ? t('shortNumber') : '')}

@@ -3,8 +3,10 @@ import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/hooks/use-format';
+import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
 import { stateTexts } from '@/locales/states';
+import { backAt } from '@shared/availability/member-state';
 import type { Member } from '@shared/contracts/members';
 import { memo, type ComponentProps } from 'react';
 import { stateLooks } from './state-looks';
@@ -15,10 +17,11 @@ type Props = { member: Member } & Partial<ComponentProps<typeof ListRow>>;
 export const MemberRow = memo(function MemberRow({ member, ...row }: Props) {
   const t = useTexts(stateTexts);
   const f = useFormat();
-  const { id, name, state, stateUntil, note, licensed, mobileNumber } = member;
+  const { id, name, state, stateUntil, note, licensed, mobileNumber, workingHours } = member;
+  const back = backAt(stateUntil, workingHours, useMe().organisation.timezone);
   const obstacle = !licensed ? 'noLicence' : !mobileNumber ? 'noMobile' : null;
   const look = obstacle ? ({ tone: 'muted', icon: 'phone-disabled' } as const) : stateLooks[state];
-  const detail = [stateUntil && t('back', { when: f.when(stateUntil) }), note].filter(Boolean).join(' · ');
+  const detail = [back && t('back', { when: f.when(back) }), note].filter(Boolean).join(' · ');
   return (
     <ListRow
       leading={<Avatar name={name} dot={look.tone} />}

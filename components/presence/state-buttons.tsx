@@ -1,6 +1,7 @@
 import { cn } from '@/components/ui/cn';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useColors } from '@/components/ui/theme-scope';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { tones } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
@@ -12,6 +13,7 @@ import { stateLooks } from './state-looks';
 
 export function StateButtons({ value, onChange }: { value: ChosenState; onChange: (state: ChosenState) => unknown }) {
   const t = useTexts(stateTexts);
+  const colors = useColors();
   return (
     <View role="radiogroup" aria-label={t('state')}>
       <TileGrid>
@@ -25,25 +27,26 @@ export function StateButtons({ value, onChange }: { value: ChosenState; onChange
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(state)}
+              style={chosen ? { borderColor: colors[tone] } : undefined}
               className={cn(
-                'grow gap-2.5 rounded-[14px] border p-3',
-                chosen ? [tones[tone].solid, 'border-transparent'] : 'border-border bg-surface',
+                'grow gap-2.5 rounded-[14px]',
+                chosen ? ['border-2 p-[11px]', tones[tone].tint] : 'border border-border bg-surface p-3',
               )}
             >
               <View className="flex-row items-start justify-between">
                 <View
                   className={cn(
                     'h-9 w-9 items-center justify-center rounded-[10px]',
-                    chosen ? 'bg-on-solid/20' : tones[tone].tint,
+                    tones[tone][chosen ? 'fill' : 'tint'],
                   )}
                 >
-                  <Icon name={icon} tone={chosen ? 'on-solid' : tone} size={22} />
+                  <Icon name={icon} tone={chosen ? 'background' : tone} size={22} />
                 </View>
-                {chosen && <Icon name="done" tone="on-solid" />}
+                {chosen && <Icon name="done" tone={tone} />}
               </View>
               <Text
                 variant="name"
-                tone={chosen ? 'on-solid' : 'foreground'}
+                tone={chosen ? tone : 'foreground'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 className="-mr-2"

@@ -28,6 +28,11 @@ interface Parts {
 
 const keptNotes = 4;
 
+function isOutcomeOf({ state, stateUntil, note }: StateChoice, saved: OutputOf<Choose, 'reply'>, now: number) {
+  if (stateUntil && Date.parse(stateUntil) <= now) return saved.chosenState === 'available';
+  return saved.chosenState === state && saved.stateUntil === stateUntil && saved.note === note;
+}
+
 /** The member's choice of state, kept across restarts until the server has answered it. */
 export function createStateQueue({ storage, send, now }: Parts) {
   const store = createStore<Queue>()(
@@ -46,9 +51,9 @@ export function createStateQueue({ storage, send, now }: Parts) {
     if (!sent) return;
     let outcome: Partial<Queue> = {};
     try {
-      const { applied, chosenState, note } = await send({ ...sent, sentAt: stamp() });
+      const saved = await send({ ...sent, sentAt: stamp() });
       // A choice whose first reply was lost can lose to itself.
-      const stands = applied || (chosenState === sent.state && note === sent.note);
+      const stands = saved.applied || isOutcomeOf(sent, saved, now());
       outcome = { pending: null, lost: stands ? null : { state: sent.state } };
     } catch (error) {
       const { status, message } = error as Error & { status?: number };

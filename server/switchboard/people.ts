@@ -1,4 +1,5 @@
 import { licences, members, type LicenceRow, type MemberRow } from '@/drizzle/schema';
+import { backAt } from '@shared/availability/member-state';
 import type { Organisation } from '@shared/contracts/organisation';
 import { and, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import type { MemberFacts } from '../call-flow/facts';
@@ -10,7 +11,7 @@ import { toPresence } from '../records/member';
 /** The member's choice, after the return time and working hours have had their say. */
 function availabilityOf(row: MemberRow, timezone: string, now: number) {
   const { state, stateUntil } = toPresence({ ...row, inCall: false }, timezone, now);
-  return { state: state as MemberFacts['state'], returnsAt: stateUntil ? Date.parse(stateUntil) : null };
+  return { state: state as MemberFacts['state'], returnsAt: backAt(stateUntil, row.workingHours, timezone) };
 }
 
 export interface Person {

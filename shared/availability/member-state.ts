@@ -29,6 +29,14 @@ export function stateOf(
   return worksLate ? 'available' : 'off_duty';
 }
 
+/** When calls reach the member again. A return time outside their working hours leaves them Off duty until those start. */
+export function backAt(stateUntil: string | null, workingHours: WeeklySpan[] | null, timezone: string): number | null {
+  if (stateUntil === null) return null;
+  const returnsAt = Date.parse(stateUntil);
+  const hours = workingHours && asSchedule(workingHours);
+  return hours && !isOpenAt(hours, returnsAt, timezone) ? nextChange(hours, returnsAt, timezone) : returnsAt;
+}
+
 /** When the state may next change with nobody doing anything. */
 export function nextStateChange(
   returnsAt: number | undefined,
