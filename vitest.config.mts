@@ -26,7 +26,9 @@ export default defineConfig({
           include: ['tests/telephony/**/*.test.ts', 'tests/scenarios/**/*.test.ts'],
           provide: { phones: 'asterisk' },
           testTimeout: 180_000,
-          maxConcurrency: 20,
+          // Each scenario has a server and an Asterisk of its own, and PostgreSQL allows 100 connections by default.
+          maxConcurrency: 8,
+          fileParallelism: false,
         },
       },
     ],
