@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useReachability } from '@/components/routing/use-reachability';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { cn } from '@/components/ui/cn';
+import { DragHandle } from '@/components/ui/drag-handle';
 import { FieldError } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -42,7 +42,7 @@ export function MemberOrder({ value = [], onChange, error }: Props) {
   function row(member: Member, index: number) {
     const { name } = member;
     const { text, tone } = reach.ofMember(member);
-    const { lifted, offset, onLayout, gesture } = dragOf(index);
+    const { lifted, offset, onLayout, ...drag } = dragOf(index);
     return (
       <View
         key={member.id}
@@ -51,14 +51,14 @@ export function MemberOrder({ value = [], onChange, error }: Props) {
         style={{ transform: [{ translateY: offset }] }}
         className={cn('flex-row items-center border-b border-border pr-1', lifted ? 'z-10 bg-raised' : 'bg-surface')}
       >
-        <GestureDetector gesture={gesture}>
+        <DragHandle {...drag}>
           <View collapsable={false} className="min-w-14 flex-row items-center gap-1 self-stretch px-2 web:cursor-grab">
             <Icon name="drag-indicator" tone="muted" />
             <Text variant="name" tone="primary" tabular>
               {index + 1}
             </Text>
           </View>
-        </GestureDetector>
+        </DragHandle>
         <View className="flex-1 gap-1 py-2.5">
           <Text variant="name" numberOfLines={1}>
             {name}

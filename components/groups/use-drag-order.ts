@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 
 /** Lets rows of one height be dragged to another place, while the others step aside. */
 export function useDragOrder(count: number, move: (from: number, to: number) => void) {
@@ -25,11 +24,7 @@ export function useDragOrder(count: number, move: (from: number, to: number) => 
     offset: offsetOf(index),
     // A page that is covered by another measures as nothing in a browser.
     onLayout: ({ nativeEvent }: LayoutChangeEvent) => setRowHeight(nativeEvent.layout.height || rowHeight),
-    gesture: Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .onUpdate(({ translationY }) => setDrag({ from: index, distance: translationY }))
-      .onEnd(({ translationY }, dropped) => dropped && move(index, placeAfter(index, translationY)))
-      .onFinalize(() => setDrag(null)),
+    onDrag: (distance: number | null) => setDrag(distance === null ? null : { from: index, distance }),
+    onDrop: (distance: number) => move(index, placeAfter(index, distance)),
   });
 }

@@ -6,27 +6,25 @@ import { useInPlacePage } from '@/hooks/use-in-place';
 import { useNavigate, useParams } from '@/hooks/use-navigate';
 import { useResource } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
-import type { ItemOf } from '@/lib/api/resources';
+import type { ItemOf, ResourceName } from '@/lib/api/resources';
 import { commonTexts } from '@/locales/common';
 
-export type SetupName = 'numbers' | 'groups' | 'schedules' | 'messages' | 'menus';
-
-export interface EditorProps<Name extends SetupName> {
+export interface EditorProps<Name extends ResourceName> {
   /** Null for a new one. */
   record: ItemOf<Name> | null;
   onSaved: (saved: { id: string }) => unknown;
   onClose: () => unknown;
 }
 
-export interface SetupKind<Name extends SetupName> {
+export interface SetupKind<Name extends ResourceName> {
   resource: Name;
-  route: 'Number' | 'Group' | 'Schedule' | 'Message' | 'Menu';
+  route: 'Number' | 'Group' | 'Schedule' | 'Message' | 'Menu' | 'Member' | 'Contact';
   Editor: ComponentType<EditorProps<Name>>;
 }
 
-type LoadedProps<Name extends SetupName> = SetupKind<Name> & Omit<EditorProps<Name>, 'record'> & { id: string };
+type LoadedProps<Name extends ResourceName> = SetupKind<Name> & Omit<EditorProps<Name>, 'record'> & { id: string };
 
-export function LoadedEditor<Name extends SetupName>({ resource, Editor, id, onSaved, onClose }: LoadedProps<Name>) {
+export function LoadedEditor<Name extends ResourceName>({ resource, Editor, id, onSaved, onClose }: LoadedProps<Name>) {
   const t = useTexts(commonTexts);
   const toast = useToast();
   const query = useResource(resource, id);
@@ -45,7 +43,7 @@ export function LoadedEditor<Name extends SetupName>({ resource, Editor, id, onS
 }
 
 /** An editor as a page of its own. Saving returns to where it was opened, with the record if a form asked for it. */
-export function EditorPage<Name extends SetupName>(kind: SetupKind<Name>) {
+export function EditorPage<Name extends ResourceName>(kind: SetupKind<Name>) {
   const navigate = useNavigate();
   const { recordId, handBack } = useInPlacePage(useParams(kind.route).id);
 

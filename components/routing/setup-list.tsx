@@ -8,10 +8,12 @@ import { SplitView } from '@/components/ui/split-view';
 import { useListDetail } from '@/hooks/use-list-detail';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useResourceList } from '@/hooks/use-resource';
-import type { ItemOf } from '@/lib/api/resources';
+import type { ItemOf, ResourceName } from '@/lib/api/resources';
 import { newId } from '@/lib/navigation/routes';
-import { LoadedEditor, type SetupKind, type SetupName } from './editor-page';
+import { LoadedEditor, type SetupKind } from './editor-page';
 import { SearchedList } from './searched-list';
+
+type SetupName = Exclude<ResourceName, 'contacts'>;
 
 /** Spelled out, since the checker cannot see that every one of the kinds has an id. */
 type Listed<Name extends SetupName> = ItemOf<Name> & ItemOf<SetupName>;

@@ -1,0 +1,65 @@
+import { createReception } from '../support/reception';
+import { expect, test } from './support/fixtures';
+import { choose, expectAccessible } from './support/page-helpers';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+
+test('members are reordered by keyboard and by dragging, and their states show live', async ({ server, openAs }) => {
+  const { admin, group, a, b, c } = await createReception(server);
+  await admin.patch(`/groups/${group.id}`, { memberIds: [a.id, b.id, c.id] });
+  const page = await openAs(admin, { path: `admin/groups?selected=${group.id}`, width: 1280 });
+  const rows = page.getByRole('listitem');
+
+  await page.getByRole('button', { name: `Move ${a.name} down` }).focus();
+  await page.keyboard.press('Enter');
+  await expect(rows).toContainText([b.name, a.name, c.name]);
+  await page.keyboard.press('Enter');
+  await expect(rows).toContainText([b.name, c.name, a.name]);
+
+  const { x, y, height } = await rows.first().boundingBox();
+  await page.mouse.move(x + 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + height * 2.6, { steps: 12 });
+  await page.mouse.up();
+  await expect(rows).toContainText([c.name, a.name, b.name]);
+
+  await c.put('/members/me/state', { state: 'busy' });
+  await expect(rows.first()).toContainText('Busy');
+  await page.getByRole('radio', { name: 'Round robin' }).click();
+  await press(page, 'Increase: Ring timeout');
+  await choose(page, 'Wait while members are in calls', 'Up to 2 min');
+  await expectAccessible(page);
+  await press(page, 'Save');
+
+  await expect(page.getByRole('button', { name: /^Sales/ })).toContainText(/Round robin · 25 s.*2 of 3 available/);
+  expect(await admin.get(`/groups/${group.id}`)).toMatchObject({ memberIds: [c.id, a.id, b.id], waitSec: 120 });
+});
+
+test('a blocked delete leads to the use, and goes through once that is changed', async ({ server, openAs }) => {
+  const { admin, a } = await createReception(server, { number: { label: 'Main number' } });
+  const page = await openAs(admin, { path: 'admin/groups' });
+  async function deleteGroup() {
+    await press(page, 'Delete');
+    await expect(page.getByText('Delete Sales?')).toBeVisible();
+    await press(page, 'Delete');
+  }
+
+  await press(page, /^Sales/);
+  await deleteGroup();
+  await press(page, /^Main number/);
+  await choose(page, 'Calls go to', a.name);
+  await press(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Sales' })).toBeVisible();
+  await deleteGroup();
+  await expect(page.getByRole('main').getByText('No groups yet')).toBeVisible();
+});
+
+test('the later of two administrators is told, and loses nothing typed', async ({ server, openAs }) => {
+  const { admin, group } = await createReception(server);
+  const page = await openAs(admin, { path: `admin/groups?selected=${group.id}`, width: 1280 });
+  await page.getByRole('textbox', { name: 'Name' }).fill('Export sales');
+  await admin.patch(`/groups/${group.id}`, { name: 'Retail' });
+  await press(page, 'Save');
+  await press(page, 'Save mine');
+  await expect(page.getByRole('button', { name: /^Export sales/ })).toBeVisible();
+});

@@ -1,0 +1,99 @@
+import { loadRoutingSetup } from '@/server/records/routing-setup';
+import { createReception } from '../support/reception';
+import { expect, test } from './support/fixtures';
+import { choose, expectAccessible } from './support/page-helpers';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const type = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
+
+test('acceptance 2: an empty organisation gets a number with a new group of two, and it rings', async ({
+  server,
+  firm,
+  openAs,
+}) => {
+  const [aino, benjamin, cecilia] = firm.agents;
+  const e164 = firm.nextNumber();
+  const page = await openAs(firm.admin, { path: 'admin/numbers' });
+  await press(page, 'Add your first number');
+  await type(page, 'Phone number', `0${e164.slice(4)}`);
+  await type(page, 'Name', 'Helsinki office');
+
+  await choose(page, 'Calls go to', 'New group');
+  await press(page, 'Add members');
+  await page.getByRole('checkbox', { name: benjamin.name }).click();
+  await page.getByRole('checkbox', { name: aino.name }).click();
+  await expectAccessible(page);
+  await press(page, 'Done');
+  await type(page, 'Name', 'Sales');
+  await press(page, 'Save');
+
+  await expect(page.getByRole('combobox', { name: 'Calls go to' })).toContainText(/Sales.*2 of 2 available/);
+  await expectAccessible(page);
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: /Helsinki office/ })).toContainText(/Local.*Always open.*Sales/);
+
+  await page.goto('admin/groups');
+  await press(page, /^Sales/);
+  await expect(page.getByRole('listitem')).toContainText([`1${benjamin.name}`, `2${aino.name}`]);
+
+  const caller = server.network.call({ from: firm.nextOutsider(), to: e164 });
+  const phones = () => [aino, benjamin, cecilia].map((member) => server.network.lineOf(member.mobileNumber)?.status);
+  await expect.poll(phones).toEqual(['ringing', 'ringing', undefined]);
+  server.network.hangUp(caller);
+});
+
+test('acceptance 4: on Saturday a weekday number plays its closed message, and the log says voicemail', async ({
+  server,
+  openAs,
+}) => {
+  const { admin, number, nextOutsider, a, phoneOf, hangUp } = await createReception(server, {
+    number: { label: 'Shop' },
+  });
+  const message = await admin.post('/messages', { name: 'Weekend', text: 'We open again on Monday.' });
+  const page = await openAs(admin, { path: 'admin/numbers' });
+  await press(page, /^Shop/);
+  await choose(page, 'Schedule', 'New schedule');
+  await expect(page.getByRole('button', { name: 'Saturday: Closed' })).toBeVisible();
+  await type(page, 'Name', 'Weekdays');
+  await press(page, 'Save');
+  await expect(page.getByRole('combobox', { name: 'Schedule' })).toContainText('Mon–Fri 08:00–16:00');
+  await choose(page, 'When closed, calls go to', 'Weekend');
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: /^Shop/ })).toContainText(/When closed.*Weekend/);
+
+  const caller = server.network.call({
+    from: nextOutsider(),
+    to: number.e164,
+    rangAt: Date.parse('2027-01-09T12:00+02:00'),
+  });
+  const { audioFile } = (await loadRoutingSetup(server.db, message.orgId)).messages.get(message.id);
+  await expect.poll(() => caller.heard).toContainEqual({ kind: 'file', file: audioFile });
+  expect(phoneOf(a)).toBeUndefined();
+  await hangUp(caller);
+
+  expect((await admin.get('/calls')).items).toMatchObject([{ status: 'voicemail' }]);
+  await page.goto('log');
+  await expect(page.getByRole('button', { name: /^050.*Voicemail/ })).toBeVisible();
+});
+
+test('a refused number says why at its field, and the draft is dropped only on request', async ({ firm, openAs }) => {
+  const page = await openAs(firm.admin, { path: 'admin/numbers', width: 1280, dark: true });
+  await press(page, 'Add your first number');
+  await type(page, 'Phone number', '020 123 4567');
+  await press(page, 'Save');
+  await expect(page.getByText('This is required.')).toBeVisible();
+  await choose(page, 'Calls go to', firm.agents[0].name);
+  await press(page, 'Save');
+  await expect(page.getByText('This number has not been allotted to your organisation.')).toBeVisible();
+  await expectAccessible(page);
+
+  await press(page, 'Close');
+  await press(page, 'Keep editing');
+  await type(page, 'Phone number', firm.nextNumber());
+  await page.getByRole('switch', { name: 'Record calls' }).click();
+  await press(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Route map' })).toBeVisible();
+  expect((await firm.admin.get('/numbers')).items).toMatchObject([
+    { entryTargetId: firm.agents[0].id, recordCalls: true },
+  ]);
+});
