@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
@@ -13,10 +14,14 @@ async function listenOn(port: number) {
  * system hands out, and holding the odd port beside it tells other test processes that it is taken.
  */
 export async function reservePort(): Promise<number> {
-  const port = 2 * randomInt(10_000, 15_000);
+  // In steps of four, since SIPp also takes the second port after its media port.
+  const port = 4 * randomInt(5001, 8000);
   try {
     await listenOn(port + 1);
     await once((await listenOn(port)).close(), 'close');
+    const datagrams = createSocket('udp4').bind(port, '127.0.0.1').unref();
+    await once(datagrams, 'listening');
+    await once(datagrams.close(), 'close');
     return port;
   } catch (error) {
     if (error.code !== 'EADDRINUSE') throw error;

@@ -1,25 +1,18 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 
-/** A child process in a group of its own, so that a signal reaches its workers too. It ends with the test process. */
+/** Runs the program, and kills its process group when its input closes. */
+const withLifeline = 'exec 3<&0; (cat <&3; kill -9 0) >/dev/null 2>&1 & exec "$@" </dev/null';
+
+/** A child in a process group of its own, which ends with the test process however that ends. */
 export function startProgram(command: string, args: string[], options: SpawnOptions = {}) {
-  const child = spawn(command, args, { stdio: ['pipe', 'pipe', 'pipe'], detached: true, ...options });
+  const child = spawn('/bin/sh', ['-c', withLifeline, 'sh', command, ...args], { ...options, detached: true });
   let output = '';
   let running = true;
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (text) => (output = (output + text).slice(-1e6)));
-  child.on('error', (error) => (output += `Could not run ${command}: ${error.message}`));
-
-  const signal = (name: NodeJS.Signals) =>
-    child.pid && child.exitCode === null && !child.signalCode && process.kill(-child.pid, name);
+  const exited = new Promise<number | null>((resolve) => child.once('close', resolve)).finally(() => (running = false));
+  const signal = (name: NodeJS.Signals) => child.kill(name);
   const kill = () => signal('SIGKILL');
-  process.setMaxListeners(0).once('exit', kill);
-  const exited = new Promise<number | null>((resolve) =>
-    child.once('close', (code) => {
-      running = false;
-      process.off('exit', kill);
-      resolve(code);
-    }),
-  );
 
   return {
     pid: child.pid,
