@@ -17,8 +17,7 @@ const expoSettings = {
  * serves phones there too.
  */
 export async function startMetro(lanApiUrl?: string): Promise<{ url: string; stop(): Promise<unknown> }> {
-  const { METRO_URL } = process.env;
-  if (METRO_URL) return { url: METRO_URL, stop: async () => {} };
+  if (process.env.METRO_URL) return { url: process.env.METRO_URL, stop: async () => {} };
 
   const port = await getPort({ port: 8081 });
   const args = ['node_modules/expo/bin/cli', 'start', lanApiUrl ? '--lan' : '--localhost', '--port', String(port)];
