@@ -8,7 +8,7 @@ const downloadTimeoutMs = 120_000;
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
-export class AriError extends Error {
+class AriError extends Error {
   constructor(
     readonly status: number,
     message: string,

@@ -1,7 +1,7 @@
 import { systemClock } from '@/server/clock';
 import { createTestClock } from '@/tests/support/test-clock';
 import { startTestServer } from '@/tests/support/test-server';
-import { inject, test } from 'vitest';
+import { afterAll, inject, test } from 'vitest';
 import { withWaits } from './expectations';
 import { createRestoring } from './restoring';
 import { createStandInWorld } from './stand-in-world';
@@ -25,14 +25,24 @@ async function setStage(restoring?: ReturnType<typeof createRestoring>) {
   return { phones, server };
 }
 
-export type Stage = Awaited<ReturnType<typeof setStage>>;
+type Stage = Awaited<ReturnType<typeof setStage>>;
+
+const strike = ({ server, phones }: Stage) => server.stop().finally(phones.close);
+
+// Starting a server takes longer than a scenario on the stand-in, so one that has passed leaves its stage to the next.
+const spareStages = new Map<boolean, Stage>();
+afterAll(() => Promise.all([...spareStages.values()].map(strike)));
 
 const runWith = (define: typeof test.concurrent) => (name: string, play: (stage: Stage) => Promise<unknown>) => {
   const run =
     (isRestoring: boolean) =>
     async ({ onTestFinished, onTestFailed }) => {
-      const stage = await setStage(isRestoring ? createRestoring() : undefined);
-      onTestFinished(() => stage.server.stop().finally(stage.phones.close));
+      const stage = spareStages.get(isRestoring) ?? (await setStage(isRestoring ? createRestoring() : undefined));
+      spareStages.delete(isRestoring);
+      onTestFinished(async ({ task }) => {
+        if (onAsterisk || task.result.state !== 'pass') await strike(stage);
+        else spareStages.set(isRestoring, stage);
+      });
       onTestFailed(() => stage.phones.printAccount?.());
       await play(stage);
     };
@@ -41,7 +51,7 @@ const runWith = (define: typeof test.concurrent) => (name: string, play: (stage:
 };
 
 /**
- * A test with a phone world, a server and a database of its own. On Asterisk its waits are real, so the scenarios of a
+ * A test with a phone world, a server and a database to itself. On Asterisk its waits are real, so the scenarios of a
  * file run at once. `scenario.onStandIn` is for those that need minutes or a chosen date. On the stand-in each
  * scenario runs a second time, with its calls saved and restored between each pair of events.
  */

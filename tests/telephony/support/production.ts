@@ -11,12 +11,12 @@ import { reservePort } from './ports';
 import { startProgram } from './program';
 
 /** The production build with what its processes share. `createFirm` takes any server that it starts. */
-export async function deploy() {
+export async function deploy(createDatabase = createTestDatabase) {
   // Within the project, where the bundle finds its packages.
   await mkdir('.data', { recursive: true });
   const folder = await mkdtemp('.data/deployment-');
   const bundle = join(folder, 'server.mjs');
-  const [database, mailbox] = await Promise.all([createTestDatabase(), startMailbox(), buildServer(bundle)]);
+  const [database, mailbox] = await Promise.all([createDatabase(), startMailbox(), buildServer(bundle)]);
   const db = openDatabase(database.url, createLogger('silent'), 2);
   const authSecret = randomBytes(32).toString('hex');
   const programs: ReturnType<typeof startProgram>[] = [];
@@ -56,6 +56,7 @@ export async function deploy() {
       settings: { authSecret },
       /** Starts it again at the same address. */
       start,
+      pid: () => program.pid,
       kill: () => program.kill(),
       signal: (name: NodeJS.Signals) => program.signal(name),
       exited: () => program.exited,
@@ -65,6 +66,7 @@ export async function deploy() {
 
   return {
     databaseUrl: database.url,
+    folder,
     mailbox,
     startServer,
     async close() {
