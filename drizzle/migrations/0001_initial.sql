@@ -225,6 +225,7 @@ CREATE TABLE "menus" (
 	"name" text NOT NULL,
 	"greeting_message_id" uuid NOT NULL,
 	"options" jsonb NOT NULL,
+	"greeting_keys" text,
 	"timeout_sec" integer NOT NULL,
 	"timeout_target_type" "target_type" NOT NULL,
 	"timeout_target_id" uuid NOT NULL,

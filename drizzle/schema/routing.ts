@@ -70,6 +70,7 @@ export const menus = pgTable(
       .notNull()
       .references(() => messages.id),
     options: jsonb().$type<MenuOption[]>().notNull(),
+    greetingKeys: text(),
     timeoutSec: integer().notNull(),
     timeoutTargetType: targetType().notNull(),
     timeoutTargetId: uuid().notNull(),
