@@ -36,7 +36,9 @@ export type NumberReading = { e164: string; problem?: undefined } | { e164?: und
 export function readPhoneNumber(typed: string, country: string): NumberReading {
   const digits = dialledDigits(typed);
   if (!/^\+?\d+$/.test(digits)) return { problem: 'not_a_number' };
-  const e164 = parsePhoneNumberFromString(digits, country as CountryCode)?.number;
+  const parsed = parsePhoneNumberFromString(digits, country as CountryCode);
+  // The library leaves the domestic zero in a number that would be too short without it. Few countries keep it.
+  const e164 = parsed?.nationalNumber.startsWith('0') && !parsed.isValid() ? undefined : parsed?.number;
   const length = (e164 ?? digits).replace('+', '').length;
   if (length < 8) return { problem: 'too_short' };
   if (length > 15) return { problem: 'too_long' };

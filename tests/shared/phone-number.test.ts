@@ -29,10 +29,16 @@ test.each([
   ['040 123 4567 or 8', 'not_a_number'],
   ['+999 1234 5678', 'not_a_number'],
   ['112', 'too_short'],
+  ['040 12', 'too_short'],
+  ['+358 040 12', 'not_a_number'],
   ['+358 4012', 'too_short'],
   ['+358 4012 3456 7890 1', 'too_long'],
 ])('%j is refused as %s', (typed, problem) => {
   expect(readPhoneNumber(typed, 'FI')).toEqual({ problem });
+});
+
+test('an Italian number keeps its zero', () => {
+  expect(readPhoneNumber('+39 02 1234 5678', 'FI')).toEqual({ e164: '+390212345678' });
 });
 
 test('domestic numbers are shown as they are dialled, and foreign ones with their code', () => {
