@@ -47,7 +47,7 @@ export function ListRow(props: Props) {
     </>
   );
   return (
-    <View className={cn('flex-row items-center', selected ? 'bg-primary/10' : press.onPress && 'web:hover:bg-muted/5')}>
+    <View className={cn('flex-row items-center', selected ? 'bg-primary/5' : press.onPress && 'web:hover:bg-muted/5')}>
       {press.onPress ? (
         <Touchable {...press} aria-current={selected} className={layout}>
           {content}

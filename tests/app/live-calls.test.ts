@@ -1,0 +1,62 @@
+import { createLiveCalls } from '@/lib/calls/live-calls';
+import { editEntry, formatEntry } from '@/lib/calls/pad-entry';
+import { transferTargets } from '@/lib/calls/transfer-targets';
+import { expect, test } from 'vitest';
+
+function withHeldFetches() {
+  const answers = [];
+  const liveCalls = createLiveCalls(() => new Promise((resolve) => answers.push(resolve)));
+  const shown = () =>
+    [...liveCalls.store.getState().calls.values()].map(({ id, revision }) => `${id}${revision}`).sort();
+  return { ...liveCalls, answers, shown };
+}
+const call = (id, revision, endedAt = null) => ({ id, revision, endedAt });
+
+test('a slow fetch undoes nothing that was heard meanwhile', async () => {
+  const { refresh, receive, answers, shown } = withHeldFetches();
+  const fetched = refresh();
+  [call('moved', 5), call('new', 1), call('ended', 4, 'now')].forEach(receive);
+  answers[0]([call('moved', 4), call('ended', 3), call('quiet', 2)]);
+  await fetched;
+  expect(shown()).toEqual(['moved5', 'new1', 'quiet2']);
+});
+
+test('a call that ended during a gap goes, and an overtaken fetch does not bring it back', async () => {
+  const { refresh, receive, answers, shown } = withHeldFetches();
+  receive(call('gone', 1));
+  const both = Promise.all([refresh(), refresh()]);
+  answers[1]([]);
+  answers[0]([call('gone', 2)]);
+  await both;
+  expect(shown()).toEqual([]);
+});
+
+test('the pad formats as it goes, takes a pasted number, and deletes through its own spaces', () => {
+  expect(['040123', '+35840123', '112', '*21#'].map((entry) => formatEntry(entry, 'FI'))).toEqual([
+    '040 123',
+    '+358 40 123',
+    '112',
+    '*21#',
+  ]);
+  expect(editEntry('', '+358 (0)40-123 4567', 'FI')).toBe('+358401234567');
+  expect(editEntry('040123', '040123', 'FI')).toBe('04123');
+});
+
+test('transfer targets put the available first, and among them the most used', () => {
+  const member = (id, state = 'available') => ({ id, name: id, state, licensed: true, mobileNumber: '+358401234567' });
+  const targets = transferTargets({
+    members: [member('agent'), member('away', 'away'), member('rare'), member('usual')],
+    groups: [{ id: 'alone', name: 'alone', memberIds: ['agent'] }],
+    uses: [
+      { targetId: 'away', count: 9 },
+      { targetId: 'usual', count: 3 },
+    ],
+    exceptIds: ['agent'],
+  });
+  expect(targets.map(({ id, available }) => [id, available])).toEqual([
+    ['usual', 1],
+    ['rare', 1],
+    ['away', 0],
+    ['alone', 0],
+  ]);
+});

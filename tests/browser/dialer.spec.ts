@@ -1,0 +1,89 @@
+import { createReception } from '@/tests/support/reception';
+import { button } from './support/call-helpers';
+import { expect, test } from './support/fixtures';
+import { choose, expectAccessible } from './support/page-helpers';
+
+async function pickUp(server, { phoneOf, act, settled }, member) {
+  await expect.poll(() => phoneOf(member)?.status).toBe('ringing');
+  await settled();
+  await act(() => server.network.pickUp(phoneOf(member)));
+}
+
+test('the called phone shows the chosen business number', async ({ server, openAs }) => {
+  const reception = await createReception(server, { number: { kind: 'business' } });
+  const { a, admin, nextNumber, nextOutsider } = reception;
+  const x = await admin.post('/numbers', {
+    e164: nextNumber(),
+    kind: 'business',
+    label: 'Support line',
+    entryTargetType: 'member',
+    entryTargetId: a.id,
+  });
+  const customer = nextOutsider();
+  const page = await openAs(a);
+  await choose(page, 'Display number', 'Support line');
+  await page.getByRole('tab', { name: 'Calls' }).click();
+  await button(page, 'Dialer').click();
+  await expect(page.getByRole('combobox', { name: 'Display number' })).toContainText('Support line');
+
+  for (const key of customer.replace('+358', '0')) await button(page, key).click();
+  await expect(page.getByLabel('Phone number')).toHaveValue(/^050 \d+$/);
+  await expectAccessible(page);
+  await button(page, 'Call').click();
+  await expect(page.getByText('Pick up your phone')).toBeVisible();
+  expect(server.network.lineOf(customer)).toBeUndefined();
+  await pickUp(server, reception, a);
+  expect(server.network.lineOf(customer).shows).toBe(x.e164);
+  await expectAccessible(page);
+});
+
+test('a short, barred or busy number each gets a plain message', async ({ server, openAs }) => {
+  const reception = await createReception(server);
+  const busy = reception.nextOutsider();
+  server.network.setBehaviour(busy, 'busy');
+  const page = await openAs(reception.a, { path: 'dialer', width: 320, dark: true });
+  async function call(typed) {
+    await page.getByLabel('Phone number').fill(typed);
+    await button(page, 'Call').click();
+  }
+
+  await call('040 12');
+  await expect(page.getByText('This number is too short.')).toBeVisible();
+  await expectAccessible(page);
+  await call('0046 70-123 45 67');
+  await expect(page.getByText('Foreign numbers are barred.')).toBeVisible();
+  await call(busy.replace('+35850', '+358 (0)50-'));
+  await pickUp(server, reception, reception.a);
+  await expect(page.getByText('The number is busy.')).toBeVisible();
+});
+
+test('colleagues, shared contacts and recent callers can be picked', async ({ server, openAs }) => {
+  const reception = await createReception(server);
+  const { a, c, admin, talk, hangUp, phoneOf } = reception;
+  await admin.post('/contacts', { name: 'Test Oy', numbers: ['0401234567'] });
+  await hangUp((await talk(a, '+358507654321')).x);
+  const page = await openAs(a, { path: 'dialer' });
+
+  await page.getByRole('radio', { name: 'Recent' }).click();
+  await page.getByRole('button', { name: /^050 7654321/ }).click();
+  await expect(page.getByLabel('Phone number')).toHaveValue('050 7654321');
+  await page.getByRole('radio', { name: 'Contacts' }).click();
+  await expect(button(page, 'Call Test Oy')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, `Call ${c.name}`).click();
+  await expect(page.getByRole('heading', { name: c.name })).toBeVisible();
+  await pickUp(server, reception, a);
+  expect(phoneOf(c).status).toBe('ringing');
+});
+
+test('a denied microphone turns calling off, but not emergency calls', async ({ server, openAs }) => {
+  const { a } = await createReception(server);
+  const page = await openAs(a, { path: 'dialer', permissions: [] });
+  await expect(page.getByText('Calling is turned off')).toBeVisible();
+  await expect(button(page, 'Open settings')).toBeVisible();
+  await page.getByLabel('Phone number').fill('040 123 4567');
+  await expect(button(page, 'Call')).toBeDisabled();
+  await page.getByLabel('Phone number').fill('112');
+  await expect(button(page, 'Call')).toBeEnabled();
+});

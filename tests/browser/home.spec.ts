@@ -1,0 +1,143 @@
+import { createReception } from '@/tests/support/reception';
+import { button, controlNetwork, incomingSheet } from './support/call-helpers';
+import { expect, test } from './support/fixtures';
+import { choose, expectAccessible } from './support/page-helpers';
+
+const stateButton = (page, name) => page.getByRole('radio', { name, exact: true });
+const rowOf = (page, { name }) => page.getByText(name, { exact: true }).filter({ visible: true }).locator('../..');
+
+test('in an ordered group, only the Available member rings', async ({ server, openAs }) => {
+  const { a, b, ring, phoneOf, stateOf } = await createReception(server, {
+    group: { strategy: 'in_order', ringTimeoutSec: 20 },
+  });
+  const [first, second] = [await openAs(a), await openAs(b)];
+  await expect(second.getByText('You get calls from Sales')).toBeVisible();
+  await stateButton(first, 'Busy').click();
+  await expect.poll(() => stateOf(a)).toBe('busy');
+
+  await ring();
+  await expect(incomingSheet(second)).toBeVisible();
+  expect([phoneOf(a), phoneOf(b).status]).toEqual([undefined, 'ringing']);
+  await expect(incomingSheet(first)).toBeHidden();
+});
+
+test('a state chosen offline shows the banner, survives a restart and reaches other devices on reconnect', async ({
+  firm,
+  openAs,
+}) => {
+  const [a, b] = firm.agents;
+  const [page, colleague] = [await openAs(a), await openAs(b, { path: 'team' })];
+  const network = await controlNetwork(page);
+  await expect(rowOf(page, b)).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage })))
+    .toContain(b.name);
+  await network.cut();
+
+  await stateButton(page, 'Away').click();
+  await expect(page.getByText('Waiting to be sent')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(/Offline – calls can.t be managed/)).toBeVisible();
+  await expect(stateButton(page, 'Away')).toBeChecked();
+  await expect(rowOf(colleague, a)).toContainText('Available');
+  await expectAccessible(page);
+
+  await network.restore();
+  await expect(rowOf(colleague, a)).toContainText('Away');
+  await expect(page.getByText(/Offline|Waiting to be sent/)).toHaveCount(0);
+
+  await network.cut();
+  await stateButton(page, 'Off duty').click();
+  await expect(page.getByText('Waiting to be sent')).toBeVisible();
+  // The queued choice is dated to within a request's travel time, so the newer one has to be clearly newer.
+  await page.clock.install({ time: Date.now() + 60_000 });
+  await a.put('/members/me/state', { state: 'busy' });
+  await network.restore();
+  await expect(page.getByText('Your change to Off duty was not saved')).toBeVisible();
+  await expect(stateButton(page, 'Busy')).toBeChecked();
+});
+
+test('colleagues see a return time and a note, and the state comes back by itself', async ({
+  server,
+  firm,
+  openAs,
+}) => {
+  const [a] = firm.agents;
+  const [page, colleague] = [await openAs(a), await openAs(firm.admin, { width: 1280, dark: true })];
+  await stateButton(page, 'Away').click();
+  await button(page, '15 min').click();
+  await button(page, 'Write a note').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Lunch');
+  await button(page, 'Save').click();
+  await expect(rowOf(colleague, a)).toContainText(/Away.*Back: .*\d\d:\d\d · Lunch/);
+  await expectAccessible(page);
+
+  server.clock.advance(15 * 60_000 + 5000);
+  await expect(stateButton(page, 'Available')).toBeChecked();
+  await expect(button(page, 'Lunch')).toBeVisible();
+
+  await colleague.getByRole('button', { name: new RegExp(`^${a.name}`) }).click();
+  await stateButton(colleague.getByRole('dialog'), 'Off duty').click();
+  await expect(page.getByText(`${firm.admin.name} set you to Off duty`)).toBeVisible();
+  await expectAccessible(colleague);
+});
+
+test('a call answered before the socket opened shows once it has', async ({ server, openAs }) => {
+  const { a, c, talk } = await createReception(server);
+  const page = await openAs(c, { path: 'team' });
+  const network = await controlNetwork(page);
+  await expect(rowOf(page, a)).toContainText('Available');
+  await network.cut();
+  await talk(a, '+358401234567');
+  await network.restore();
+  await expect(rowOf(page, a)).toContainText(/In a call.*040 1234567/);
+});
+
+test('leaving a group with nobody available is pointed out', async ({ server, openAs }) => {
+  const { a, b } = await createReception(server);
+  await b.put('/members/me/state', { state: 'away' });
+  const page = await openAs(a);
+  await expect(page.getByRole('switch', { name: 'Sales' })).toContainText('1 of 2 available');
+  await page.getByRole('switch', { name: 'Sales' }).click();
+  await expect(page.getByText('Nobody is available in Sales now')).toBeVisible();
+  await expect(page.getByText('you are in no group')).toBeVisible();
+});
+
+test('a member sets up their own answering, hours and language, and signs out', async ({ server, openAs }) => {
+  const { a, group } = await createReception(server);
+  const page = await openAs(a, { path: 'settings' });
+  await page.getByRole('button', { name: 'Profile' }).click();
+  await page.getByLabel('Mobile number').fill('+46 70 123 45 67');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Foreign numbers are barred.')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('Mobile number').fill('044 123 4567');
+  await button(page, 'Save').click();
+
+  await page.getByRole('button', { name: 'Answering' }).click();
+  await page.getByRole('switch', { name: 'Connect as soon as I pick up' }).click();
+  await choose(page, 'Unanswered direct calls go to', 'Sales');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await page.getByRole('button', { name: 'Working hours' }).click();
+  await page.getByRole('switch', { name: 'Ring only in my working hours' }).click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: 'Working hours' })).toContainText('Mon–Fri');
+  expect((await a.get('/me')).member).toMatchObject({
+    mobileNumber: '+358441234567',
+    connectOnPickup: true,
+    fallbackTargetId: group.id,
+  });
+  await expect(page.getByRole('button', { name: 'Admin' })).toHaveCount(0);
+
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await choose(page, 'Language', 'Suomi');
+  await button(page, 'Kirjaudu ulos').click();
+  await expectAccessible(page);
+  await button(page.getByRole('dialog'), 'Kirjaudu ulos').click();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage })))
+    .not.toMatch(/Aino|Token/);
+});
