@@ -17,3 +17,8 @@ export { default as Groups } from './admin/groups-screen';
 export { default as Group } from './admin/group-screen';
 export { default as Schedules } from './admin/schedules-screen';
 export { default as Schedule } from './admin/schedule-screen';
+export { default as RouteMap } from './admin/route-map-screen';
+export { default as Menu } from './admin/menu-screen';
+export { default as Menus } from './admin/menus-screen';
+export { default as Message } from './admin/message-screen';
+export { default as Messages } from './admin/messages-screen';

@@ -48,6 +48,11 @@ export const screens: Partial<Record<RouteName, ComponentType>> = {
   Group: later('Group'),
   Schedules: later('Schedules'),
   Schedule: later('Schedule'),
+  Messages: later('Messages'),
+  Message: later('Message'),
+  Menus: later('Menus'),
+  Menu: later('Menu'),
+  RouteMap: later('RouteMap'),
 };
 
 /** They live for as long as a licensed member is signed in. */

@@ -13,6 +13,7 @@ import { menuUsage } from './usage';
 export function menuRoutes(services: Services) {
   const records = setupRecords(services, 'menu', {
     nameOf: ({ name }) => name,
+    audited: ({ greetingKeys: _greetingKeys, ...menu }) => menu,
     async check(change, menu, stored) {
       await assertExisting(change, menuReferences(menu));
       // Nothing leads to a new menu yet, so it cannot close a cycle.

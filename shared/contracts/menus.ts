@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { because } from '../validation/field-errors';
 import { endpoint } from './endpoint';
-import { id, listOf, name, version } from './fields';
+import { id, line, listOf, name, version } from './fields';
 import { changesTo, resourceEndpoints } from './resource';
 import { targetType } from './targets';
 
@@ -14,6 +14,8 @@ const menuOption = z.discriminatedUnion('targetType', [
   z.object({ digit, targetType: z.enum(['repeat', 'back']), targetId: z.null().default(null) }),
 ]);
 export type MenuOption = z.infer<typeof menuOption>;
+
+export const menuDefaults = { greetingKeys: null, timeoutSec: 5, maxRetries: 2 } as const;
 
 const fields = {
   name,
@@ -29,6 +31,8 @@ const fields = {
         sv: 'En knapp kan bara ha en funktion.',
       }),
     ),
+  /** The keys as they were when the greeting was last written or chosen, so that the editor sees it fall behind. */
+  greetingKeys: line(600).nullable(),
   timeoutSec: z.int().min(3).max(15),
   timeoutTargetType: targetType,
   timeoutTargetId: id,
@@ -58,7 +62,12 @@ export const menuEndpoints = {
     readers: 'admin',
     item: voiceMenu,
     create: z
-      .object({ ...fields, timeoutSec: fields.timeoutSec.default(5), maxRetries: fields.maxRetries.default(2) })
+      .object({
+        ...fields,
+        greetingKeys: fields.greetingKeys.default(menuDefaults.greetingKeys),
+        timeoutSec: fields.timeoutSec.default(menuDefaults.timeoutSec),
+        maxRetries: fields.maxRetries.default(menuDefaults.maxRetries),
+      })
       .partial({ timeoutTargetType: true, timeoutTargetId: true, invalidTargetType: true, invalidTargetId: true }),
     update: changesTo(fields),
   }),

@@ -29,7 +29,9 @@ export const numberReferences = (number: Unsaved<CompanyNumber>): Reference[] =>
 export const groupReferences = (group: Pick<Group, 'overflowTargetType' | 'overflowTargetId'>): Reference[] =>
   reference('overflow', 'overflowTargetId', group.overflowTargetType, group.overflowTargetId);
 
-export const menuReferences = (menu: Omit<Unsaved<VoiceMenu>, 'timeoutSec' | 'maxRetries'>): Reference[] => [
+export const menuReferences = (
+  menu: Omit<Unsaved<VoiceMenu>, 'greetingKeys' | 'timeoutSec' | 'maxRetries'>,
+): Reference[] => [
   ...reference('greeting', 'greetingMessageId', 'message', menu.greetingMessageId),
   ...menu.options.flatMap(({ digit, targetType, targetId }, index): Reference[] =>
     targetType === 'repeat' || targetType === 'back' || targetId === null

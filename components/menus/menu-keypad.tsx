@@ -1,0 +1,99 @@
+import { useEffect, useRef, useState } from 'react';
+import { TargetSheet } from '@/components/routing/target-sheet';
+import { Card } from '@/components/ui/card';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { FieldError } from '@/components/ui/field';
+import { Keypad } from '@/components/ui/keypad';
+import { Text } from '@/components/ui/text';
+import { editorPages } from '@/hooks/use-in-place';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useTexts } from '@/hooks/use-texts';
+import { menuTexts } from '@/locales/menus';
+import { targetTexts } from '@/locales/targets';
+import type { Digit, MenuOption } from '@shared/contracts/menus';
+import { inSpokenOrder } from '@shared/routing/greeting';
+import { actionLooks, useKeyLooks } from './use-key-looks';
+
+interface Props {
+  value: MenuOption[];
+  onChange: (options: MenuOption[]) => unknown;
+  error?: string;
+  isFaulty: (index: number) => boolean;
+  menuId?: string;
+}
+
+export function MenuKeypad({ value: options, onChange, error, isFaulty, menuId }: Props) {
+  const t = useTexts(menuTexts);
+  const target = useTexts(targetTexts);
+  const navigate = useNavigate();
+  const lookOf = useKeyLooks();
+  const [digit, setDigit] = useState<Digit | null>(null);
+  const optionAt = (key: Digit | null) => options.find((option) => option.digit === key);
+  const chosen = optionAt(digit);
+
+  // A target that is made in place arrives long after its sheet has closed.
+  const latest = useRef(options);
+  useEffect(() => void (latest.current = options), [options]);
+  const assign = (key: Digit, ...given: MenuOption[]) =>
+    onChange(inSpokenOrder([...latest.current.filter((option) => option.digit !== key), ...given]));
+
+  const closeAnd = (action: () => unknown) => () => {
+    setDigit(null);
+    action();
+  };
+
+  function keyState(key: Digit) {
+    const option = optionAt(key);
+    const title = t('key', { digit: key });
+    // A blank caption keeps the keys from moving when the first one gets a target.
+    if (!option) return { caption: ' ', label: `${title}: ${t('unused')}` };
+    const { name, tone } = lookOf(option);
+    return {
+      caption: name,
+      tone: isFaulty(options.indexOf(option)) ? 'danger' : tone,
+      label: `${title}: ${name}`,
+    } as const;
+  }
+
+  return (
+    <>
+      <FieldError error={error} />
+      <Card className="gap-3 px-2 pb-2">
+        <Text variant="detail" className="text-center">
+          {t('keysHint')}
+        </Text>
+        <Keypad size={52} onPress={setDigit} keyState={keyState} />
+      </Card>
+      {digit && (
+        <TargetSheet
+          title={t('key', { digit })}
+          value={chosen?.targetId}
+          exceptId={menuId}
+          onChoose={({ type, id }) => assign(digit, { digit, targetType: type, targetId: id })}
+          onClose={() => setDigit(null)}
+          header={
+            <ChipRow>
+              {(['repeat', 'back'] as const).map((targetType) => (
+                <Chip
+                  key={targetType}
+                  icon={actionLooks[targetType].icon}
+                  label={t(targetType)}
+                  selected={chosen?.targetType === targetType}
+                  onPress={closeAnd(() => assign(digit, { digit, targetType, targetId: null }))}
+                />
+              ))}
+              {chosen && <Chip icon="block" label={t('unused')} onPress={closeAnd(() => assign(digit))} />}
+              {chosen && chosen.targetId !== null && (
+                <Chip
+                  icon="edit"
+                  label={target('edit', { name: lookOf(chosen).name })}
+                  onPress={closeAnd(() => navigate.open(editorPages[chosen.targetType], { id: chosen.targetId }))}
+                />
+              )}
+            </ChipRow>
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { usePermission } from '@/hooks/use-permission';
+
+const speech = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, isMeteringEnabled: true };
+
+/** While recording is allowed, an iPhone plays through its earpiece. */
+const allowRecording = (allowsRecording: boolean) => setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+
+export function useMicrophone() {
+  const recorder = useAudioRecorder(speech);
+  const permission = usePermission('microphone');
+  const [stage, setStage] = useState<'idle' | 'switching' | 'recording' | 'failed'>('idle');
+
+  useEffect(
+    () => () => {
+      // A phone releases the recorder by itself. A browser would keep the microphone open.
+      if (Platform.OS === 'web' && recorder.isRecording) void recorder.stop();
+      void allowRecording(false);
+    },
+    [recorder],
+  );
+
+  async function start() {
+    setStage('switching');
+    try {
+      const answer = await permission.request();
+      if (answer !== 'granted') return setStage(answer === 'unavailable' ? 'failed' : 'idle');
+      await allowRecording(true);
+      await recorder.prepareToRecordAsync();
+      recorder.record();
+      setStage('recording');
+    } catch {
+      setStage('failed');
+    }
+  }
+
+  /** Gives the address of the take. */
+  async function stop() {
+    setStage('switching');
+    try {
+      await recorder.stop();
+      await allowRecording(false);
+      setStage('idle');
+      return recorder.uri;
+    } catch {
+      setStage('failed');
+      return null;
+    }
+  }
+
+  return { recorder, permission, stage, start, stop };
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { UnreachedNotice } from '@/components/menus/unreached-notice';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useFormat } from '@/hooks/use-format';
+import { useTexts } from '@/hooks/use-texts';
+import { routeMapTexts } from '@/locales/route-map';
+import { routeTree, stepsOf, type Routes } from '@shared/routing/route-tree';
+import { Branches } from './branches';
+import { useStepLooks } from './use-step-looks';
+
+/** A step's card at its narrowest, with the screen's margins. */
+const leastWidth = 230;
+const levelWidth = 30;
+
+export function RouteMap({ routes, type, id }: { routes: Routes; type: 'number' | 'menu'; id: string }) {
+  const t = useTexts(routeMapTexts);
+  const f = useFormat();
+  const looks = useStepLooks(routes);
+  const { width, fontScale } = useWindowDimensions();
+  /** The steps that were followed past the edge of the screen. The last one is drawn as the root. */
+  const [followedIds, setFollowedIds] = useState<string[]>([]);
+
+  const root = routeTree(routes, type, id);
+  const branching = stepsOf(root).filter((step) => step.branches.length > 0);
+  const followed = branching.find((step) => step.id === followedIds.at(-1));
+  const deserted = branching.filter(looks.hasNobody).map((step) => looks.of(step).name ?? '');
+  const levels = Math.min(10, Math.max(2, Math.floor((width - leastWidth * fontScale) / levelWidth)));
+
+  return (
+    <>
+      {type === 'menu' && <UnreachedNotice menuId={id} />}
+      {deserted.length > 0 && <Notice tone="warning" message={t('nobodyIn', { names: f.list(deserted) })} />}
+      {followed && (
+        <Button
+          compact
+          variant="tinted"
+          icon="arrow-upward"
+          label={t('higher')}
+          onPress={() => setFollowedIds(followedIds.slice(0, -1))}
+          className="self-start"
+        />
+      )}
+      <View>
+        <Branches
+          step={followed ?? root}
+          looks={looks}
+          levels={levels}
+          onFollow={(step) => setFollowedIds([...followedIds, step.id])}
+        />
+      </View>
+    </>
+  );
+}

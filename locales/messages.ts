@@ -1,0 +1,97 @@
+import { defineTexts } from '@/lib/i18n/define-texts';
+
+export const messageTexts = defineTexts({
+  title: { en: 'Voice messages', fi: 'Tiedotteet', sv: 'Talmeddelanden' },
+  emptyTitle: { en: 'No voice messages yet', fi: 'Ei vielä tiedotteita', sv: 'Inga talmeddelanden än' },
+  emptyMessage: {
+    en: 'Record or type what callers should hear.',
+    fi: 'Äänitä tai kirjoita, mitä soittajat kuulevat.',
+    sv: 'Spela in eller skriv vad de som ringer ska höra.',
+  },
+  hint: { en: 'Choose a voice message', fi: 'Valitse tiedote', sv: 'Välj ett talmeddelande' },
+  namePlaceholder: { en: 'For example, Closed', fi: 'Esimerkiksi Suljettu', sv: 'Till exempel Stängt' },
+  content: { en: 'What callers hear', fi: 'Mitä soittaja kuulee', sv: 'Det här hör den som ringer' },
+  text: { en: 'Text', fi: 'Teksti', sv: 'Text' },
+  recording: { en: 'Recording', fi: 'Äänite', sv: 'Inspelning' },
+  words: { en: 'Text to speak', fi: 'Luettava teksti', sv: 'Text som läses upp' },
+  wordsPlaceholder: {
+    en: 'We are closed. Please leave a message after the tone.',
+    fi: 'Olemme suljettu. Jätä viesti äänimerkin jälkeen.',
+    sv: 'Vi har stängt. Lämna ett meddelande efter tonen.',
+  },
+  language: { en: 'Spoken in', fi: 'Puheen kieli', sv: 'Läses upp på' },
+  listen: { en: 'Listen', fi: 'Kuuntele', sv: 'Lyssna' },
+  preview: { en: 'Preview', fi: 'Esikuuntelu', sv: 'Förhandslyssning' },
+  asCallersHear: {
+    en: 'Exactly as callers will hear it',
+    fi: 'Juuri näin soittaja sen kuulee',
+    sv: 'Precis så här låter det för den som ringer',
+  },
+  record: { en: 'Record', fi: 'Äänitä', sv: 'Spela in' },
+  retake: { en: 'Record again', fi: 'Äänitä uudelleen', sv: 'Spela in på nytt' },
+  stop: { en: 'Stop', fi: 'Lopeta', sv: 'Stoppa' },
+  preparing: { en: 'Preparing…', fi: 'Valmistellaan…', sv: 'Förbereder…' },
+  level: { en: 'Microphone level', fi: 'Mikrofonin taso', sv: 'Mikrofonnivå' },
+  pickFile: { en: 'Choose an audio file', fi: 'Valitse äänitiedosto', sv: 'Välj en ljudfil' },
+  bounds: {
+    en: 'Up to %{minutes} minutes or %{megabytes} MB',
+    fi: 'Enintään %{minutes} minuuttia tai %{megabytes} Mt',
+    sv: 'Högst %{minutes} minuter eller %{megabytes} MB',
+  },
+  tooLarge: {
+    en: 'The file is larger than %{megabytes} MB. Choose a smaller one.',
+    fi: 'Tiedosto on suurempi kuin %{megabytes} Mt. Valitse pienempi.',
+    sv: 'Filen är större än %{megabytes} MB. Välj en mindre.',
+  },
+  notRead: {
+    en: 'The file could not be read. Choose it again.',
+    fi: 'Tiedostoa ei voitu lukea. Valitse se uudelleen.',
+    sv: 'Filen kunde inte läsas. Välj den på nytt.',
+  },
+  micDenied: {
+    en: 'Luuri may not use the microphone. Allow it in settings, or choose a file or type the text instead.',
+    fi: 'Luuri ei saa käyttää mikrofonia. Salli se asetuksista, tai valitse tiedosto tai kirjoita teksti.',
+    sv: 'Luuri får inte använda mikrofonen. Tillåt det i inställningarna, eller välj en fil eller skriv texten.',
+  },
+  micFailed: {
+    en: 'The microphone could not be used. Check that one is connected and free.',
+    fi: 'Mikrofonia ei voitu käyttää. Tarkista, että se on kytketty ja vapaana.',
+    sv: 'Mikrofonen kunde inte användas. Kontrollera att den är ansluten och ledig.',
+  },
+  recordFirst: {
+    en: 'Record the message or choose a file first.',
+    fi: 'Äänitä ensin tiedote tai valitse tiedosto.',
+    sv: 'Spela först in meddelandet eller välj en fil.',
+  },
+  stopFirst: {
+    en: 'Finish the recording first.',
+    fi: 'Tee ensin äänitys loppuun.',
+    sv: 'Gör först klart inspelningen.',
+  },
+  afterwards: { en: 'Afterwards', fi: 'Tiedotteen jälkeen', sv: 'Efteråt' },
+  takesVoicemail: { en: 'Takes voicemail', fi: 'Voi jättää viestin', sv: 'Tar emot röstmeddelande' },
+  endsCall: { en: 'Ends the call', fi: 'Päättää puhelun', sv: 'Avslutar samtalet' },
+  voicemailOn: {
+    en: 'A caller who is sent here can leave a message after the tone.',
+    fi: 'Tänne ohjattu soittaja voi jättää viestin äänimerkin jälkeen.',
+    sv: 'Den som kopplas hit kan lämna ett meddelande efter tonen.',
+  },
+  voicemailOff: {
+    en: 'A call that is sent here ends after the message.',
+    fi: 'Tänne ohjattu puhelu päättyy tiedotteen jälkeen.',
+    sv: 'Ett samtal som kopplas hit avslutas efter meddelandet.',
+  },
+  greeting: { en: 'Menu greeting', fi: 'Valikon tervehdys', sv: 'Menyhälsning' },
+  announcement: { en: 'Recording announcement', fi: 'Tallennusilmoitus', sv: 'Besked om inspelning' },
+  audioMissing: { en: 'Audio missing', fi: 'Ääni puuttuu', sv: 'Ljudet saknas' },
+  missing_text: {
+    en: 'Callers cannot hear this message. Save it to have it spoken again.',
+    fi: 'Soittajat eivät kuule tätä tiedotetta. Tallenna se, niin puhe luodaan uudelleen.',
+    sv: 'De som ringer hör inte meddelandet. Spara det så läses det in på nytt.',
+  },
+  missing_recording: {
+    en: 'Callers cannot hear this message. Record it again.',
+    fi: 'Soittajat eivät kuule tätä tiedotetta. Äänitä se uudelleen.',
+    sv: 'De som ringer hör inte meddelandet. Spela in det på nytt.',
+  },
+});
