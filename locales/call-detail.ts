@@ -61,11 +61,7 @@ export const callDetailTexts = defineTexts({
   },
 
   note: { en: 'Shared note', fi: 'Yhteinen muistiinpano', sv: 'Delad anteckning' },
-  notePlaceholder: {
-    en: 'What should colleagues know?',
-    fi: 'Mitä kollegoiden on hyvä tietää?',
-    sv: 'Vad bör kollegerna veta?',
-  },
+  notePlaceholder: { en: 'Write to your colleagues', fi: 'Kirjoita kollegoille', sv: 'Skriv till kollegerna' },
   saveNote: { en: 'Save note', fi: 'Tallenna', sv: 'Spara' },
   noteChanged: {
     en: 'A colleague has just changed the note',

@@ -30,7 +30,7 @@ export const reportTexts = defineTexts({
   byGroup: { en: 'By group', fi: 'Ryhmittäin', sv: 'Per grupp' },
   average: { en: 'Average', fi: 'Keskim.', sv: 'I snitt' },
   percentColumn: { en: 'Answered', fi: 'Vastattu', sv: 'Besvarat' },
-  missedColumn: { en: 'Missed', fi: 'Ei vast.', sv: 'Missade' },
+  unansweredColumn: { en: 'No answer', fi: 'Ei vast.', sv: 'Inget svar' },
   waitColumn: { en: 'Wait', fi: 'Odotus', sv: 'Väntan' },
   sortBy: { en: 'Sort by %{name}', fi: 'Järjestä: %{name}', sv: 'Sortera efter %{name}' },
   sortedRising: {

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { FlatList, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useFormat } from '@/hooks/use-format';
@@ -10,7 +10,7 @@ import { layOutDays, type LogLine } from '@/lib/log/day-groups';
 import { logTexts } from '@/locales/log';
 import type { CallRecord } from '@shared/contracts/call-records';
 import { CallRow } from './call-row';
-import { morePages } from './more-pages';
+import { loadMore, morePages } from './more-pages';
 
 interface Props {
   calls: CallRecord[];
@@ -60,9 +60,16 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
     [selectedId, onOpen],
   );
 
-  function onScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent) {
+  const endless = morePages(query);
+
+  function onScroll(event: ScrollEvent) {
+    const { contentOffset, layoutMeasurement } = event.nativeEvent;
+    endless.onScroll(event);
     // A list that is hidden behind another page reports that it is at the top.
-    if (layoutMeasurement.height > 0) setHeldAfter(contentOffset.y < 8 ? null : (heldAfter ?? latestEnd(calls)));
+    if (layoutMeasurement.height === 0) return;
+    setHeldAfter(contentOffset.y < 8 ? null : (heldAfter ?? latestEnd(calls)));
+    // A list of known heights never reports an end that the scroll reached before the rows did.
+    if (!query.error && contentSize.height - contentOffset.y < 3 * layoutMeasurement.height) void loadMore(query);
   }
 
   const waiting = calls.length - shown.length;
@@ -75,11 +82,12 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
         getItemLayout={(data, index) => data?.[index] ?? { index, offset: 0, length: 0 }}
         stickyHeaderIndices={headings}
         initialNumToRender={14}
-        maxToRenderPerBatch={6}
+        maxToRenderPerBatch={3}
+        updateCellsBatchingPeriod={10}
         windowSize={5}
-        onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
         keyboardShouldPersistTaps="handled"
-        {...morePages(query)}
+        {...endless}
+        onScroll={onScroll}
       />
       {waiting > 0 && (
         <Button

@@ -44,7 +44,7 @@ export const CallRow = memo(function CallRow({ call, height, selected, onOpen }:
       style={{ height }}
       className={cn(
         'flex-row items-center gap-3 border-b border-border px-5',
-        selected ? 'bg-primary/10' : 'web:hover:bg-muted/5',
+        selected ? 'bg-primary/5' : 'web:hover:bg-muted/5',
       )}
     >
       <Avatar name={known ? name : null} tone={answered ? 'primary' : tone} />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { directionIcons, outcomeLooks } from '@/components/log/call-look';
 import { Card } from '@/components/ui/card';
 import { cn } from '@/components/ui/cn';
@@ -10,7 +10,6 @@ import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
-import { useWide } from '@/hooks/use-wide';
 import { reportTexts } from '@/locales/reports';
 import { callDirections, type LogFilter } from '@shared/contracts/call-records';
 import type { Report, Totals } from '@shared/contracts/reports';
@@ -37,7 +36,7 @@ const tiles: (Figure & { icon: IconName; tone: Tone })[] = [
 export function FigureTiles({ report, onOpen }: { report: Report; onOpen: (filter: LogFilter) => unknown }) {
   const t = useTexts(reportTexts);
   const f = useFormat();
-  const wide = useWide();
+  const { width } = useWindowDimensions();
   const { totals, previous } = report;
   const write = {
     calls: (value: number) => f.number(value),
@@ -63,14 +62,12 @@ export function FigureTiles({ report, onOpen }: { report: Report; onOpen: (filte
 
   return (
     <View className="gap-2.5">
-      <TileGrid columns={wide ? 3 : 2}>
+      <TileGrid columns={width >= 1200 ? 6 : width >= 600 ? 3 : 2}>
         {tiles.map((tile) => (
           <StatTile
             key={tile.name}
             label={t(tile.name)}
-            value={
-              tile.unit === 'seconds' ? f.timer(Math.round(totals[tile.name])) : write[tile.unit](totals[tile.name])
-            }
+            value={write[tile.unit](totals[tile.name])}
             icon={tile.icon}
             tone={tile.tone}
             change={changeOf(tile)}

@@ -63,11 +63,11 @@ export function ReportView({ report }: { report: Report }) {
         <Section label={t('byGroup')}>
           <SortableTable
             nameLabel={t('group')}
-            rows={report.byGroup}
+            rows={report.byGroup.map((group) => ({ ...group, unanswered: group.missed + group.voicemail }))}
             columns={[
               { key: 'inbound', label: t('calls'), write: f.number },
               { key: 'answeredPercent', label: t('percentColumn'), write: (percent) => f.percent(percent, 1) },
-              { key: 'missed', label: t('missedColumn'), write: f.number },
+              { key: 'unanswered', label: t('unansweredColumn'), write: f.number },
               { key: 'averageWaitSec', label: t('waitColumn'), write: (seconds) => f.timer(Math.round(seconds)) },
             ]}
             idOf={({ groupId }) => groupId}
