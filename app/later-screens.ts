@@ -22,3 +22,4 @@ export { default as Menu } from './admin/menu-screen';
 export { default as Menus } from './admin/menus-screen';
 export { default as Message } from './admin/message-screen';
 export { default as Messages } from './admin/messages-screen';
+export { default as TestCall } from './admin/test-call-screen';

@@ -53,6 +53,7 @@ export const screens: Partial<Record<RouteName, ComponentType>> = {
   Menus: later('Menus'),
   Menu: later('Menu'),
   RouteMap: later('RouteMap'),
+  TestCall: later('TestCall'),
 };
 
 /** They live for as long as a licensed member is signed in. */

@@ -119,7 +119,7 @@ export function useStepLooks(routes: Routes) {
     /** Which of a schedule's two branches a call takes at this moment. */
     branchNow({ id }: RouteStep) {
       const schedule = scheduleOf(id);
-      return schedule && (hours.status(schedule).tone === 'success' ? 'open' : 'closed');
+      return schedule && (hours.status(schedule).open ? 'open' : 'closed');
     },
   };
 }
