@@ -10,7 +10,7 @@ import { layOutDays, type LogLine } from '@/lib/log/day-groups';
 import { logTexts } from '@/locales/log';
 import type { CallRecord } from '@shared/contracts/call-records';
 import { CallRow } from './call-row';
-import { loadMore, morePages } from './more-pages';
+import { morePages, type ScrollEvent } from './more-pages';
 
 interface Props {
   calls: CallRecord[];
@@ -68,8 +68,6 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
     // A list that is hidden behind another page reports that it is at the top.
     if (layoutMeasurement.height === 0) return;
     setHeldAfter(contentOffset.y < 8 ? null : (heldAfter ?? latestEnd(calls)));
-    // A list of known heights never reports an end that the scroll reached before the rows did.
-    if (!query.error && contentSize.height - contentOffset.y < 3 * layoutMeasurement.height) void loadMore(query);
   }
 
   const waiting = calls.length - shown.length;

@@ -27,7 +27,7 @@ function ListEnd({ query }: { query: UseInfiniteQueryResult }) {
 
 const pageCount = ({ data }: UseInfiniteQueryResult) => (data as InfiniteData<unknown> | undefined)?.pages.length;
 
-export async function loadMore(query: UseInfiniteQueryResult) {
+async function loadMore(query: UseInfiniteQueryResult) {
   // A refetch that is under way, or that begins meanwhile, takes the place of the request, which is then made again.
   for (let tries = 0; query.hasNextPage && tries < 3; tries++) {
     const after = await query.fetchNextPage({ cancelRefetch: false });
