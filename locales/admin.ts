@@ -82,7 +82,7 @@ export const adminTexts = defineTexts({
   firstGroup: { en: 'Make a group', fi: 'Luo ryhmä', sv: 'Skapa en grupp' },
   firstGroupHint: {
     en: 'One number can then ring several people.',
-    fi: 'Silloin yksi numero voi hälyttää usealla.',
+    fi: 'Silloin sama puhelu voi hälyttää usealle henkilölle.',
     sv: 'Då kan ett nummer ringa hos flera.',
   },
 });

@@ -10,7 +10,7 @@ export const callTexts = defineTexts({
   emptyMessage: {
     en: 'Every call in the company shows here as it happens, ready to pick up or forward.',
     fi: 'Yrityksen kaikki puhelut näkyvät tässä heti, ja voit poimia ne tai ohjata ne eteenpäin.',
-    sv: 'Alla företagets samtal visas här direkt, och du kan plocka dem eller styra dem vidare.',
+    sv: 'Företagets alla samtal visas här direkt, och du kan hämta dem eller styra dem vidare.',
   },
   makeCall: { en: 'Make a call', fi: 'Soita puhelu', sv: 'Ring ett samtal' },
   offlineTitle: {
@@ -31,7 +31,7 @@ export const callTexts = defineTexts({
   pressed: { en: 'Pressed %{digit}: %{name}', fi: 'Valinta %{digit}: %{name}', sv: 'Val %{digit}: %{name}' },
   arriving: { en: 'Arriving', fi: 'Saapuu', sv: 'Kommer in' },
   inMenu: { en: 'In the menu %{name}', fi: 'Valikossa %{name}', sv: 'I menyn %{name}' },
-  atMessage: { en: 'At the message %{name}', fi: 'Tiedotteessa %{name}', sv: 'Vid meddelandet %{name}' },
+  atMessage: { en: 'At the message %{name}', fi: 'Kuuntelee tiedotetta %{name}', sv: 'Lyssnar på meddelandet %{name}' },
   waitingFor: { en: 'Waiting for %{name}', fi: 'Jonossa: %{name}', sv: 'Väntar på %{name}' },
   ringing: { en: 'Ringing %{name}', fi: 'Hälyttää – %{name}', sv: 'Ringer hos %{name}' },
   people: { en: '%{count} people', fi: '%{count} henkilöä', sv: '%{count} personer' },
@@ -46,7 +46,7 @@ export const callTexts = defineTexts({
   consulting: { en: '%{from} is consulting %{to}', fi: 'Välipuhelu: %{from} ja %{to}', sv: '%{from} frågar %{to}' },
   returning: { en: 'Returning to %{from}', fi: 'Palaa siirtäjälle: %{from}', sv: 'Går tillbaka till %{from}' },
 
-  pickUp: { en: 'Pick up', fi: 'Poimi', sv: 'Plocka' },
+  pickUp: { en: 'Pick up', fi: 'Poimi', sv: 'Hämta' },
   forward: { en: 'Forward', fi: 'Ohjaa', sv: 'Styr vidare' },
   transfer: { en: 'Transfer', fi: 'Siirrä', sv: 'Koppla' },
   openCall: { en: 'Open call', fi: 'Avaa puhelu', sv: 'Öppna samtalet' },
@@ -122,7 +122,7 @@ export const callTexts = defineTexts({
     sv: 'Motparten hör knapptonerna.',
   },
   notes: { en: 'Details', fi: 'Tiedot', sv: 'Detaljer' },
-  record: { en: 'Record', fi: 'Tallenna', sv: 'Spela in' },
+  record: { en: 'Record', fi: 'Tallenna puhelu', sv: 'Spela in' },
   pauseRecording: { en: 'Pause recording', fi: 'Keskeytä tallennus', sv: 'Pausa inspelning' },
   recording: { en: 'Recording', fi: 'Tallennetaan', sv: 'Spelas in' },
   recordingShort: { en: 'REC', fi: 'REC', sv: 'REC' },

@@ -30,7 +30,7 @@ export const importTexts = defineTexts({
   },
   saved: { en: 'The contacts have been imported.', fi: 'Yhteystiedot on tuotu.', sv: 'Kontakterna har importerats.' },
   added: { en: 'New', fi: 'Uusia', sv: 'Nya' },
-  updated: { en: 'Gain details', fi: 'Täydentyy', sv: 'Kompletteras' },
+  updated: { en: 'Updated', fi: 'Täydentyy', sv: 'Kompletteras' },
   unchanged: { en: 'Already there', fi: 'Jo ennestään', sv: 'Finns redan' },
   skipped: { en: 'Skipped', fi: 'Ohitetaan', sv: 'Hoppas över' },
   leftOut: { en: 'Left out', fi: 'Jää pois', sv: 'Utelämnas' },

@@ -17,9 +17,9 @@ export const dialerTexts = defineTexts({
   call: { en: 'Call', fi: 'Soita', sv: 'Ring' },
   callNamed: { en: 'Call %{name}', fi: 'Soita: %{name}', sv: 'Ring %{name}' },
   shortNumber: {
-    en: 'Opens your phone’s own dialler',
+    en: 'Opens your phone’s own dialer',
     fi: 'Avaa puhelimen oman soittosovelluksen',
-    sv: 'Öppnar telefonens egen uppringning',
+    sv: 'Öppnar mobilens egen telefonapp',
   },
   displayNumber: { en: 'Display number', fi: 'Näkyvä numero', sv: 'Visningsnummer' },
   displayNumberHint: {

@@ -41,7 +41,11 @@ export const editingTexts = defineTexts({
 /** How a record that cannot be deleted is used. */
 export const usageTexts = defineTexts({
   entry: { en: 'Takes the calls to this number', fi: 'Numeron puheluiden kohde', sv: 'Tar emot numrets samtal' },
-  closed: { en: 'Takes calls when closed', fi: 'Kohde suljettuna', sv: 'Tar emot samtal när det är stängt' },
+  closed: {
+    en: 'Takes calls when closed',
+    fi: 'Kohde aukioloajan ulkopuolella',
+    sv: 'Tar emot samtal när det är stängt',
+  },
   schedule: { en: 'Opening hours', fi: 'Aukioloajat', sv: 'Öppettider' },
   announcement: { en: 'Recording announcement', fi: 'Tallennusilmoitus', sv: 'Meddelande om inspelning' },
   overflow: { en: "The group's overflow", fi: 'Ryhmän ylivuoto', sv: 'Gruppens överflöd' },

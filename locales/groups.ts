@@ -30,7 +30,7 @@ export const groupTexts = defineTexts({
   round_robin: { en: 'Round robin', fi: 'Kiertävä', sv: 'Roterande' },
   how_simultaneous: {
     en: 'Every available member rings, and the first to answer gets the call.',
-    fi: 'Puhelu hälyttää kaikille tavoitettavissa oleville, ja nopein vastaaja saa sen.',
+    fi: 'Puhelu hälyttää kaikille tavoitettavissa oleville, ja ensimmäisenä vastannut saa sen.',
     sv: 'Det ringer hos alla tillgängliga, och den som svarar först får samtalet.',
   },
   how_in_order: {
@@ -40,7 +40,7 @@ export const groupTexts = defineTexts({
   },
   how_round_robin: {
     en: 'Available members ring one at a time, starting after whoever answered last.',
-    fi: 'Puhelu hälyttää yhdelle kerrallaan, alkaen viimeksi vastanneesta seuraavasta.',
+    fi: 'Puhelu hälyttää yhdelle kerrallaan. Vuoro siirtyy viimeksi vastanneelta seuraavalle.',
     sv: 'Det ringer hos en tillgänglig i taget, med början efter den som svarade senast.',
   },
   ringTimeout: { en: 'Ring timeout', fi: 'Soittoaika', sv: 'Ringtid' },

@@ -52,7 +52,7 @@ export const homeTexts = defineTexts({
   setBy: {
     en: '%{name} set you to %{state} (%{when}).',
     fi: '%{name} asetti tilaksesi %{state} (%{when}).',
-    sv: '%{name} satte dig som %{state} (%{when}).',
+    sv: '%{name} ändrade din status till %{state} (%{when}).',
   },
   anAdministrator: { en: 'An administrator', fi: 'Pääkäyttäjä', sv: 'En administratör' },
 

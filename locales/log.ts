@@ -14,14 +14,14 @@ export const logTexts = defineTexts({
   emptyHint: {
     en: 'Every call of the company appears here as soon as it ends.',
     fi: 'Jokainen yrityksen puhelu tulee tänne heti päätyttyään.',
-    sv: 'Alla företagets samtal visas här så fort de har avslutats.',
+    sv: 'Företagets alla samtal visas här så fort de har avslutats.',
   },
   makeCall: { en: 'Make a call', fi: 'Soita puhelu', sv: 'Ring ett samtal' },
   noMatches: { en: 'No matching calls', fi: 'Puheluita ei löytynyt', sv: 'Inga samtal hittades' },
   noMatchesHint: {
     en: 'Try another search, or fewer filters.',
     fi: 'Kokeile toista hakua tai poista rajauksia.',
-    sv: 'Pröva en annan sökning eller färre filter.',
+    sv: 'Prova en annan sökning eller färre filter.',
   },
   clearFilters: { en: 'Show all calls', fi: 'Näytä kaikki puhelut', sv: 'Visa alla samtal' },
   newCalls: {
@@ -66,7 +66,7 @@ export const periodTexts = defineTexts({
   today: { en: 'Today', fi: 'Tänään', sv: 'I dag' },
   week: { en: '7 days', fi: '7 päivää', sv: '7 dagar' },
   month: { en: '30 days', fi: '30 päivää', sv: '30 dagar' },
-  custom: { en: 'Custom', fi: 'Muu', sv: 'Egen' },
+  custom: { en: 'Custom', fi: 'Muu', sv: 'Annan' },
   from: { en: 'First day', fi: 'Ensimmäinen päivä', sv: 'Första dag' },
   to: { en: 'Last day', fi: 'Viimeinen päivä', sv: 'Sista dag' },
   show: { en: 'Show', fi: 'Näytä', sv: 'Visa' },
@@ -82,7 +82,7 @@ export const callBackTexts = defineTexts({
   },
   times: { en: '%{count} calls', fi: '%{count} puhelua', sv: '%{count} samtal' },
   callBack: { en: 'Call back', fi: 'Soita takaisin', sv: 'Ring upp' },
-  take: { en: 'Take', fi: 'Varaa', sv: 'Ta' },
+  take: { en: 'Take', fi: 'Varaa', sv: 'Ta hand om' },
   release: { en: 'Release', fi: 'Vapauta', sv: 'Släpp' },
   clear: { en: 'Mark as handled', fi: 'Merkitse hoidetuksi', sv: 'Markera som hanterat' },
   clearMessage: {

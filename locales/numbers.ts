@@ -18,7 +18,7 @@ export const numberTexts = defineTexts({
   phoneNumber: { en: 'Phone number', fi: 'Puhelinnumero', sv: 'Telefonnummer' },
   prefixes: {
     en: 'Your numbers start with %{prefixes}.',
-    fi: 'Numeronne alkavat näin: %{prefixes}.',
+    fi: 'Numeroidenne alkuosa on %{prefixes}.',
     sv: 'Era nummer börjar med %{prefixes}.',
   },
   labelPlaceholder: { en: 'Main number', fi: 'Päänumero', sv: 'Huvudnummer' },
@@ -28,7 +28,11 @@ export const numberTexts = defineTexts({
   routing: { en: 'Routing', fi: 'Ohjaus', sv: 'Styrning' },
   entry: { en: 'Calls go to', fi: 'Puheluiden kohde', sv: 'Samtal går till' },
   entryShort: { en: 'Calls go to', fi: 'Kohde', sv: 'Går till' },
-  closed: { en: 'When closed, calls go to', fi: 'Kohde suljettuna', sv: 'När det är stängt går samtal till' },
+  closed: {
+    en: 'When closed, calls go to',
+    fi: 'Kohde aukioloajan ulkopuolella',
+    sv: 'När det är stängt går samtal till',
+  },
   closedShort: { en: 'When closed', fi: 'Suljettuna', sv: 'Vid stängt' },
   recording: { en: 'Recording', fi: 'Tallennus', sv: 'Inspelning' },
   record: { en: 'Record calls', fi: 'Tallenna puhelut', sv: 'Spela in samtal' },

@@ -11,7 +11,7 @@ export const organisationTexts = defineTexts({
   language: { en: 'Prompt language', fi: 'Vakiotiedotteiden kieli', sv: 'Språk för standardmeddelanden' },
   languageHint: {
     en: 'For what the switchboard says by itself.',
-    fi: 'Tällä kielellä vaihde puhuu itse.',
+    fi: 'Vaihteen omat ilmoitukset kuuluvat tällä kielellä.',
     sv: 'Det språk som växeln själv talar.',
   },
   incoming: { en: 'Incoming calls', fi: 'Saapuvat puhelut', sv: 'Inkommande samtal' },

@@ -1,17 +1,17 @@
 import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const signInTexts = defineTexts({
-  tagline: { en: 'The switchboard in your pocket', fi: 'Vaihde taskussasi', sv: 'Växeln i din ficka' },
+  tagline: { en: 'The switchboard in your pocket', fi: 'Vaihde taskussasi', sv: 'Växeln i fickan' },
   welcome: { en: 'Welcome', fi: 'Tervetuloa', sv: 'Välkommen' },
   how: {
-    en: 'Give your work e-mail and we send you a code. No password needed.',
+    en: 'Enter your work e-mail and we’ll send you a code. No password needed.',
     fi: 'Anna työsähköpostisi, niin lähetämme sinulle koodin. Salasanaa ei tarvita.',
-    sv: 'Ange din jobbadress så skickar vi en kod. Inget lösenord behövs.',
+    sv: 'Ange din e-postadress på jobbet, så skickar vi en kod. Inget lösenord behövs.',
   },
   email: { en: 'E-mail', fi: 'Sähköposti', sv: 'E-post' },
   emailExample: { en: 'name@company.com', fi: 'nimi@yritys.fi', sv: 'namn@foretag.fi' },
   signIn: { en: 'Sign in', fi: 'Kirjaudu sisään', sv: 'Logga in' },
-  checkMail: { en: 'Check your mail', fi: 'Katso sähköpostisi', sv: 'Kolla din e-post' },
+  checkMail: { en: 'Check your mail', fi: 'Tarkista sähköpostisi', sv: 'Kolla din e-post' },
   codeSent: {
     en: 'We sent a six-digit code to %{email}.',
     fi: 'Lähetimme kuusinumeroisen koodin osoitteeseen %{email}.',

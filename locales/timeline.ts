@@ -42,7 +42,7 @@ export const timelineTexts = defineTexts({
   why_dead_end: {
     en: 'There was nowhere else to try',
     fi: 'Muita kohteita ei ollut jäljellä',
-    sv: 'Det fanns inget annat att pröva',
+    sv: 'Det fanns inget annat att prova',
   },
   digit: { en: 'The caller pressed %{digit}.', fi: 'Soittaja valitsi %{digit}.', sv: 'Uppringaren tryckte %{digit}.' },
   wrongDigit: {
@@ -86,7 +86,7 @@ export const timelineTexts = defineTexts({
   },
   notAcceptedWhy: {
     en: 'The phone picked up, perhaps by its own voicemail',
-    fi: 'Puhelin vastasi, ehkä liittymän vastaaja',
+    fi: 'Puheluun saattoi vastata liittymän oma vastaaja',
     sv: 'Telefonen svarade, kanske med sin egen röstbrevlåda',
   },
   unreachable: {

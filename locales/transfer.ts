@@ -17,8 +17,8 @@ export const transferTexts = defineTexts({
     sv: 'Du talar med kollegan först, medan samtalet är parkerat.',
   },
   search: { en: 'Search people and groups', fi: 'Hae henkilöä tai ryhmää', sv: 'Sök personer och grupper' },
-  addNote: { en: 'Add a note', fi: 'Lisää saate', sv: 'Lägg till en hälsning' },
-  note: { en: 'Note for your colleague', fi: 'Saate kollegalle', sv: 'Hälsning till kollegan' },
+  addNote: { en: 'Add a note', fi: 'Lisää saate', sv: 'Lägg till en kommentar' },
+  note: { en: 'Note for your colleague', fi: 'Saate kollegalle', sv: 'Kommentar till kollegan' },
   availableCount: {
     en: '%{count} available',
     fi: '%{count} tavoitettavissa',
@@ -45,8 +45,8 @@ export const transferTexts = defineTexts({
   withColleague: { en: 'With your colleague', fi: 'Puhuu kollegasi kanssa', sv: 'Talar med din kollega' },
   left: { en: 'Hung up', fi: 'Lopetti puhelun', sv: 'Har lagt på' },
   complete: { en: 'Complete', fi: 'Yhdistä', sv: 'Slutför' },
-  cancel: { en: 'Cancel', fi: 'Peru', sv: 'Avbryt' },
+  cancel: { en: 'Cancel', fi: 'Peruuta', sv: 'Avbryt' },
   swap: { en: 'Swap', fi: 'Vuorottele', sv: 'Pendla' },
   accept: { en: 'Accept', fi: 'Hyväksy', sv: 'Ta emot' },
-  decline: { en: 'Decline', fi: 'Hylkää', sv: 'Avböj' },
+  decline: { en: 'Decline', fi: 'Hylkää', sv: 'Avvisa' },
 });
