@@ -1,15 +1,16 @@
 // Every colour of the app. A tone has three forms: the plain one for dots and tints, `-text` for text and icons on
-// any ground or on its own tint, and `-solid` for a fill under `on-solid` text. Text pairs reach 4.5:1.
+// any ground or on its own tint, and `-solid` for a fill under `on-solid` text, or `on-bright` text where the fill
+// is green or amber. Text pairs reach 4.5:1.
 const light = {
   primary: '#0057FF',
   'primary-text': '#0052F0',
   'primary-solid': '#0057FF',
   success: '#00C896',
   'success-text': '#00745A',
-  'success-solid': '#008565',
+  'success-solid': '#00C896',
   warning: '#FF9500',
   'warning-text': '#9A5200',
-  'warning-solid': '#B05E00',
+  'warning-solid': '#FF9500',
   danger: '#FF3B30',
   'danger-text': '#C4190F',
   'danger-solid': '#E0271C',
@@ -26,6 +27,7 @@ const light = {
   border: '#E2E8F0',
   outline: '#C5CEDC',
   'on-solid': '#FFFFFF',
+  'on-bright': '#0D0F14',
   scrim: '#05070C',
 };
 
@@ -36,8 +38,10 @@ const dark = {
   'primary-solid': '#2468F2',
   success: '#00E5A8',
   'success-text': '#00E5A8',
+  'success-solid': '#00E5A8',
   warning: '#FFB340',
   'warning-text': '#FFB340',
+  'warning-solid': '#FFB340',
   danger: '#FF453A',
   'danger-text': '#FF7A72',
   accent: '#A78BFA',
@@ -54,7 +58,7 @@ const dark = {
 };
 
 /** Call screens are dark in both themes, with controls that stand out more. */
-const call = { ...dark, background: '#0B1220', surface: '#1A2335', raised: '#222D43', border: '#26324A' };
+const call = { ...dark, background: '#0A0F1C', surface: '#132247', raised: '#222D43', border: '#26324A' };
 
 /** One file a weight, since Android picks no weight within a family that was loaded at run time. */
 const fonts = {

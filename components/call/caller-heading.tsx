@@ -1,6 +1,7 @@
 import { useCallWords } from '@/components/calls/use-call-words';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
+import { cn } from '@/components/ui/cn';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
@@ -13,20 +14,26 @@ interface Props {
   call: LiveCall;
   /** 0 leaves it out. */
   avatarSize: number;
+  /** Rings round the avatar, for a call that is ringing. */
+  halo?: boolean;
   /** Between the name and how the call came. */
   children?: ReactNode;
 }
 
 /** Who is on the line, and which way they came. */
-export function CallerHeading({ call, avatarSize, children }: Props) {
+export function CallerHeading({ call, avatarSize, halo, children }: Props) {
   const t = useTexts(callTexts);
   const { name, number, known, line } = useCallWords(call, useMe().member.id);
   const { menuChoice, groupName } = call;
   return (
     <View className="w-full items-center gap-3">
       {avatarSize > 0 && (
-        <View className="rounded-full border border-primary/30 bg-primary/10">
-          <Avatar name={known ? name : null} size={avatarSize} />
+        <View className={cn(halo && 'rounded-full border border-primary/15 p-4')}>
+          <View className={cn(halo && 'rounded-full border border-primary/30 p-4')}>
+            <View className="rounded-full border border-primary/60 bg-primary/10">
+              <Avatar name={known ? name : null} size={avatarSize} />
+            </View>
+          </View>
         </View>
       )}
       <View className="w-full items-center gap-1">

@@ -23,7 +23,7 @@ interface Props {
 export function ControlButton({ icon, label, onPress, tone, busy, disabled }: Props) {
   const size = useLowWindow() ? 56 : 80;
   const online = useOnline();
-  const ink = tone ? 'on-solid' : 'foreground';
+  const ink = tone ? tones[tone].onSolid : 'foreground';
   return (
     <Touchable
       haptic

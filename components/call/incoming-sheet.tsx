@@ -64,48 +64,47 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
     </>
   );
 
-  return (
-    <Sheet dark size="full" title={t('incoming')} onClose={onSilence}>
-      <View className="flex-row items-center justify-between p-2">
+  const header = (
+    <View className="flex-row items-center justify-between p-2">
+      <Button compact variant="plain" tone="muted" icon="notifications-off" label={t('silence')} onPress={onSilence} />
+      {call.waitingSince && !transfer && !claimed && (
         <Button
           compact
           variant="plain"
           tone="muted"
-          icon="notifications-off"
-          label={t('silence')}
-          onPress={onSilence}
+          icon="phone-forwarded"
+          label={t('forward')}
+          onPress={() => setForwarding(true)}
         />
-        {call.waitingSince && !transfer && !claimed && (
-          <Button
-            compact
-            variant="plain"
-            tone="muted"
-            icon="phone-forwarded"
-            label={t('forward')}
-            onPress={() => setForwarding(true)}
-          />
-        )}
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet dark size="full" title={t('incoming')} onClose={onSilence}>
+      {/* It takes the focus, so that the keys of someone who was typing press nothing. */}
+      <View tabIndex={-1} className="flex-1 web:!shadow-none web:!outline-none">
+        <CallLayout controls={controls} panelHeader={header}>
+          <Text tone="muted">{t('incoming')}</Text>
+          <CallerHeading halo={!low && !transfer} call={call} avatarSize={low ? (transfer ? 0 : 72) : 110} />
+          {transfer && (
+            <Notice
+              className="self-stretch"
+              tone={transfer.stage === 'returned' ? 'warning' : 'accent'}
+              icon={transfer.stage === 'returned' ? 'phone-callback' : 'phone-forwarded'}
+              title={
+                transfer.stage === 'returned' ? t('returned', transfer.to) : t(`${transfer.mode}From`, transfer.from)
+              }
+              message={transfer.note}
+            />
+          )}
+          {lastHandled && (
+            <Text variant="detail" className="text-center">
+              {t('lastHandled', { name: lastHandled.name, when: f.when(lastHandled.at) })}
+            </Text>
+          )}
+        </CallLayout>
       </View>
-      <CallLayout controls={controls}>
-        <Text tone="muted">{t('incoming')}</Text>
-        <CallerHeading call={call} avatarSize={low ? (transfer ? 0 : 72) : 110} />
-        {transfer && (
-          <Notice
-            className="self-stretch"
-            tone={transfer.stage === 'returned' ? 'warning' : 'accent'}
-            icon={transfer.stage === 'returned' ? 'phone-callback' : 'phone-forwarded'}
-            title={
-              transfer.stage === 'returned' ? t('returned', transfer.to) : t(`${transfer.mode}From`, transfer.from)
-            }
-            message={transfer.note}
-          />
-        )}
-        {lastHandled && (
-          <Text variant="detail" className="text-center">
-            {t('lastHandled', { name: lastHandled.name, when: f.when(lastHandled.at) })}
-          </Text>
-        )}
-      </CallLayout>
       {forwarding && <TransferSheet callId={call.id} onClose={() => setForwarding(false)} />}
     </Sheet>
   );

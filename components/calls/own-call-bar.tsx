@@ -26,12 +26,12 @@ function Bar({ call, tone, icon, status, onPress }: Props) {
   const { name } = useCallWords(call, useMe().member.id);
   return (
     <Touchable onPress={onPress} className={cn('flex-row items-center gap-2.5 pl-5 pr-3', tones[tone].solid)}>
-      <Icon name={icon} tone="on-solid" size={18} />
-      <Text variant="label" tone="on-solid" numberOfLines={1} className="flex-1">
+      <Icon name={icon} tone={tones[tone].onSolid} size={18} />
+      <Text variant="label" tone={tones[tone].onSolid} numberOfLines={1} className="flex-1">
         {status} · {name}
       </Text>
-      <Elapsed since={call.heldSince ?? call.answeredAt ?? call.startedAt} variant="label" tone="on-solid" />
-      <Icon name="chevron-right" tone="on-solid" />
+      <Elapsed since={call.heldSince ?? call.answeredAt ?? call.startedAt} variant="label" tone={tones[tone].onSolid} />
+      <Icon name="chevron-right" tone={tones[tone].onSolid} />
     </Touchable>
   );
 }

@@ -37,10 +37,10 @@ export function StateButtons({ value, onChange }: { value: ChosenState; onChange
                 <View
                   className={cn(
                     'h-9 w-9 items-center justify-center rounded-[10px]',
-                    tones[tone][chosen ? 'fill' : 'tint'],
+                    tones[tone][chosen ? 'solid' : 'tint'],
                   )}
                 >
-                  <Icon name={icon} tone={chosen ? 'background' : tone} size={22} />
+                  <Icon name={icon} tone={chosen ? tones[tone].onSolid : tone} size={22} />
                 </View>
                 {chosen && <Icon name="done" tone={tone} />}
               </View>

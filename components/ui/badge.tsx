@@ -31,7 +31,12 @@ export function CountBadge({ count, tone = 'danger' }: { count: number; tone?: T
   if (count === 0) return null;
   return (
     <View className={cn('h-[18px] min-w-[18px] items-center justify-center rounded-full px-1', tones[tone].solid)}>
-      <Text tabular tone="on-solid" allowFontScaling={false} className="font-bold text-[11px] leading-[14px]">
+      <Text
+        tabular
+        tone={tones[tone].onSolid}
+        allowFontScaling={false}
+        className="font-bold text-[11px] leading-[14px]"
+      >
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -25,7 +25,7 @@ interface Props extends Action {
 
 export function Button(props: Props) {
   const { label, onPress, icon, variant = 'solid', tone = 'primary', busy, disabled, compact, className } = props;
-  const ink = variant === 'solid' ? 'on-solid' : tone;
+  const ink = variant === 'solid' ? tones[tone].onSolid : tone;
   return (
     <Touchable
       label={props.spokenLabel}

@@ -24,7 +24,7 @@ interface Props {
 
 export function IconButton(props: Props) {
   const { icon, onPress, variant = 'plain', tone = 'primary', size = 38, caption, busy, className, ...rest } = props;
-  const ink = variant === 'solid' ? 'on-solid' : tone;
+  const ink = variant === 'solid' ? tones[tone].onSolid : tone;
   return (
     <Touchable
       haptic={variant === 'solid'}

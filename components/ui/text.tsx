@@ -15,7 +15,12 @@ const variants = {
   caption: 'font-normal text-[12px] leading-[16px] text-muted-text',
 };
 
-const plainInks = { foreground: 'text-foreground', background: 'text-background', 'on-solid': 'text-on-solid' };
+const plainInks = {
+  foreground: 'text-foreground',
+  background: 'text-background',
+  'on-solid': 'text-on-solid',
+  'on-bright': 'text-on-bright',
+};
 const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
 
 interface Props extends TextProps {

@@ -4,6 +4,7 @@ export const tones = {
     fill: 'bg-primary',
     tint: 'bg-primary/10',
     solid: 'bg-primary-solid',
+    onSolid: 'on-solid',
     text: 'text-primary-text',
     border: 'border-primary/30',
   },
@@ -11,6 +12,7 @@ export const tones = {
     fill: 'bg-success',
     tint: 'bg-success/10',
     solid: 'bg-success-solid',
+    onSolid: 'on-bright',
     text: 'text-success-text',
     border: 'border-success/30',
   },
@@ -18,6 +20,7 @@ export const tones = {
     fill: 'bg-warning',
     tint: 'bg-warning/10',
     solid: 'bg-warning-solid',
+    onSolid: 'on-bright',
     text: 'text-warning-text',
     border: 'border-warning/30',
   },
@@ -25,6 +28,7 @@ export const tones = {
     fill: 'bg-danger',
     tint: 'bg-danger/10',
     solid: 'bg-danger-solid',
+    onSolid: 'on-solid',
     text: 'text-danger-text',
     border: 'border-danger/30',
   },
@@ -32,6 +36,7 @@ export const tones = {
     fill: 'bg-accent',
     tint: 'bg-accent/10',
     solid: 'bg-accent-solid',
+    onSolid: 'on-solid',
     text: 'text-accent-text',
     border: 'border-accent/30',
   },
@@ -39,6 +44,7 @@ export const tones = {
     fill: 'bg-muted',
     tint: 'bg-muted/10',
     solid: 'bg-muted-solid',
+    onSolid: 'on-solid',
     text: 'text-muted-text',
     border: 'border-muted/30',
   },
@@ -47,6 +53,6 @@ export const tones = {
 export type Tone = keyof typeof tones;
 
 /** What text and icons can be coloured with. */
-export type Ink = Tone | 'foreground' | 'background' | 'on-solid';
+export type Ink = Tone | 'foreground' | 'background' | 'on-solid' | 'on-bright';
 
 export const isTone = (ink: Ink): ink is Tone => ink in tones;

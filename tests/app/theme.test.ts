@@ -17,6 +17,8 @@ test.each(Object.entries(palettes))('all text reaches 4.5:1 in the %s palette', 
         expect(contrast(rgb(palette[ink]), ground), `${ink} with ${tone}`).toBeGreaterThanOrEqual(4.5);
       }
     }
-    expect(contrast(rgb(palette['on-solid']), rgb(palette[`${tone}-solid`])), tone).toBeGreaterThanOrEqual(4.5);
+    expect(contrast(rgb(palette[tones[tone].onSolid]), rgb(palette[`${tone}-solid`])), tone).toBeGreaterThanOrEqual(
+      4.5,
+    );
   }
 });
