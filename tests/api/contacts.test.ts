@@ -171,6 +171,7 @@ describe('importing', () => {
     ['an empty file', '\n', 400, 'empty'],
     ['no header', 'Aino,0401234567', 400, 'header row'],
     ['an open quote', 'Name,Phone\nAino,0401234567\n"Bertta,0401234568\nCecilia,0401234569', 400, 'Row 3'],
+    ['a quote that swallows rows', 'Name,Phone\n"Aino,0401234567\nBertta,0401234568\n"Eva",0401234569', 400, 'Row 2'],
     ['a cut card', `${card('3.0', 'FN:Aino', 'TEL:0401234567')}BEGIN:VCARD\nFN:Bertta\nTEL:04012345`, 400, 'Card 2'],
     ['too many rows', `Name,Phone\n${'A,\n'.repeat(limits.importContacts + 1)}`, 413, '50,000'],
     ['too many bytes', Buffer.alloc(limits.importBytes + 1, 'a'), 413, '10 MB'],

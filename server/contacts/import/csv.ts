@@ -32,16 +32,24 @@ export async function* csvEntries(text: string): AsyncGenerator<FileEntry> {
   const delimiter = separatorOf(text);
   if (!delimiter) throw noHeader();
   const parser = parse({ ...lenient, delimiter });
-  let header: { cells: string; read: NonNullable<ReturnType<typeof readHeader>> } | undefined;
+  let header: { cells: string; width: number; read: NonNullable<ReturnType<typeof readHeader>> } | undefined;
   let row = 0;
   try {
     for await (const cells of Readable.from(slices(Buffer.from(text))).pipe(parser) as AsyncIterable<string[]>) {
       row += 1;
       if (!header) {
         const read = readHeader(cells);
-        header = read && { cells: cells.join(), read };
+        header = read && { cells: cells.join(), width: cells.length, read };
       } else if (cells.some((cell) => cell.trim()) && cells.join() !== header.cells) {
-        yield { row, ...header.read(cells) };
+        const entry = header.read(cells);
+        // A stray quotation mark runs on to the next one, and takes the rows between into its cell.
+        if (
+          [entry.name, entry.company].some(
+            (cell) => /[\r\n]/.test(cell) && cell.includes(delimiter) && cell.includes('"'),
+          )
+        )
+          throw unclosedQuote(row);
+        yield { row, ...entry, overflows: cells.slice(header.width).some((cell) => cell.trim()) };
       }
     }
   } catch (error) {

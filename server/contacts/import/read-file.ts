@@ -46,12 +46,13 @@ function judge({ row, ...entry }: FileEntry, country: string): { contact?: FileC
     skipped,
   });
   const skip = (reason: Wording) => ({ remarks: [remark(reason, true)] });
+  if (entry.overflows) return skip(reasons.extraCells);
   if (!name) return skip(reasons.noName);
   if (Math.max(name.length, company.length) > limits.nameLength) return skip(reasons.longName);
   const cells = entry.numbers.filter(Boolean);
   if (cells.length > limits.contactNumbers) return skip(reasons.manyNumbers);
 
-  const readings = cells.flatMap((cell) => numbersInCell(cell, country));
+  const readings = cells.flatMap((cell) => numbersInCell(cell, country, entry.callingCode));
   const numbers = [...new Set(readings.flatMap(({ e164 }) => e164 ?? []))];
   const leftOut = readings.flatMap(({ reason }) => reason ?? []);
   if (numbers.length === 0) return skip(leftOut[0] ?? reasons.noNumber);

@@ -5,6 +5,11 @@ import { limits } from '@shared/limits';
 export const reasons = {
   noName: { en: 'No name or company.', fi: 'Nimi ja yritys puuttuvat.', sv: 'Namn och företag saknas.' },
   noNumber: { en: 'No phone number.', fi: 'Puhelinnumero puuttuu.', sv: 'Telefonnummer saknas.' },
+  extraCells: {
+    en: 'The row has more cells than the header. Put a text that contains the separator in quotation marks.',
+    fi: 'Rivillä on enemmän soluja kuin otsikkorivillä. Laita erotinmerkin sisältävä teksti lainausmerkkeihin.',
+    sv: 'Raden har fler celler än rubrikraden. Sätt text som innehåller avgränsaren inom citattecken.',
+  },
   longName: {
     en: `The name or company is over ${limits.nameLength} characters long.`,
     fi: `Nimessä tai yrityksen nimessä on yli ${limits.nameLength} merkkiä.`,
@@ -24,6 +29,11 @@ export const reasons = {
     en: `The spreadsheet has rounded this number to “${cell}”. Format the column as text and enter it again.`,
     fi: `Taulukko-ohjelma on pyöristänyt numeron muotoon ”${cell}”. Muotoile sarake tekstiksi ja kirjoita numero uudelleen.`,
     sv: `Kalkylprogrammet har avrundat numret till ”${cell}”. Formatera kolumnen som text och skriv in numret igen.`,
+  }),
+  eitherCountry: (cell: string): Wording => ({
+    en: `“${cell}” could be a domestic or a foreign number. Start it with 0 or +.`,
+    fi: `”${cell}” voi olla kotimainen tai ulkomainen numero. Lisää alkuun 0 tai +.`,
+    sv: `”${cell}” kan vara ett inrikes eller ett utländskt nummer. Börja det med 0 eller +.`,
   }),
   noCountry: (cell: string): Wording => ({
     en: `“${cell}” is not a domestic number. Add its country code, such as +46.`,
