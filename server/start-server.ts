@@ -17,6 +17,7 @@ import type { PushSender } from './push/push-sender';
 import type { ServerSettings, Services } from './services';
 import { createSwitchboard } from './switchboard/switchboard';
 import type { TelephonyFactory } from './switchboard/telephony';
+import { within } from './within';
 
 /** Everything outside the server and PostgreSQL. An entry point chooses them. */
 export interface Adapters {
@@ -41,6 +42,8 @@ export interface RunningServer {
 }
 
 const drainMs = 5000;
+/** Short of the ten seconds after which service managers kill. Whatever is unfinished, the next server takes up. */
+const stopMs = 8000;
 
 async function drain(httpServer: Server) {
   // A connection that goes idle after close() would otherwise stay for its whole keep-alive time.
@@ -74,18 +77,20 @@ export async function startServer(given: ServerSettings, adapters: Adapters): Pr
   const jobs = featureJobs.map((start) => start(services));
   await switchboard.seekControl();
 
+  async function stop() {
+    await switchboard.releaseControl();
+    stopEvents();
+    await drain(httpServer);
+    await Promise.all(jobs.map((stop) => stop()));
+    await switchboard.close();
+    await bus.close();
+    await db.$client.end();
+  }
+
   return {
     url,
     httpServer,
     services,
-    async stop() {
-      await switchboard.releaseControl();
-      stopEvents();
-      await drain(httpServer);
-      await Promise.all(jobs.map((stop) => stop()));
-      await switchboard.close();
-      await bus.close();
-      await db.$client.end();
-    },
+    stop: () => within(stopMs, stop(), () => log.warn('stopped with work unfinished')),
   };
 }

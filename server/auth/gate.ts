@@ -1,10 +1,13 @@
 import { licences, members, organisations, signIns } from '@/drizzle/schema';
 import type { Access } from '@shared/contracts/endpoint';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
+import { databasePatienceMs } from '../database/database';
 import { Refusal } from '../http/refusal';
+import { databaseDown } from '../http/refusals';
 import type { Actor } from '../http/route';
 import { toLicence } from '../records/licence';
 import type { Services } from '../services';
+import { within } from '../within';
 import { noLicence, notAdmin, notMember, unauthenticated } from './refusals';
 import { createTokens } from './tokens';
 
@@ -22,7 +25,11 @@ export function createGate({ db, clock, settings }: Services) {
     .where(sql`${signIns.id} = any(${sql.placeholder('ids')})`)
     .prepare('sign_ins_with_member');
 
-  type Row = Awaited<ReturnType<typeof signInsWithMember.execute>>[number];
+  // This is every request's first query, so it is the one to find a database that has stopped answering.
+  const lookUp = (ids: string[]) =>
+    within(databasePatienceMs, signInsWithMember.execute({ ids }), () => Promise.reject(databaseDown()));
+
+  type Row = Awaited<ReturnType<typeof lookUp>>[number];
 
   function judge(row: Row | undefined, access: Access): Actor | Refusal {
     if (!row) return unauthenticated();
@@ -39,7 +46,7 @@ export function createGate({ db, clock, settings }: Services) {
       const claims = await tokens.read(accessToken ?? '', 'access');
       if (!claims) throw unauthenticated();
       const { signInId, generation } = claims;
-      const [row] = await signInsWithMember.execute({ ids: [signInId] });
+      const [row] = await lookUp([signInId]);
       if (row && row.signIn.receivedGeneration < generation) {
         await db
           .update(signIns)
@@ -53,7 +60,7 @@ export function createGate({ db, clock, settings }: Services) {
 
     /** Whether each of these sign-ins still belongs to a licensed member. */
     async recheck(ids: string[]): Promise<Map<string, Actor | Refusal>> {
-      const rows = new Map((await signInsWithMember.execute({ ids })).map((row) => [row.signIn.id, row]));
+      const rows = new Map((await lookUp(ids)).map((row) => [row.signIn.id, row]));
       return new Map(ids.map((id) => [id, judge(rows.get(id), 'member')]));
     },
   };

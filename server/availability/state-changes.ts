@@ -1,6 +1,6 @@
 import { members, type MemberRow } from '@/drizzle/schema';
 import { nextStateChange } from '@shared/availability/member-state';
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { send, type Topic } from '../events/bus';
 import { publish } from '../events/topics';
@@ -17,6 +17,17 @@ export async function lockMember(tx: Queries, orgId: string, id: string): Promis
     .where(and(eq(members.orgId, orgId), eq(members.id, id), isNull(members.removedAt)))
     .for('no key update');
   return found(row);
+}
+
+/** Edits many members. It locks them by id, as calls do, so that the two cannot deadlock. */
+export function updateMembers(tx: Queries, orgId: string, which: SQL, edit: Partial<MemberRow>) {
+  const locked = tx
+    .select({ id: members.id })
+    .from(members)
+    .where(and(eq(members.orgId, orgId), which))
+    .orderBy(members.id)
+    .for('no key update');
+  return tx.update(members).set(edit).where(inArray(members.id, locked));
 }
 
 /** Saves an edit of a locked member that may change their state, tells the devices, and notes when to look again. */
@@ -47,9 +58,6 @@ export async function saveStateChange(
 
 /** After a change of timezone, everyone's working hours fall at other moments. */
 export async function reviewWorkingHours(tx: Queries, orgId: string, now: number): Promise<void> {
-  await tx
-    .update(members)
-    .set({ stateDueAt: new Date(now) })
-    .where(and(eq(members.orgId, orgId), isNotNull(members.workingHours)));
+  await updateMembers(tx, orgId, isNotNull(members.workingHours), { stateDueAt: new Date(now) });
   await send(tx, stateDue, { at: now });
 }

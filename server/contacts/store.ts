@@ -4,6 +4,7 @@ import type { Contact } from '@shared/contracts/contacts';
 import { contactSearchText } from '@shared/contact-search';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { queuedTransaction } from '../database/queued-transaction';
 import { publish } from '../events/topics';
 import type { Actor } from '../http/route';
 import { renameLoggedCallers } from '../log/caller-names';
@@ -78,7 +79,7 @@ export function changeContacts<Result>(
   actor: Actor,
   change: (change: ContactChange) => Promise<Result>,
 ) {
-  return db.transaction(async (tx) => {
+  return queuedTransaction(db, `contacts ${actor.orgId}`, async (tx) => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('luuri contacts'), hashtext(${actor.orgId}))`);
     return change({
       tx,

@@ -8,9 +8,14 @@ export type Database = NodePgDatabase & { $client: Pool };
 /** The database or a transaction in it. */
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
+const naming = { casing: 'snake_case' } as const;
+
+/** How long a database may stay silent before it counts as down. */
+export const databasePatienceMs = 5000;
+
 export const connectionOptions = (url: string) => ({
   connectionString: url,
-  connectionTimeoutMillis: 5000,
+  connectionTimeoutMillis: databasePatienceMs,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
   application_name: 'luuri',
@@ -21,7 +26,15 @@ export function openDatabase(url: string, log: Logger, connections = 10): Databa
   pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
   // A connection that breaks while lent out fails its next query. Without a listener it would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
-  return drizzle(pool, { casing: 'snake_case' });
+  const db = drizzle(pool, naming);
+  // On a pool, Drizzle never gives back a connection whose BEGIN failed, so each outage would shrink the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client, naming)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return db;
 }
 
 export async function migrateDatabase(url: string): Promise<void> {

@@ -1,13 +1,13 @@
 import { healthEndpoints } from '@shared/contracts/health';
 import { sql } from 'drizzle-orm';
-import { setTimeout as wait } from 'node:timers/promises';
 import { route } from '../http/route';
 import type { Services } from '../services';
+import { within } from '../within';
 
 const patienceMs = 3000;
 
 async function statusOf(probe: Promise<unknown>) {
-  const answered = await Promise.race([probe.catch(() => false), wait(patienceMs, false, { ref: false })]);
+  const answered = await within(patienceMs, probe, () => false).catch(() => false);
   return answered ? 'up' : 'down';
 }
 

@@ -2,6 +2,7 @@ import { members } from '@/drizzle/schema';
 import { numberEndpoints } from '@shared/contracts/numbers';
 import { numberReferences } from '@shared/routing/references';
 import { and, eq, isNull } from 'drizzle-orm';
+import { updateMembers } from '../availability/state-changes';
 import { violates } from '../database/failures';
 import { route, type Actor } from '../http/route';
 import { toE164 } from '../phone/allowed-number';
@@ -10,6 +11,7 @@ import type { Services } from '../services';
 import type { SetupChange } from '../setup/change-setup';
 import { setupRecords, type SetupRow } from '../setup/setup-records';
 import { assertExisting, withWholeTargets } from '../setup/targets';
+import { numberName } from './number-name';
 import { membersOwnNumber, numberTaken, outsidePrefixes } from './refusals';
 
 async function assertTakeable({ tx, organisation: { id, numberPrefixes } }: SetupChange, e164: string) {
@@ -22,10 +24,8 @@ async function assertTakeable({ tx, organisation: { id, numberPrefixes } }: Setu
 }
 
 async function clearDisplayChoices({ id, orgId }: SetupRow<'number'>, { tx, now, announce }: SetupChange) {
-  const { rowCount } = await tx
-    .update(members)
-    .set({ displayNumberId: null, updatedAt: new Date(now) })
-    .where(and(eq(members.orgId, orgId), eq(members.displayNumberId, id)));
+  const cleared = { displayNumberId: null, updatedAt: new Date(now) };
+  const { rowCount } = await updateMembers(tx, orgId, eq(members.displayNumberId, id), cleared);
   if (rowCount) await announce('members', null);
 }
 
@@ -39,7 +39,7 @@ const e164Of = ({ organisation }: Actor, typed: string) => toE164(typed, organis
 
 export function numberRoutes(services: Services) {
   const records = setupRecords(services, 'number', {
-    nameOf: ({ label, e164 }) => label || e164,
+    nameOf: numberName,
     async check(change, number, stored) {
       if (number.e164 !== stored?.e164) await assertTakeable(change, number.e164);
       await assertExisting(change, numberReferences(number));

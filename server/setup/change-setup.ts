@@ -5,6 +5,7 @@ import type { Named } from '@shared/contracts/fields';
 import { eq } from 'drizzle-orm';
 import type { Clock } from '../clock';
 import type { Queries } from '../database/database';
+import { queuedTransaction } from '../database/queued-transaction';
 import { publish } from '../events/topics';
 import { found } from '../http/refusals';
 
@@ -41,7 +42,7 @@ export function changeSetup<Result>(
   author: Author,
   change: (change: SetupChange) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
+  return queuedTransaction(db, `set-up ${author.orgId}`, async (tx) => {
     // This lock mode lets calls go on inserting rows that refer to the organisation.
     const [organisation] = await tx
       .select()

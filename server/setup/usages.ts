@@ -11,6 +11,7 @@ import {
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { Refusal } from '../http/refusal';
+import { numberName } from '../numbers/number-name';
 import { loadRoutingSetup } from '../records/routing-setup';
 
 type Subject = Named & { type: ReferenceType };
@@ -41,7 +42,7 @@ async function usagesOf(tx: Queries, orgId: string, subject: Subject): Promise<U
       { as: 'voicemail', field: 'voicemailMessageId', type: 'message', id: organisation.voicemailMessageId },
     ]),
     ...[...numbers.values()].flatMap((number) =>
-      usesIn('number', { id: number.id, name: number.label || number.e164 }, numberReferences(number)),
+      usesIn('number', { id: number.id, name: numberName(number) }, numberReferences(number)),
     ),
     ...[...menus.values()].flatMap((menu) => usesIn('menu', menu, menuReferences(menu))),
     ...[...groups.values()].flatMap((group) => usesIn('group', group, groupReferences(group))),

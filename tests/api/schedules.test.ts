@@ -41,7 +41,9 @@ test('a schedule can be deleted once no number has it', async () => {
     scheduleId: id,
   });
   const { body } = await admin.request('delete', `/schedules/${id}`);
-  expect(body.usedBy).toEqual([{ type: 'number', id: number.id, name: number.e164, as: 'schedule' }]);
+  expect(body.usedBy).toEqual([
+    { type: 'number', id: number.id, name: number.e164.replace('+3589', '09 '), as: 'schedule' },
+  ]);
   await admin.patch(`/numbers/${number.id}`, { scheduleId: null });
   expect((await admin.request('delete', `/schedules/${id}`)).status).toBe(204);
 });

@@ -41,6 +41,8 @@ export async function startProxy(url: string) {
     isCut: () => isCut,
     /** Lets the next statement with this text through, and cuts before its answer gets back. */
     cutAfter: (text: string) => void (lastWords = text),
+    /** Keeps the open connections but lets nothing through them, as a machine that has lost power would. */
+    freeze: () => sockets.forEach((socket) => socket.unpipe()),
     restore: () => void (isCut = false),
     close() {
       cut();
