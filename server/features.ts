@@ -9,6 +9,7 @@ import { dueStates } from './availability/due-states';
 import { availabilityRoutes } from './availability/routes';
 import { healthRoutes } from './health/routes';
 import type { Route } from './http/route';
+import { licenceExpiries } from './licences/expiries';
 import { licenceRoutes } from './licences/routes';
 import { callerRenaming } from './log/caller-names';
 import { callLogging } from './log/log-ended-call';
@@ -58,6 +59,7 @@ type Job = (services: Services) => () => unknown;
 export const featureJobs: Job[] = [
   // Every server process runs each of these.
   dueStates,
+  licenceExpiries,
   ringPushes,
   messageFileCleanUp,
   callLogging,

@@ -6,7 +6,7 @@ import type { Queries } from '../database/database';
 import { violates } from '../database/failures';
 import { createOrganisation } from '../organisations/create-organisation';
 import { claimPrefixes } from '../organisations/prefixes';
-import { isLicensed } from '../records/licence';
+import { isLicensed, licenceEnd } from '../records/licence';
 import { changeSetup, type SetupChange } from '../setup/change-setup';
 import { optionTypes as types, readOptions } from './options';
 
@@ -44,6 +44,12 @@ async function recordChange({ organisation, audit }: SetupChange, field: string,
   await audit({ action: 'changed', ...subject, changes: [{ field, from, to }] });
 }
 
+/** A past day is a way to end licences, but more often a mistyped year. */
+const ifPassed = (validUntil: string, timezone: string, now: number) =>
+  now < licenceEnd({ validUntil }, timezone)
+    ? ''
+    : `\nWarning: ${validUntil} has passed, so these licences have expired and let nobody in. "renew-licences" sets another day.`;
+
 const licenceChoice = { org: types.name, member: types.email.optional() };
 
 function changeLicences(
@@ -70,7 +76,8 @@ function changeLicences(
     for (const [field, to] of Object.entries(edit)) await recordChange(change, field, null, to);
     await announce('licences', null);
     await announce('members', null);
-    return `${done} ${rowCount} of the licences of ${organisation.name}.`;
+    const warning = 'validUntil' in edit ? ifPassed(edit.validUntil, organisation.timezone, change.now) : '';
+    return `${done} ${rowCount} of the licences of ${organisation.name}.${warning}`;
   });
 }
 
@@ -91,9 +98,6 @@ export const subcommands: Partial<Record<string, Subcommand>> = {
         'valid-until': types.day,
       });
       const { name, country, timezone, 'admin-email': adminEmail, 'valid-until': validUntil } = options;
-      if (!isLicensed({ suspended: false, validUntil }, timezone, clock.now())) {
-        throw new Error('--valid-until: This day has already passed.');
-      }
       const { orgId } = await createOrganisation(db, clock.now(), {
         name,
         country,
@@ -109,7 +113,7 @@ export const subcommands: Partial<Record<string, Subcommand>> = {
           ? new Error(`${adminEmail} is already a member of an organisation.`)
           : error;
       });
-      return `Created ${name} (${orgId}). ${adminEmail} can sign in as its administrator.`;
+      return `Created ${name} (${orgId}). ${adminEmail} can sign in as its administrator.${ifPassed(validUntil, timezone, clock.now())}`;
     },
   },
 
@@ -160,7 +164,7 @@ export const subcommands: Partial<Record<string, Subcommand>> = {
         await tx.insert(licences).values(Array.from({ length: options.licences }, () => licence));
         await recordChange(change, 'licences', before, before + options.licences);
         await change.announce('licences', null);
-        return `${organisation.name} now has ${before + options.licences} licences.`;
+        return `${organisation.name} now has ${before + options.licences} licences.${ifPassed(licence.validUntil, organisation.timezone, change.now)}`;
       });
     },
   },

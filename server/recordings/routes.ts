@@ -1,12 +1,13 @@
-import { members, recordingListens, recordings } from '@/drizzle/schema';
+import { recordingListens, recordings } from '@/drizzle/schema';
 import { recordingEndpoints, recordingLinkSec } from '@shared/contracts/recordings';
-import { and, eq, isNull, lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { extname } from 'node:path';
 import { audioRefusals } from '../audio/refusals';
 import { sendAudioFile } from '../audio/send-audio';
 import { found } from '../http/refusals';
 import { route } from '../http/route';
+import { readMembers } from '../members/changes';
 import type { Services } from '../services';
 import { linkSigner, linkTo } from './links';
 import { auditRecording, deleteRecording, findRecordings, type FoundRecording } from './store';
@@ -43,14 +44,9 @@ export function recordingRoutes(services: Services) {
     route(recordingEndpoints.audio, async ({ id, query, request, response }) => {
       const claims = linkSigner(services).verify(query.token);
       if (claims?.recordingId !== id) throw audioRefusals.gone();
-      const [wanted, [member]] = await Promise.all([
-        findRecording(claims.orgId, id),
-        db
-          .select()
-          .from(members)
-          .where(and(eq(members.orgId, claims.orgId), eq(members.id, claims.memberId), isNull(members.removedAt))),
-      ]);
-      if (!wanted || !member) throw audioRefusals.gone();
+      const wanted = await findRecording(claims.orgId, id);
+      const [member] = wanted ? await readMembers(db, wanted.organisation, clock.now(), claims.memberId) : [];
+      if (!wanted || !member?.licensed) throw audioRefusals.gone();
       if (claims.fileName) response.set('Content-Disposition', `attachment; filename="${claims.fileName}"`);
       else if (request.method === 'GET') await auditListening(wanted, member);
       await sendAudioFile(response, audio.files.path(wanted.recording.file));

@@ -49,6 +49,14 @@ describe('the org command', () => {
     );
   });
 
+  test('warns of a last day that has passed', async () => {
+    const past = { 'valid-until': '2020-12-31' };
+    expect(await org('create', { ...details('Leppa', '+35820900'), ...past })).toContain('have expired');
+    expect(await org('add-licences', { org: 'Leppa', licences: 1, ...past })).toContain('have expired');
+    expect(await org('renew-licences', { org: 'Leppa', ...past })).toContain('have expired');
+    expect((await signedIn(server, 'leppa@example.com').get('/me')).licence.state).toBe('expired');
+  });
+
   test('suspends, resumes, renews and adds licences of a running server', async () => {
     const { orgId, admin, agents } = await createFirm(server, { agents: 1, spareLicences: 0 });
     const { closed } = await agents[0].listen();
@@ -73,6 +81,19 @@ describe('licences', () => {
     expect(replies.map((reply) => reply.status).sort()).toEqual([200, 409]);
     const admitted = await Promise.all(unlicensed.map(async (member) => (await member.get('/me')).member.licensed));
     expect(admitted).toEqual(replies.map((reply) => reply.status === 200));
+  });
+
+  test('colleagues are told when one runs out at midnight', async () => {
+    const firm = await createFirm(server, { agents: 0 });
+    await firm.addMember({ licence: { validUntil: '2040-06-30' } });
+    server.clock.set('2040-06-30T23:55:00+03:00');
+    const { events } = await firm.admin.listen();
+    server.clock.set('2040-07-01T00:00:00+03:00');
+    const told = () => {
+      server.clock.advance(60_000);
+      return events.filter(({ type }) => type === 'setup').map(({ resource, at }) => `${resource} ${at}`);
+    };
+    await expect.poll(told).toEqual(['licences 2040-06-30T21:00:00.000Z', 'members 2040-06-30T21:00:00.000Z']);
   });
 
   test('the last licensed administrator keeps theirs', async () => {

@@ -71,6 +71,13 @@ test('a recording is stored, removed from the phone system, and served in ranges
   expect((await fetch(call.recordingUrl)).status).toBe(404);
 });
 
+test('a link stops working when its member loses their licence', async () => {
+  const { converse, admin, b } = await openRecordingFirm();
+  const { recordingUrl } = await b.get(`/calls/${await converse()}`);
+  await admin.patch(`/members/${b.id}`, { licensed: false });
+  expect((await fetch(recordingUrl)).status).toBe(404);
+});
+
 test('listening, export and deletion are audited, and opening the call is not', async () => {
   const { converse, admin, b, trail, files, logged } = await openRecordingFirm();
   const id = await converse('+358401234567');
