@@ -1,7 +1,9 @@
 import { signIns } from '@/drizzle/schema';
 import { memberEndpoints } from '@shared/contracts/members';
+import { limits } from '@shared/limits';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { perHour } from '../http/rate-limit';
 import { found } from '../http/refusals';
 import { route, type Actor } from '../http/route';
 import type { Services } from '../services';
@@ -18,12 +20,14 @@ async function setDeviceToken(tx: Queries, { signIn }: Actor, deviceToken: strin
 
 export function memberRoutes(services: Services) {
   const { db, clock, mailer, log, settings } = services;
+  const countInvitationBy = perHour(limits.invitationsPerOrganisationPerHour);
+  const countInvitationTo = perHour(limits.invitationsPerEmailPerHour);
 
   /** The member can sign in without it, so the save does not wait for the mail server. */
   function invite({ member, organisation }: Actor, to: string) {
     const invitation = { by: member.name, organisation: organisation.name, appUrl: `${settings.publicUrl}/app/` };
-    mailer
-      .send({ to, ...invitationMail(invitation, organisation.language) })
+    countInvitationTo(to)
+      .then(() => mailer.send({ to, ...invitationMail(invitation, organisation.language) }))
       .catch((error: unknown) => log.warn({ err: error }, 'invitation not sent'));
   }
 
@@ -35,6 +39,7 @@ export function memberRoutes(services: Services) {
       found((await readMembers(db, actor.organisation, clock.now(), id))[0]),
     ),
     route(memberEndpoints.create, async ({ actor, body }) => {
+      await countInvitationBy(actor.orgId);
       const member = await changeSetup(services, actor, (change) => addMember(change, body));
       invite(actor, member.email);
       return member;

@@ -35,12 +35,14 @@ export function messageRoutes(services: Services) {
     route(messageEndpoints.get, ({ actor, id }) => records.get(actor, id).then(toMessage)),
     route(messageEndpoints.create, async ({ actor, body: { name, takesVoicemail, ...wanted } }) => {
       const { language = actor.organisation.language } = wanted;
+      await countPreview(actor.member.id);
       const content = await newContent(actor.orgId, { ...wanted, language });
       return toMessage(await records.create(actor, { name, takesVoicemail, language, ...content }));
     }),
     route(messageEndpoints.update, async ({ actor, id, body }) => {
       const { source: _source, text: _text, audioToken: _audioToken, ...fields } = body;
       const before = await records.get(actor, id);
+      await countPreview(actor.member.id);
       const content = await changedContent(before, body);
       if (content) await keepAWhile(services, before.audioFile);
       const edit = content ? { version: before.version, ...fields, ...content } : fields;

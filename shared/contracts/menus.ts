@@ -64,6 +64,7 @@ export const menuEndpoints = {
     create: z
       .object({
         ...fields,
+        options: fields.options.default([]),
         greetingKeys: fields.greetingKeys.default(menuDefaults.greetingKeys),
         timeoutSec: fields.timeoutSec.default(menuDefaults.timeoutSec),
         maxRetries: fields.maxRetries.default(menuDefaults.maxRetries),

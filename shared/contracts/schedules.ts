@@ -66,9 +66,15 @@ export const exceptionDates = z
     ),
   );
 
+const orAbsent = (time: typeof timeOfDay) =>
+  time
+    .nullable()
+    .transform((given) => given ?? undefined)
+    .optional();
+
 /** Several for the same dates give them several spans. Where they overlap otherwise, the narrowest decides. */
 const scheduleException = exceptionDates
-  .safeExtend({ closed: z.boolean(), open: openingTime.optional(), close: timeOfDay.optional() })
+  .safeExtend({ closed: z.boolean().default(false), open: orAbsent(openingTime), close: orAbsent(timeOfDay) })
   .refine(({ closed, open }) => closed || open, because(required, ['open']))
   .refine(({ closed, close }) => closed || close, because(required, ['close']))
   .refine((exception) => exception.closed || hasLength(exception), withoutLength);
