@@ -43,7 +43,7 @@ async function addHalla(services: Services, tx: Queries, today: DateTime): Promi
     const id = (memberIds[key] = email === founding.adminEmail ? adminId : randomUUID());
     await tx
       .insert(members)
-      .values({ ...staff[key], id, orgId, email, stateChangedAt: at, updatedAt: at })
+      .values({ ...staff[key], id, orgId, email, updatedAt: at })
       .onConflictDoUpdate({ target: members.id, set: staff[key] });
     const lastDay = email === demoLogins.expired.email ? isoDay(today.minus({ weeks: 5 })) : validUntil;
     await tx.insert(licences).values({ orgId, memberId: id, validUntil: lastDay }).onConflictDoNothing();
