@@ -31,7 +31,7 @@ export const auditTexts = defineTexts({
   setState: {
     en: '%{who} set %{name} to %{state}',
     fi: '%{who} asetti jäsenen %{name} tilaksi %{state}',
-    sv: '%{who} satte %{name} som %{state}',
+    sv: '%{who} ändrade status för %{name} till %{state}',
   },
 
   organisation: {
@@ -93,11 +93,11 @@ export const auditFieldTexts = defineTexts({
   scheduleId: { en: 'Schedule', fi: 'Aukioloajat', sv: 'Öppettider' },
   closedTargetId: { en: 'When closed', fi: 'Kun suljettu', sv: 'När det är stängt' },
   recordCalls: { en: 'Recording', fi: 'Tallennus', sv: 'Inspelning' },
-  announcementMessageId: { en: 'Announcement', fi: 'Tallennusilmoitus', sv: 'Besked om inspelning' },
+  announcementMessageId: { en: 'Announcement', fi: 'Tallennusilmoitus', sv: 'Meddelande om inspelning' },
   externalDisplayAllowed: { en: 'Showing externally', fi: 'Näyttäminen ulospäin', sv: 'Visning utåt' },
   memberIds: { en: 'Members', fi: 'Jäsenet', sv: 'Medlemmar' },
-  strategy: { en: 'Ring strategy', fi: 'Hälytystapa', sv: 'Ringordning' },
-  ringTimeoutSec: { en: 'Ring time', fi: 'Hälytysaika', sv: 'Ringtid' },
+  strategy: { en: 'Ring strategy', fi: 'Soittotapa', sv: 'Ringsätt' },
+  ringTimeoutSec: { en: 'Ring time', fi: 'Soittoaika', sv: 'Ringtid' },
   waitSec: { en: 'Waiting time', fi: 'Jonotusaika', sv: 'Kötid' },
   overflowTargetId: { en: 'Overflow', fi: 'Ylivuoto', sv: 'Överflöd' },
   weekly: { en: 'Weekly hours', fi: 'Viikon aukioloajat', sv: 'Veckans öppettider' },
@@ -116,11 +116,11 @@ export const auditFieldTexts = defineTexts({
 export const auditValueTexts = defineTexts({
   agent: { en: 'agent', fi: 'käyttäjä', sv: 'användare' },
   admin: { en: 'administrator', fi: 'pääkäyttäjä', sv: 'administratör' },
-  local: { en: 'local number', fi: 'paikallisnumero', sv: 'lokalt nummer' },
+  local: { en: 'local number', fi: 'paikallisnumero', sv: 'lokalnummer' },
   business: { en: 'business number', fi: 'yritysnumero', sv: 'företagsnummer' },
   simultaneous: { en: 'all at once', fi: 'kaikille yhtä aikaa', sv: 'alla samtidigt' },
-  in_order: { en: 'in order', fi: 'järjestyksessä', sv: 'i ordning' },
-  round_robin: { en: 'in turns', fi: 'vuorotellen', sv: 'turvis' },
+  in_order: { en: 'in order', fi: 'peräkkäin', sv: 'i ordning' },
+  round_robin: { en: 'in turns', fi: 'kiertävä', sv: 'roterande' },
   company_number: { en: 'the company number', fi: 'yrityksen numero', sv: 'företagets nummer' },
   caller_number: { en: 'the caller’s number', fi: 'soittajan numero', sv: 'uppringarens nummer' },
   en: { en: 'English', fi: 'englanti', sv: 'engelska' },

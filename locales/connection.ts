@@ -19,8 +19,8 @@ export const connectionTexts = defineTexts({
   notLoaded: { en: "This couldn't be loaded", fi: 'Lataus ei onnistunut', sv: 'Det gick inte att läsa in' },
   stale: {
     en: 'May be out of date. Last updated: %{when}',
-    fi: 'Tiedot voivat olla vanhentuneita. Päivitetty: %{when}',
-    sv: 'Kan vara inaktuellt. Senast uppdaterat: %{when}',
+    fi: 'Voi olla vanhentunut. Päivitetty: %{when}',
+    sv: 'Kan vara inaktuellt. Uppdaterat: %{when}',
   },
   crashed: { en: 'Something went wrong', fi: 'Jokin meni vikaan', sv: 'Något gick fel' },
   crashedHelp: {

@@ -14,7 +14,7 @@ export const homeTexts = defineTexts({
   },
   notAvailable: {
     en: 'You get no calls until you are Available again',
-    fi: 'Et saa puheluita ennen kuin olet taas tavoitettavissa',
+    fi: 'Puhelut eivät nyt hälytä sinulle',
     sv: 'Du får inga samtal förrän du är tillgänglig igen',
   },
   notUntil: {

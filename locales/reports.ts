@@ -20,7 +20,7 @@ export const reportTexts = defineTexts({
   points: { en: '%{value} pts', fi: '%{value} %-yks.', sv: '%{value} p.e.' },
   byHour: { en: 'Incoming calls by hour', fi: 'Saapuneet puhelut tunneittain', sv: 'Inkommande samtal per timme' },
   allDay: { en: 'All hours', fi: 'Kaikki tunnit', sv: 'Alla timmar' },
-  chartHint: { en: 'Touch a bar for its hour', fi: 'Valitse tunti koskettamalla', sv: 'Tryck på en stapel' },
+  chartHint: { en: 'Choose a bar for its hour', fi: 'Valitse tunti pylväästä', sv: 'Välj en stapel' },
   unanswered: {
     en: 'Why calls went unanswered',
     fi: 'Miksi puheluihin ei vastattu',

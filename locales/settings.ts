@@ -5,7 +5,7 @@ export const settingsTexts = defineTexts({
   admin: { en: 'Admin', fi: 'Hallinta', sv: 'Administration' },
   adminHint: {
     en: 'Numbers, members, groups, menus and more',
-    fi: 'Numerot, jäsenet, ryhmät, valikot ja muut',
+    fi: 'Numerot, jäsenet, ryhmät ja valikot',
     sv: 'Nummer, medlemmar, grupper, menyer med mera',
   },
   profile: { en: 'Profile', fi: 'Profiili', sv: 'Profil' },
@@ -53,7 +53,7 @@ export const settingsTexts = defineTexts({
   workingHours: { en: 'Working hours', fi: 'Työajat', sv: 'Arbetstider' },
   anyHour: {
     en: 'Calls can ring at any hour',
-    fi: 'Puhelut voivat hälyttää mihin aikaan tahansa',
+    fi: 'Puhelut hälyttävät kellon ympäri',
     sv: 'Samtal kan ringa dygnet runt',
   },
   useHours: { en: 'Ring only in my working hours', fi: 'Hälytä vain työaikanani', sv: 'Ring bara under min arbetstid' },

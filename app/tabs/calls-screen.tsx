@@ -5,6 +5,7 @@ import { Screen } from '@/components/ui/screen';
 import { SplitView } from '@/components/ui/split-view';
 import { useLiveCallCounts, useOwnCall } from '@/hooks/use-live-calls';
 import { useNavigate } from '@/hooks/use-navigate';
+import { useOnline } from '@/hooks/use-online';
 import { useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
 import { callTexts } from '@/locales/calls';
@@ -19,6 +20,7 @@ export function CallsScreen() {
   const t = useTexts(callTexts);
   const dialerTitle = useTexts(dialerTexts)('title');
   const nav = useNavigate();
+  const online = useOnline();
   const { live, waiting } = useLiveCallCounts();
   const dialer = useWide()
     ? undefined
@@ -26,7 +28,7 @@ export function CallsScreen() {
   const counts = `${t('waitingCount', { count: waiting })} · ${t('inProgressCount', { count: live - waiting })}`;
 
   const list = (
-    <Screen scroll={false} title={t('title')} subtitle={live > 0 ? counts : undefined} add={dialer}>
+    <Screen scroll={false} title={t('title')} subtitle={online && live > 0 ? counts : undefined} add={dialer}>
       <LiveCallList whenEmpty={dialer && { ...dialer, label: t('makeCall') }} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { AccountCard } from '@/components/settings/account-card';
 import { OwnDisplayNumber } from '@/components/settings/display-number';
 import { PermissionRows } from '@/components/settings/permission-rows';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Dropdown } from '@/components/ui/dropdown';
 import { Field } from '@/components/ui/field';
 import { RowGroup } from '@/components/ui/row-group';
@@ -86,23 +87,25 @@ export function SettingsScreen() {
       <OwnDisplayNumber />
 
       <SectionLabel>{t('app')}</SectionLabel>
-      <Dropdown<Language | null>
-        label={t('language')}
-        options={[
-          { value: null, label: t('deviceLanguage') },
-          ...languages.map((value) => ({ value, label: languageNames[value] })),
-        ]}
-        value={member.language}
-        onChange={(language) => update({ language })}
-      />
-      <Field label={t('appearance')}>
-        <Segmented
-          label={t('appearance')}
-          options={themes.map((value) => ({ value, label: t(value) }))}
-          value={theme}
-          onChange={setTheme}
+      <Card className="gap-3">
+        <Dropdown<Language | null>
+          label={t('language')}
+          options={[
+            { value: null, label: t('deviceLanguage') },
+            ...languages.map((value) => ({ value, label: languageNames[value] })),
+          ]}
+          value={member.language}
+          onChange={(language) => update({ language })}
         />
-      </Field>
+        <Field label={t('appearance')}>
+          <Segmented
+            label={t('appearance')}
+            options={themes.map((value) => ({ value, label: t(value) }))}
+            value={theme}
+            onChange={setTheme}
+          />
+        </Field>
+      </Card>
 
       <PermissionRows />
       <SignOutButton />

@@ -109,9 +109,15 @@ const isToldWith = (first: CallEvent, event: CallEvent) =>
   sharedSentenceOf(first) === sharedSentenceOf(event) &&
   Date.parse(event.at) - Date.parse(first.at) < 1000;
 
+/** It goes without saying that the other phones stop when one is answered. */
+const stoppedByAnswer = ({ entry, at }: CallEvent, events: CallEvent[]) =>
+  entry.type === 'ring_end' &&
+  entry.outcome === 'cancelled' &&
+  events.some((other) => other.entry.type === 'answer' && Math.abs(Date.parse(other.at) - Date.parse(at)) < 1000);
+
 export function timelineLines({ events, direction }: CallDetail, t: T, f: Format) {
   const runs: { first: CallEvent; names: string[] }[] = [];
-  for (const event of events) {
+  for (const event of events.filter((each) => !stoppedByAnswer(each, events))) {
     const run = runs.at(-1);
     const name = ('member' in event.entry && event.entry.member?.name) || '';
     if (run && isToldWith(run.first, event)) run.names.push(name);
