@@ -3,7 +3,7 @@ import type { Period } from '@shared/contracts/period';
 import { addDays } from '@shared/schedule/wall-clock';
 
 export const presets = ['today', 'week', 'month'] as const;
-export type Preset = (typeof presets)[number];
+type Preset = (typeof presets)[number];
 
 const presetDays: Record<Preset, number> = { today: 1, week: 7, month: 30 };
 

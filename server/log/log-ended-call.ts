@@ -17,7 +17,7 @@ async function creditConsulted(tx: Queries, { call, parts }: EndedCall) {
 }
 
 /** What follows from a call's end, once its row, timeline and parts are written in `tx`. */
-export async function logEndedCall(tx: Queries, ended: EndedCall): Promise<void> {
+async function logEndedCall(tx: Queries, ended: EndedCall): Promise<void> {
   if (ended.call.answeredAt) {
     await creditConsulted(tx, ended);
     await clearByAnswer(tx, ended.call);

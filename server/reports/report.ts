@@ -14,8 +14,7 @@ function periodBefore({ from, to }: Period): Period {
   return { from: addDays(from, -days), to: addDays(from, -1) };
 }
 
-export const periodTotals = async (db: Queries, firm: Firm, period: Period) =>
-  totalsOf(await tallyCalls(db, firm, period));
+const periodTotals = async (db: Queries, firm: Firm, period: Period) => totalsOf(await tallyCalls(db, firm, period));
 
 async function groupRows(db: Queries, firm: Firm, period: Period, inbound: Tally[]): Promise<Report['byGroup']> {
   const present = await db.select({ id: groups.id, name: groups.name }).from(groups).where(eq(groups.orgId, firm.id));
