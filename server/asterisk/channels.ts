@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Arrival, TelephonySnapshot } from '../switchboard/telephony';
 import type { AriClient } from './ari-client';
 import type { Bridge, Channel } from './ari-types';
@@ -28,11 +29,20 @@ function lineOf(channel: Channel): TelephonySnapshot['lines'][number] {
   return { lineId, status: isControlled(channel) ? 'up' : waiting, arrival: null };
 }
 
+const isReturning = (channel: Channel) => isDialled(channel) && channel.state === 'Up' && !isControlled(channel);
+const returnPausesMs = [100, 100, 100, 200];
+
+/** Waits for the dialplan to bring back those who picked up meanwhile, lest their rings be timed out as unanswered. */
+async function settledChannels(ari: AriClient, [pauseMs, ...later] = returnPausesMs): Promise<Channel[]> {
+  const channels = await ari.get<Channel[]>('/channels');
+  return pauseMs && channels.some(isReturning) ? settledChannels(ari, await pause(pauseMs, later)) : channels;
+}
+
 /** Leaves out recorders, callers still in the dialplan's hands and calls to an outage number. */
 export async function takeSnapshot(ari: AriClient): Promise<TelephonySnapshot> {
   const [info, channels, bridges] = await Promise.all([
     ari.get<{ status: { startup_time: string } }>('/asterisk/info?only=status'),
-    ari.get<Channel[]>('/channels'),
+    settledChannels(ari),
     ari.get<Bridge[]>('/bridges'),
   ]);
   return {

@@ -81,6 +81,12 @@ export interface Transfer {
   returned: boolean;
 }
 
+/** When a transfer left the caller with a member who had not asked for that. */
+interface Landing {
+  transfer: Transfer;
+  at: number;
+}
+
 /** A null target is the organisation's voicemail. */
 export interface Route {
   target: Target | null;
@@ -104,7 +110,7 @@ export type Phase =
   | { name: 'voicemail'; caller: Party; at: NamedTarget; playback: Playback | null; until: number | null }
   | { name: 'calling_agent'; hunt: Hunt; colleague: Named | null }
   | { name: 'dialling'; agent: MemberParty; callee: Party; dial: Dial; until: number }
-  | { name: 'talking'; caller: Party; agent: MemberParty; heldSince: number | null }
+  | { name: 'talking'; caller: Party; agent: MemberParty; heldSince: number | null; landing?: Landing }
   | { name: 'offering'; caller: Party; agent: MemberParty; hunt: Hunt; transfer: Transfer }
   | { name: 'consulting'; caller: Party; agent: MemberParty; target: MemberParty; swapped: boolean; transfer: Transfer }
   | { name: 'caller_left'; agent: MemberParty; target: MemberParty; transfer: Transfer }
@@ -113,11 +119,11 @@ export type Phase =
 export type PhaseNamed<Name extends Phase['name']> = Extract<Phase, { name: Name }>;
 
 /** A word to one member. Their line is hung up after it, unless the phase has a place for it. */
-interface Aside {
-  lineId: string;
-  member: Named;
-  playback: Playback;
-}
+export type Aside = { lineId: string; member: Named } & (
+  | { playback: Playback }
+  /** A phone that has lost the call rings on until then, and is told so if it is picked up. */
+  | { playback: null; dial: Dial; takerName: string; until: number }
+);
 
 export interface Call {
   format: typeof callFormat;

@@ -1,3 +1,4 @@
+import { expireAsides } from './asides';
 import { phaseDeadline, phasePlayback } from './holdings';
 import { finishPlayback } from './line-events';
 import { rulesOf } from './phases';
@@ -19,7 +20,7 @@ export function onDeadline(turn: Turn) {
     return endCall(turn, 'time_limit');
   }
   repairIfDue(turn);
-  call.asides = call.asides.filter(({ playback }) => playback.until > now);
+  expireAsides(turn);
 
   const hunt = huntOf(call);
   const playback = phasePlayback(call);

@@ -27,6 +27,8 @@ export type FlowEvent =
   /** Something changed for one of `awaitedMembers`. */
   | { type: 'availability_changed' }
   | { type: 'effect_failed'; effect: LineCommand }
+  /** Nobody listened to the phone system for a while, and the keys pressed then are gone. */
+  | { type: 'keys_lost' }
   /** The phone system restarted, and the call's lines went with it. */
   | { type: 'phone_system_lost' };
 

@@ -1,3 +1,4 @@
+import { asideDeadline } from './asides';
 import type { Call } from './call';
 import { huntOf, ringsOf } from './ring';
 import { allSeats, connectedMembers, phaseSeats } from './seats';
@@ -20,7 +21,7 @@ export function nextDeadline(call: Call): number | null {
     huntOf(call)?.idleUntil,
     call.repair?.dueAt,
     ...ringsOf(call).map(({ until }) => until),
-    ...call.asides.map(({ playback }) => playback.until),
+    ...call.asides.map(asideDeadline),
   ];
   return Math.min(...deadlines.map((deadline) => deadline ?? Infinity));
 }

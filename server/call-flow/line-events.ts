@@ -1,3 +1,4 @@
+import { onAsideEvent } from './asides';
 import type { Playback } from './call';
 import { phaseDeadline, phasePlayback, runningRecording, runningVoicemail } from './holdings';
 import type { LineEvent } from './lines';
@@ -38,10 +39,7 @@ export function onLineEvent(turn: Turn, event: LineEvent) {
   if (event.type === 'recording_ended') return onRecordingEnded(turn, event.recordingId, event.failed);
   const { call } = turn;
   const { phase } = call;
-
-  if (event.type === 'line_ended') call.asides = call.asides.filter(({ lineId }) => lineId !== event.lineId);
-  if (event.type === 'playback_ended')
-    call.asides = call.asides.filter(({ playback }) => playback.id !== event.playbackId);
+  onAsideEvent(turn, event);
 
   const hunt = huntOf(call);
   const ring = hunt?.rings.find(({ lineId }) => lineId === event.lineId);

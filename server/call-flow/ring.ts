@@ -1,4 +1,5 @@
 import type { RingOutcome } from '@shared/contracts/timeline';
+import { dismiss } from './asides';
 import type { Call, Hunt, Ring } from './call';
 import type { EndCause, LineEvent } from './lines';
 import { blame } from './miss-reason';
@@ -43,23 +44,10 @@ export function endRing(turn: Turn, hunt: Hunt, ring: Ring, outcome: RingOutcome
 
 function stopOthers(turn: Turn, hunt: Hunt, winner: Ring) {
   const others = hunt.rings.filter((ring) => ring !== winner);
-  for (const ring of others) {
-    endRing(turn, hunt, ring, 'cancelled');
-    turn.answeredElsewhere.add(ring.lineId);
-  }
+  for (const ring of others) endRing(turn, hunt, ring, 'cancelled');
   // They get their turn back, in case a claim comes to nothing.
   hunt.passedOver = hunt.passedOver.filter((id) => !others.some(({ member }) => member.id === id));
-
-  const listening = others.filter((ring) => ring.pickedUp);
-  for (const { lineId, member } of listening) {
-    turn.call.asides.push({ lineId, member, playback: playPrompt(turn, 'call_taken') });
-  }
-  tell(
-    turn,
-    listening.map(({ member }) => member),
-    'taken',
-    winner.member.name,
-  );
+  dismiss(turn, others, winner.member.name);
 }
 
 function accept(turn: Turn, hunt: Hunt, ring: Ring) {
@@ -86,12 +74,21 @@ export function ringOnRequest(turn: Turn, hunt: Hunt, member: Ringable) {
   tapAnswer(turn, hunt, startRing(turn, hunt, member, turn.now + timings.memberRing));
 }
 
+function askToAccept(turn: Turn, ring: Ring) {
+  ring.prompt = playPrompt(turn, 'accept_call');
+  ring.until = ring.prompt.until;
+}
+
 function pickUp(turn: Turn, hunt: Hunt, ring: Ring) {
   const claimCounts = isClaimed(ring) && ring.rangAt !== null && turn.now <= ring.until;
   if (ring.connectOnPickup || claimCounts) return accept(turn, hunt, ring);
   ring.pickedUp = true;
-  ring.prompt = playPrompt(turn, 'accept_call');
-  ring.until = ring.prompt.until;
+  askToAccept(turn, ring);
+}
+
+/** A member who has heard the prompt may have pressed 1 in vain. */
+export function askAgainToAccept(turn: Turn) {
+  for (const ring of ringsOf(turn.call)) if (ring.pickedUp && !ring.prompt) askToAccept(turn, ring);
 }
 
 const outcomes: Record<EndCause, RingOutcome> = {

@@ -28,8 +28,13 @@ export function allSeats(call: Call): Map<string, Seat> {
       dial: pickedUp ? undefined : dial,
     });
   }
-  for (const { lineId, member, playback } of call.asides) {
-    seats.set(lineId, { party: seats.get(lineId)?.party ?? { lineId, member, muted: false }, hears: playback });
+  for (const aside of call.asides) {
+    const { lineId, member } = aside;
+    const party = seats.get(lineId)?.party ?? { lineId, member, muted: false };
+    seats.set(
+      lineId,
+      aside.playback ? { party, hears: aside.playback } : { party, hears: 'silence', dial: aside.dial },
+    );
   }
   return seats;
 }

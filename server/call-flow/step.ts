@@ -6,9 +6,11 @@ import type { Facts } from './facts';
 import { hasEnded } from './holdings';
 import { onLineEvent } from './line-events';
 import type { LineCommand } from './lines';
+import { rulesOf } from './phases';
 import { endCall } from './phases/ended';
 import { refusals } from './refusals';
 import { onEffectFailed } from './repair';
+import { askAgainToAccept } from './ring';
 import { beginTurn, settle, unchangedStep } from './settle';
 import type { Turn } from './turn';
 
@@ -35,6 +37,9 @@ function apply(turn: Turn, event: Exclude<FlowEvent, CommandEvent>) {
       return onDeadline(turn);
     case 'effect_failed':
       return onEffectFailed(turn, event.effect);
+    case 'keys_lost':
+      askAgainToAccept(turn);
+      return rulesOf(turn.call.phase).keysLost?.(turn, turn.call.phase);
     case 'phone_system_lost':
       return endCall(turn, 'fault');
     case 'availability_changed':

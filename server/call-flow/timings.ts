@@ -21,6 +21,9 @@ export const timings = {
   /** A hang-up also fails what was playing, so a failure counts only if the line outlives it. */
   failedPlayback: 300,
   firstRepair: 250,
+  /** Two members who pick up, or hang up, this close together did not know of each other. */
+  crossingPickUp: 500,
+  crossingHangUp: seconds(1),
   doubleTap: seconds(2),
   longestCall: seconds(limits.callLengthSec),
 } as const;

@@ -1,5 +1,6 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import type { Call } from '../call-flow/call';
+import { cannotBeBackdated, lineLeftInSilence, mayConnect } from '../call-flow/delays';
 import type { FlowEvent, Refused, Step } from '../call-flow/events';
 import type { Facts } from '../call-flow/facts';
 import { hasEnded, nextDeadline, resourcesOf } from '../call-flow/holdings';
@@ -10,6 +11,7 @@ import type { Board } from './board';
 import { createCallQueue } from './call-queue';
 import { perform } from './effects';
 import type { CallHooks } from './hooks';
+import { planInterlude } from './interlude';
 import { outlineOf } from './outline';
 import type { Parts, Persist } from './parts';
 import { asRefusal } from './refusals';
@@ -44,8 +46,11 @@ export class CallRunner {
   private ownedIds: string[] = [];
   private lastStepAt = 0;
   private deadline: { time: number; cancel(): void } | undefined;
+  private stopInterlude: (() => Promise<void>) | undefined;
   private isWakePending = false;
   private hasCallerLeft = false;
+  /** Lines that have ended, also those whose event still waits in the queue. */
+  private readonly endedLineIds = new Set<string>();
 
   constructor(
     private readonly context: RunnerContext,
@@ -67,8 +72,14 @@ export class CallRunner {
   send(event: FlowEvent) {
     const at = this.context.clock.now();
     const callerLineId = this.arrivedLineId ?? this.call?.providerCallId;
+    if (event.type === 'line_ended') this.endedLineIds.add(event.lineId);
     if (event.type === 'line_ended' && event.lineId === callerLineId) this.hasCallerLeft = true;
-    void this.queue.add(() => this.guarded(() => this.apply(event, at)));
+    const silentLineId = this.call && lineLeftInSilence(this.call, event);
+    if (silentLineId) this.stopInterlude ??= planInterlude(this.context, silentLineId);
+    void this.queue.add(async () => {
+      await this.guarded(() => this.apply(event, at));
+      if (silentLineId) await this.endInterlude();
+    });
   }
 
   wake() {
@@ -90,9 +101,10 @@ export class CallRunner {
   }
 
   /** This and `advance` are for the job that is running. */
-  async apply(event: FlowEvent, at?: number) {
+  async apply(event: FlowEvent, at = this.context.clock.now()) {
     if (event.type === 'availability_changed') this.isWakePending = false;
-    if (this.call) await this.advance(this.call.orgId, (facts, call) => call && step(call, event, facts), at);
+    const decide: Decide = (facts, call) => (call && !this.isOvertaken(event, at) ? step(call, event, facts) : null);
+    if (this.call) await this.advance(this.call.orgId, decide, at);
   }
 
   /** Decides again with fresh facts for as long as another call wins the race for a member. */
@@ -106,8 +118,7 @@ export class CallRunner {
     if (decided?.refusal) throw asRefusal(decided.refusal);
     if (!decided || decided.call === before) return this.armDeadline();
 
-    // A ring that began in the past would be over before anyone could answer.
-    if (decided.rungMemberIds.length > 0 && !this.hasCallerLeft && clock.now() - now > lateMs) {
+    if (clock.now() - now > lateMs && !this.hasCallerLeft && cannotBeBackdated(decided)) {
       return this.advance(orgId, decide);
     }
 
@@ -121,6 +132,7 @@ export class CallRunner {
     this.lastStepAt = now;
     this.hold(decided.call);
     board.postOwn(news);
+    await this.endInterlude();
     await this.carryOut(decided.effects.filter(({ type }) => type !== 'dial' || !this.hasCallerLeft));
     this.tellHooks(before, decided, now);
   }
@@ -142,6 +154,18 @@ export class CallRunner {
   disarm() {
     this.deadline?.cancel();
     this.deadline = undefined;
+  }
+
+  /** An answer that has waited out an outage connects nobody if either party has given up meanwhile. */
+  private isOvertaken(event: FlowEvent, at: number) {
+    if (!mayConnect(event) || this.context.clock.now() - at <= lateMs) return false;
+    return this.hasCallerLeft || this.endedLineIds.has(event.lineId);
+  }
+
+  private endInterlude() {
+    const stop = this.stopInterlude;
+    this.stopInterlude = undefined;
+    return stop?.();
   }
 
   private tellHooks(before: Call | null, { call, rungMemberIds }: Step, now: number) {

@@ -65,5 +65,6 @@ export async function catchUp(context: RunnerContext, runner: CallRunner, status
   const justDialled = unsent.flatMap((effect) => (effect.type === 'dial' ? effect.lineId : []));
   for (const event of await missedEvents(context, call, statuses, justDialled)) await runner.apply(event);
   if (runner.call) await runner.carryOut(restoringCommands(runner.call));
+  await runner.apply({ type: 'keys_lost' });
   await runner.apply({ type: 'deadline' });
 }

@@ -1,26 +1,10 @@
 import { limits } from '@shared/limits';
 import { describe, expect, test } from 'vitest';
-import { buildFirm, idOf } from './support/set-ups';
-import { createSimulation, outsider } from './support/simulation';
+import { arrive, talk } from './support/openings';
+import { idOf } from './support/set-ups';
+import { outsider } from './support/simulation';
 
 // The exact edges, and the faults, that a scenario in real time cannot hit.
-
-function arrive(sketch = {}) {
-  const simulation = createSimulation(buildFirm(sketch));
-  const running = simulation.arrive();
-  const ringing = () => running.view().rings.map(({ member }) => member.name);
-  return { simulation, running, ringing, caller: simulation.lineOf(outsider), members: simulation.members };
-}
-
-function talk(sketch = {}) {
-  const arrival = arrive(sketch);
-  const { simulation, members, caller } = arrival;
-  if (caller.playbacks.size > 0) simulation.finishPlayback(caller);
-  const agent = simulation.lineOf(members[0]);
-  simulation.pickUp(agent);
-  simulation.press(agent, '1');
-  return { ...arrival, agent };
-}
 
 describe('a claim', () => {
   test('lasts 15 s from the tap, past the ring timeout', () => {

@@ -71,12 +71,11 @@ for (const [situation, rows] of Object.entries(transferTable)) {
         for (const [role, kind] of told) await expectNotice[role]({ kind });
         await expectResult(transfer, result);
       });
-    }
 
-    if (needsNoApp) {
-      scenario(`${situation}, while the server is down: ${event}`, async (world) => {
+      if (!needsNoApp) continue;
+      scenario(`${situation}, to a ${targetType}, while the server is down: ${event}`, async (world) => {
         const office = await openOffice(world);
-        const transfer = await reach(situation, 'member', { office, ...world });
+        const transfer = await reach(situation, targetType, { office, ...world });
         await office.restartServer(() => act(transfer));
         await expectResult(transfer, result);
       });

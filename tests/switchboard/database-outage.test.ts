@@ -18,6 +18,20 @@ async function start(options = {}) {
   return { server, network: server.network, database, proxy, ...(await createReception(server, options)) };
 }
 
+/** A has picked up when the database goes, and pressed 1 so long ago. */
+async function acceptInOutage(agoMs) {
+  const reception = await start();
+  const { server, network, proxy, a, ring, act, phoneOf, callOf } = reception;
+  const x = await ring();
+  const { id } = await callOf(x);
+  await act(() => network.pickUp(phoneOf(a)));
+  proxy.cut();
+  network.press(phoneOf(a), '1');
+  await network.idle();
+  server.clock.advance(agoMs);
+  return { ...reception, x, id };
+}
+
 describe('while PostgreSQL is down', () => {
   it('conversations go on, requests get 503, and the log catches up with the true times', async () => {
     const { server, network, proxy, a, b, talk, logged, stateOf, voicesHeardBy } = await start();
@@ -68,6 +82,58 @@ describe('while PostgreSQL is down', () => {
     await expect.poll(() => admin.get('/calls')).toMatchObject({ items: [{ fromE164: x.number }] });
     expect(voicesHeardBy(x)).toEqual([outageNumber]);
     expect(network.lines.map((line) => line.number)).not.toContain(a.mobileNumber);
+  });
+
+  it('a caller in a menu hears music, and then the whole of what they chose', async () => {
+    const { server, network, proxy, admin, ring, nextNumber, settled } = await start();
+    const say = (text) => admin.post('/messages', { name: text.slice(0, 20), text, language: 'en' });
+    const [greeting, hours] = [await say('Welcome'), await say('We are open on weekdays from eight. '.repeat(10))];
+    const options = [{ digit: '1', targetType: 'message', targetId: hours.id }];
+    const menu = await admin.post('/menus', { name: 'Main', greetingMessageId: greeting.id, timeoutSec: 15, options });
+    const number = await admin.post('/numbers', {
+      e164: nextNumber(),
+      entryTargetType: 'menu',
+      entryTargetId: menu.id,
+    });
+    const x = await ring(undefined, number.e164);
+    proxy.cut();
+    network.press(x, '1');
+    for (const ms of [10_000, 80_000]) await network.idle().then(() => server.clock.advance(ms));
+    await expect.poll(() => network.hears(x).background).toBe('music');
+
+    proxy.restore();
+    await expect.poll(() => admin.get('/calls/live')).toMatchObject({ items: [{ at: { id: hours.id } }] });
+    await settled();
+    server.clock.advance(3000);
+    await settled();
+    expect(network.hears(x)).toMatchObject({ background: null, sound: expect.anything() });
+  });
+
+  it('a member who accepts is credited from when they are connected', async () => {
+    const { proxy, a, x, callOf, voicesHeardBy } = await acceptInOutage(30_000);
+    proxy.restore();
+    await expect.poll(() => voicesHeardBy(x)).toEqual([a.mobileNumber]);
+    expect((await callOf(x)).waitSec).toBeGreaterThanOrEqual(30);
+  });
+
+  it('a caller who gives up before a member who accepted is connected is logged as missed', async () => {
+    const { network, proxy, x, id, logged } = await acceptInOutage(10_000);
+    network.hangUp(x);
+    await network.idle();
+    proxy.restore();
+    await expect.poll(() => logged(id)).toMatchObject({ endedAt: expect.any(String) });
+    expect(await logged(id)).toMatchObject({ status: 'missed', talkSec: 0 });
+  });
+
+  it('a member who accepts and then gives up does not take the caller down with them', async () => {
+    const { network, proxy, a, b, x, phoneOf, callOf, accept, voicesHeardBy } = await acceptInOutage(5000);
+    network.hangUp(phoneOf(a));
+    await network.idle();
+    proxy.restore();
+    await expect.poll(() => callOf(x)).toMatchObject({ rings: [{ member: { id: b.id } }] });
+    await expect.poll(() => b.request('get', '/health')).toMatchObject({ status: 200 });
+    await accept(b);
+    await expect.poll(() => voicesHeardBy(x)).toEqual([b.mobileNumber]);
   });
 
   it('a step that was saved just as it went is not taken twice', async () => {

@@ -1,5 +1,5 @@
+import { sayAside } from '../asides';
 import type { PhaseNamed } from '../call';
-import { playPrompt } from '../playback';
 import { tell, type Turn } from '../turn';
 import { enderOf, noteHangUp } from './ended';
 import type { PhaseRules } from './phase-rules';
@@ -8,9 +8,7 @@ import type { PhaseRules } from './phase-rules';
 export function enterCallerLeft(turn: Turn, { caller, agent, target, transfer }: PhaseNamed<'consulting'>) {
   noteHangUp(turn, enderOf(caller));
   tell(turn, [agent.member, target.member], 'caller_left');
-  for (const { lineId, member } of [agent, target]) {
-    turn.call.asides.push({ lineId, member, playback: playPrompt(turn, 'caller_left') });
-  }
+  for (const party of [agent, target]) sayAside(turn, party, 'caller_left');
   turn.call.phase = { name: 'caller_left', agent, target, transfer };
 }
 

@@ -7,7 +7,7 @@ import { enterTalking } from './talking';
 
 export function handOver(turn: Turn, { caller, agent, target, transfer }: PhaseNamed<'consulting'>, by: Party) {
   noteHandover(turn, transfer, target.member, (by === target ? target : agent).member);
-  enterTalking(turn, caller, { ...target, muted: false });
+  enterTalking(turn, caller, { ...target, muted: false }, by === target ? undefined : transfer);
 }
 
 export function returnToAgent(turn: Turn, { caller, agent, target, transfer }: PhaseNamed<'consulting'>, by: Party) {
@@ -18,7 +18,7 @@ export function returnToAgent(turn: Turn, { caller, agent, target, transfer }: P
     noteTransfer(turn, transfer, 'cancelled', agent.member);
     tell(turn, [agent.member, target.member], 'transfer_cancelled');
   }
-  enterTalking(turn, caller, agent);
+  enterTalking(turn, caller, agent, by === target ? transfer : undefined);
 }
 
 /** An announced transfer whose target has accepted the ring. */

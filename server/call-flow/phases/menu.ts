@@ -59,6 +59,9 @@ export const menu: PhaseRules<'menu'> = {
     else if (phase.retries < maxRetries) greet(turn, phase.caller, phase.menu, phase.retries + 1);
     else route(turn, phase.caller, { target: { type, id }, reason: 'invalid' });
   },
+  keysLost(turn, phase) {
+    if (!phase.playback) greet(turn, phase.caller, phase.menu, phase.retries);
+  },
   timedOut(turn, phase) {
     const { timeoutTargetType: type, timeoutTargetId: id } = phase.menu;
     note(turn, { type: 'menu_timeout', menu: named(phase.menu) });

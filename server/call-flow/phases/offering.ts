@@ -25,7 +25,7 @@ export const offering: PhaseRules<'offering'> = {
   unanswered(turn, { caller, agent, hunt, transfer }) {
     noteTransfer(turn, transfer, 'failed', null);
     tell(turn, [agent.member], notices[hunt.lastOutcome ?? 'busy'] ?? 'transfer_no_answer', transfer.to.name);
-    enterTalking(turn, caller, agent);
+    enterTalking(turn, caller, agent, transfer);
   },
   left(turn, { caller, agent, hunt, transfer }, party) {
     if (party === agent) return transferBlind(turn, caller, hunt, transfer);

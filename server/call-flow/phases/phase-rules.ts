@@ -25,6 +25,8 @@ export interface PhaseRules<Name extends Phase['name']> {
   /** The phase's `until` has come. */
   timedOut?(turn: Turn, phase: PhaseNamed<Name>): void;
   pressed?(turn: Turn, phase: PhaseNamed<Name>, digit: string): void;
+  /** A key may have been pressed while nobody listened. */
+  keysLost?(turn: Turn, phase: PhaseNamed<Name>): void;
   /** A seat's dialled line was answered. */
   answered?(turn: Turn, phase: PhaseNamed<Name>): void;
   /** The phase's hunt found a member. */

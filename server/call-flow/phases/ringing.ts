@@ -50,7 +50,9 @@ export function transferBlind(turn: Turn, caller: Party, hunt: Hunt, transfer: T
   enterRinging(turn, caller, hunt, otherwise, { ...transfer, mode: 'blind' });
 }
 
-function returnToGroup(turn: Turn, { caller, transfer }: PhaseNamed<'ringing'>) {
+type FailedTransfer = Pick<PhaseNamed<'ringing'>, 'caller' | 'transfer'>;
+
+function returnToGroup(turn: Turn, { caller, transfer }: FailedTransfer) {
   const group = turn.facts.setup.groups.get(turn.call.group?.id ?? '');
   if (!group) return route(turn, caller, { target: null, reason: 'fallback' });
   const hunt = groupHunt(turn, group, transfer?.from ?? null);
@@ -58,7 +60,8 @@ function returnToGroup(turn: Turn, { caller, transfer }: PhaseNamed<'ringing'>) 
   enterRinging(turn, caller, hunt, { kind: 'route', route: { target: null, reason: 'fallback' } });
 }
 
-function recall(turn: Turn, phase: PhaseNamed<'ringing'>) {
+/** Rings the agent back; failing that, the call's group. */
+export function recall(turn: Turn, phase: FailedTransfer) {
   const { caller, transfer } = phase;
   if (!transfer?.from) return returnToGroup(turn, phase);
   const hunt = memberHunt(transfer.from, timings.transferRing);
