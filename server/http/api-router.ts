@@ -5,7 +5,7 @@ import { check } from '@shared/validation/field-errors';
 import express, { Router, type Request } from 'express';
 import { promisify } from 'node:util';
 import type { z } from 'zod';
-import { found, invalidFields } from './refusals';
+import { found, invalidFields, tooLarge } from './refusals';
 import { requestLanguage } from './request-language';
 import type { Actor, Route } from './route';
 
@@ -28,15 +28,14 @@ export function apiRouter(routes: Route[], admit: Admit): Router {
   // Fixed paths go first, so that /calls/live is not taken for a call's id.
   for (const route of routes.toSorted((a, b) => Number(takesId(a)) - Number(takesId(b)))) {
     const { method, path, access, query, body, uploadBytes, reply, status } = route.endpoint;
-    const readBody = promisify(
-      uploadBytes
-        ? express.raw({ type: anyContentType, limit: uploadBytes })
-        : express.json({ type: anyContentType, limit: limits.jsonBodyBytes }),
-    );
+    const limit = uploadBytes ?? limits.jsonBodyBytes;
+    const readBody = promisify(express[uploadBytes ? 'raw' : 'json']({ type: anyContentType, limit }));
 
     router[method](path, async (request, response) => {
       // Admission comes before the body, so that a stranger cannot make the server hold an upload.
       const actor = access === 'public' ? undefined : await admit(request, access);
+      // Express would take in the whole body before refusing it. Only a connection that then closes needs that.
+      if (response.shouldKeepAlive && Number(request.get('Content-Length')) > limit) throw tooLarge(limit);
       await readBody(request, response);
       response.status(status ?? (reply ? 200 : 204)).set('Cache-Control', 'no-store');
       const answer = await route.handle({

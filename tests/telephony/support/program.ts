@@ -1,4 +1,5 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
 /** Runs the program, and kills its process group when its input closes. */
 const withLifeline = 'exec 3<&0; (cat <&3; kill -9 0) >/dev/null 2>&1 & exec "$@" </dev/null';
@@ -36,3 +37,9 @@ export function startProgram(command: string, args: string[], options: SpawnOpti
     },
   };
 }
+
+/** What Linux says of a running process. */
+export const statusOf = (pid: number, field: string) =>
+  new RegExp(`${field}:\\s*(\\S+)`).exec(readFileSync(`/proc/${pid}/status`, 'utf8'))[1];
+
+export const peakMemoryMb = (pid: number) => Number(statusOf(pid, 'VmHWM')) / 1024;
