@@ -6,6 +6,7 @@ import {
   type BodyOf,
   type EndpointsOf,
   type ItemOf,
+  type ListedName,
   type ResourceName,
 } from '@/lib/api/resources';
 import { newId } from '@/lib/navigation/routes';
@@ -15,8 +16,8 @@ type AnyItem = ItemOf<ResourceName>;
 
 const endpointsOf = (name: ResourceName): EndpointsOf<ResourceName> => resources[name];
 
-/** Every record of the kind. Contacts are too many, and come by the page instead. */
-export function useResourceList<Name extends Exclude<ResourceName, 'contacts'>>(name: Name, { enabled = true } = {}) {
+/** Every record of the kind. */
+export function useResourceList<Name extends ListedName>(name: Name, { enabled = true } = {}) {
   const { api } = useServices();
   return useQuery({
     queryKey: listKey(name),

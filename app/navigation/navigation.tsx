@@ -5,7 +5,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useColors } from '@/components/ui/theme-scope';
 import { useLateParts } from '@/components/ui/use-late-parts';
-import { useMe } from '@/hooks/use-me';
 import { useServices } from '@/hooks/use-services';
 import { stayInSync } from '@/lib/api/stay-in-sync';
 import { pagePaths } from '@/lib/navigation/routes';
@@ -25,8 +24,7 @@ const recordOf = ({ params }: { params?: object }) => (params as { id?: string }
 /** Mounted once the navigator is ready, so that its parts can navigate at once and miss no event. */
 function LiveParts() {
   const services = useServices();
-  const memberId = useMe().member.id;
-  useEffect(() => stayInSync(services, memberId), [services, memberId]);
+  useEffect(() => stayInSync(services), [services]);
   useEffect(() => services.feedback.dropQuestion, [services]);
   // Starts their download, to have them before the first sheet or dropdown opens.
   useLateParts();

@@ -1,8 +1,15 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type DehydratedState, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  hashKey,
+  QueryClient,
+  type DehydratedState,
+  type InfiniteData,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
@@ -11,6 +18,7 @@ import type { MemberStorage } from '@/lib/auth/member-storage';
 const keptForMs = 14 * 24 * 60 * 60 * 1000;
 const keptPages = 2;
 const keptOfAKind = 10;
+const saveDelayMs = 300;
 
 export const createQueryClient = (onFailedChange: (error: Error) => void) =>
   new QueryClient({
@@ -28,10 +36,17 @@ export const createQueryClient = (onFailedChange: (error: Error) => void) =>
   });
 
 /** Fetches again, also what is on its way for the first time, since that answer may be older than the news. */
-export async function refetch(queryClient: QueryClient, queryKey?: QueryKey) {
-  await queryClient.cancelQueries({ queryKey, type: 'active', predicate: ({ state }) => state.data === undefined });
-  await queryClient.invalidateQueries({ queryKey });
+export async function refetch(queryClient: QueryClient, queryKey?: QueryKey, { except }: { except?: QueryKey } = {}) {
+  const wanted = ({ queryHash }: Query) => !except || queryHash !== hashKey(except);
+  await queryClient.cancelQueries({
+    queryKey,
+    type: 'active',
+    predicate: (query) => wanted(query) && query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey, predicate: wanted });
 }
+
+const isKept = ({ state, meta }: Query) => state.data !== undefined && meta?.persist !== false;
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceof Object && 'pageParams' in data;
 
@@ -68,11 +83,19 @@ export async function persistCache(queryClient: QueryClient, storage: MemberStor
   const options = { queryClient, persister, buster: Constants.expoConfig?.version };
   // An unreadable cache is discarded, and the app starts without one.
   await persistQueryClientRestore({ ...options, maxAge: keptForMs }).catch(() => {});
-  return persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
-      serializeData: firstPages,
-    },
+
+  const dehydrateOptions = { shouldDehydrateQuery: isKept, serializeData: firstPages };
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function save() {
+    timer = undefined;
+    void persistQueryClientSave({ ...options, dehydrateOptions });
+  }
+  // Writing out a large firm takes a while, so it waits until the change that caused it has been drawn.
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if ((type === 'updated' || type === 'removed') && isKept(query)) timer ??= setTimeout(save, saveDelayMs);
   });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 }

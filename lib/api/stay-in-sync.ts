@@ -1,10 +1,10 @@
 import { AppState } from 'react-native';
-import { meKey } from '@/lib/auth/me';
 import type { Services } from '@/lib/services';
+import { followSetup } from './follow-setup';
 import { refetch } from './query-cache';
 
 /** Opens the socket and keeps the cache in step with the server, until the returned function is called. */
-export function stayInSync({ link, queryClient, device }: Services, memberId: string) {
+export function stayInSync({ api, link, queryClient, device }: Services) {
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     link.wake();
@@ -15,11 +15,7 @@ export function stayInSync({ link, queryClient, device }: Services, memberId: st
     () => foreground.remove(),
     device.onNetworkChange(link.reconnect),
     link.subscribe('ready', () => refetch(queryClient)),
-    link.subscribe('setup', ({ resource, id }) => {
-      void refetch(queryClient, [resource]);
-      const aboutMe = resource === 'members' && (id ?? memberId) === memberId;
-      if (aboutMe || resource === 'organisation' || resource === 'licences') void refetch(queryClient, meKey);
-    }),
+    followSetup({ api, link, queryClient }),
     link.start(),
   ];
   return () => stops.forEach((stop) => stop());

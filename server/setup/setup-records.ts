@@ -1,4 +1,5 @@
 import { groups, menus, messages, numbers, schedules } from '@/drizzle/schema';
+import { byName } from '@shared/by-name';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../database/database';
@@ -84,8 +85,7 @@ export function setupRecords<Type extends RecordType>(services: Services, type: 
   };
 }
 
-/** The whole list in the alphabet of the organisation's language, with "Line 2" before "Line 10". */
+/** The whole list in the alphabet of the organisation's language. */
 export function listByName<Item extends { id: string; name: string }>({ organisation }: Actor, items: Item[]) {
-  const { compare } = new Intl.Collator(organisation.language, { numeric: true });
-  return { items: items.toSorted((a, b) => compare(a.name, b.name) || compare(a.id, b.id)), nextCursor: null };
+  return { items: items.toSorted(byName(organisation.language)), nextCursor: null };
 }
