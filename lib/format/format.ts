@@ -1,13 +1,14 @@
-import { DateTime } from 'luxon';
 import { commonTexts } from '@/locales/common';
 import type { Language } from '@shared/language';
 import { formatPhoneNumber } from '@shared/phone/phone-number';
-import { addDays, noonOf } from './days';
+import { addDays, momentOf, wallTime } from '@shared/schedule/wall-clock';
 
 type Instant = string | number | Date;
 
 const locales = { en: 'en-GB', fi: 'fi-FI', sv: 'sv-FI' };
 const aSunday = '2023-01-01';
+/** A day (YYYY-MM-DD) as an instant that reads as that day in UTC. */
+const noonOf = (day: string) => new Date(`${day}T12:00:00Z`);
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -45,7 +46,7 @@ export function createFormat(language: Language, timeZone: string, country: stri
   const weekdays = { short: inUtc({ weekday: 'short' }), long: inUtc({ weekday: 'long' }) };
   const numberFormats: Intl.NumberFormat[] = [];
 
-  const local = (instant: Instant) => DateTime.fromJSDate(new Date(instant), { zone: timeZone }).toISO() ?? '';
+  const local = (instant: Instant) => new Date(wallTime(new Date(instant).getTime(), timeZone)).toISOString();
   const dayOf = (instant: Instant) => local(instant).slice(0, 10);
   const timeOfDay = (instant: Instant) => local(instant).slice(11, 16);
   const today = () => dayOf(now());
@@ -77,7 +78,7 @@ export function createFormat(language: Language, timeZone: string, country: stri
     dayOf,
     timeOfDay,
     instant: (onDay: string, at: string) =>
-      DateTime.fromISO(`${onDay}T${at}`, { zone: timeZone }).toJSDate().toISOString(),
+      new Date(momentOf(Date.parse(`${onDay}T${at}:00Z`), timeZone)).toISOString(),
     day,
     clock,
     time,

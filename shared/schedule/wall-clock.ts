@@ -27,6 +27,15 @@ export function wallTime(timeMs: number, timezone: string): number {
   return Date.UTC(year, month - 1, day, hour, minute) + (timeMs % minuteMs);
 }
 
+/** The moment at which the wall clock shows that: the first if it does so twice, and after the jump if it skips it. */
+export function momentOf(wall: number, timezone: string): number {
+  const withOffsetAt = (timeMs: number) => wall - (wallTime(timeMs, timezone) - timeMs);
+  const early = withOffsetAt(wall - dayMs);
+  if (wallTime(early, timezone) === wall) return early;
+  const late = withOffsetAt(wall + dayMs);
+  return wallTime(late, timezone) === wall ? late : early;
+}
+
 export const dateOfWallTime = (wall: number) => new Date(wall).toISOString().slice(0, 10);
 
 /** The date in that timezone, as year-month-day. */

@@ -15,6 +15,12 @@ test("days and times are the organisation's, also across a clock change", () => 
   ]);
 });
 
+test('a time that the clocks skip falls after the jump, and one that they repeat is the first of the two', () => {
+  expect(en.instant('2027-03-28', '03:30')).toBe('2027-03-28T01:30:00.000Z');
+  expect(en.instant('2027-10-31', '03:30')).toBe('2027-10-31T00:30:00.000Z');
+  expect(en.instant('2027-10-31', '04:00')).toBe('2027-10-31T02:00:00.000Z');
+});
+
 test('values follow the language', () => {
   expect([fi.when('2027-03-29T05:05Z'), fi.dayHeading('2027-03-22')]).toEqual(['Huomenna 8.05', 'Maanantai 22.3.']);
   expect([en.percent(80, 1), fi.percent(80, 1)]).toEqual(['80.0%', '80,0\u00a0%']);
