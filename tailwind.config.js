@@ -1,5 +1,7 @@
 const { fonts, palettes } = require('./theme.config');
 
+const forBrowser = process.env.NATIVEWIND_OS === 'web';
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./app/**/*.{ts,tsx}', './components/**/*.{ts,tsx}'],
@@ -7,7 +9,9 @@ module.exports = {
   darkMode: 'class',
   // `font-bold` and its siblings choose a font file instead.
   corePlugins: { fontWeight: false },
-  future: { hoverOnlyWhenSupported: process.env.NATIVEWIND_OS === 'web' },
+  future: { hoverOnlyWhenSupported: forBrowser },
+  // Otherwise every element declares fifty variables, which slows each restyling.
+  experimental: { optimizeUniversalDefaults: forBrowser },
   theme: {
     fontFamily: fonts,
     colors: {

@@ -6,7 +6,8 @@ import { tones, type Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
 import { useSingleTap } from '@/hooks/use-act-once';
 import { useOnline } from '@/hooks/use-online';
-import type { ReactNode } from 'react';
+import { useStableCallback } from '@/hooks/use-stable-callback';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLowWindow } from './call-layout';
 
@@ -20,7 +21,7 @@ interface Props {
   disabled?: boolean;
 }
 
-export function ControlButton({ icon, label, onPress, tone, busy, disabled }: Props) {
+const RoundButton = memo(function RoundButton({ icon, label, onPress, tone, busy, disabled }: Props) {
   const size = useLowWindow() ? 56 : 80;
   const online = useOnline();
   const ink = tone ? tones[tone].onSolid : 'foreground';
@@ -29,7 +30,7 @@ export function ControlButton({ icon, label, onPress, tone, busy, disabled }: Pr
       haptic
       aria-busy={busy}
       disabled={disabled || !online}
-      onPress={useSingleTap(onPress)}
+      onPress={onPress}
       className="w-1/3 items-center gap-1.5 rounded-2xl"
     >
       <View
@@ -43,6 +44,10 @@ export function ControlButton({ icon, label, onPress, tone, busy, disabled }: Pr
       </Text>
     </Touchable>
   );
+});
+
+export function ControlButton({ onPress, ...look }: Props) {
+  return <RoundButton {...look} onPress={useStableCallback(useSingleTap(onPress))} />;
 }
 
 export function ControlGrid({ children }: { children: ReactNode }) {

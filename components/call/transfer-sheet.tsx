@@ -1,3 +1,4 @@
+import { Afterwards } from '@/components/ui/afterwards';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
@@ -11,6 +12,7 @@ import { useToast } from '@/hooks/use-feedback';
 import { useLiveCall } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useResourceList } from '@/hooks/use-resource';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useTexts } from '@/hooks/use-texts';
 import { useTransferUses } from '@/hooks/use-transfer-uses';
 import { useWide } from '@/hooks/use-wide';
@@ -44,13 +46,13 @@ function Picker({ call, onClose }: { call: LiveCall; onClose: () => void }) {
   const [note, setNote] = useState<string | null>(null);
   const [chosenId, setChosenId] = useState<string>();
 
-  async function send({ type, id, name }: TransferTarget) {
+  const send = useStableCallback(async ({ type, id, name }: TransferTarget) => {
     setChosenId(id);
     if (!(await control('transfer', { targetType: type, targetId: id, mode, note }))) return;
     if (mode === 'blind') toast(t('sent', { name }));
     void uses.refetch();
     onClose();
-  }
+  });
 
   // A group with nobody free still has its queue and its overflow, but nobody to consult.
   const canChoose = ({ type, available }: TransferTarget) => available > 0 || (type === 'group' && mode === 'blind');
@@ -99,32 +101,36 @@ function Picker({ call, onClose }: { call: LiveCall; onClose: () => void }) {
           />
         )}
       </View>
-      <QueryView query={members}>
-        {(everyone) => (
-          <FlatList
-            data={transferTargets({
-              members: everyone,
-              groups,
-              uses: uses.data ?? [],
-              exceptIds: call.connectedMemberIds,
-            }).filter(({ name }) => matchesSearch(name, search))}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            windowSize={5}
-            contentContainerClassName="grow gap-2 px-4 pb-4 pt-1"
-            renderItem={({ item }) => (
-              <TransferTargetCard
-                target={item}
-                busy={acting !== null && item.id === chosenId}
-                onPress={canChoose(item) ? () => send(item) : undefined}
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyState icon="search-off" tone="muted" message={search ? common('noMatches') : t('noTargets')} />
-            }
-          />
-        )}
-      </QueryView>
+      <Afterwards>
+        <QueryView query={members}>
+          {(everyone) => (
+            <FlatList
+              data={transferTargets({
+                members: everyone,
+                groups,
+                uses: uses.data ?? [],
+                exceptIds: call.connectedMemberIds,
+              }).filter(({ name }) => !search || matchesSearch(name, search))}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              initialNumToRender={7}
+              maxToRenderPerBatch={3}
+              windowSize={3}
+              contentContainerClassName="grow gap-2 px-4 pb-4 pt-1"
+              renderItem={({ item }) => (
+                <TransferTargetCard
+                  {...item}
+                  busy={acting !== null && item.id === chosenId}
+                  onChoose={canChoose(item) ? send : undefined}
+                />
+              )}
+              ListEmptyComponent={
+                <EmptyState icon="search-off" tone="muted" message={search ? common('noMatches') : t('noTargets')} />
+              }
+            />
+          )}
+        </QueryView>
+      </Afterwards>
     </Sheet>
   );
 }

@@ -9,17 +9,19 @@ import { Text } from '@/components/ui/text';
 import { useTexts } from '@/hooks/use-texts';
 import type { TransferTarget } from '@/lib/calls/transfer-targets';
 import { transferTexts } from '@/locales/transfer';
+import { memo } from 'react';
 import { View } from 'react-native';
 
-interface Props {
-  target: TransferTarget;
+interface Props extends TransferTarget {
   busy: boolean;
   /** Left out for one that cannot be chosen. */
-  onPress?: () => unknown;
+  onChoose?: (target: TransferTarget) => unknown;
 }
 
-export function TransferTargetCard({ target: { name, member, available, timesUsed }, busy, onPress }: Props) {
+export const TransferTargetCard = memo(function TransferTargetCard({ busy, onChoose, ...target }: Props) {
   const t = useTexts(transferTexts);
+  const { name, member, available, timesUsed } = target;
+  const onPress = onChoose && (() => onChoose(target));
   const trailing = onPress && (
     <View className="flex-row items-center gap-1">
       {timesUsed > 0 && <Text variant="caption">{t('used', { count: timesUsed })}</Text>}
@@ -47,4 +49,4 @@ export function TransferTargetCard({ target: { name, member, available, timesUse
       )}
     </View>
   );
-}
+});

@@ -83,6 +83,8 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
         maxToRenderPerBatch={3}
         updateCellsBatchingPeriod={10}
         windowSize={5}
+        // A browser would follow the spinner at the end past each page that arrives, and so fetch them all.
+        contentContainerClassName="web:[overflow-anchor:none]"
         keyboardShouldPersistTaps="handled"
         {...endless}
         onScroll={onScroll}

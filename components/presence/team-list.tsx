@@ -6,6 +6,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { useMe } from '@/hooks/use-me';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import { useResourceList } from '@/hooks/use-resource';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useTexts } from '@/hooks/use-texts';
 import { byAvailability } from '@/lib/presence/outlook';
 import { commonTexts } from '@/locales/common';
@@ -19,28 +20,20 @@ import { FlatList } from 'react-native';
 import { ColleagueStateSheet } from './colleague-state-sheet';
 import { MemberRow } from './member-row';
 
-function CallButton({ member: { id, name } }: { member: Member }) {
-  const t = useTexts(dialerTexts);
-  const { placeCall, placing } = usePlaceCall();
-  return (
-    <IconButton
-      icon="call"
-      tone="success"
-      label={t('callNamed', { name })}
-      busy={placing}
-      onPress={() => placeCall({ memberId: id })}
-    />
-  );
+interface ColleagueProps {
+  member: Member;
+  calling: boolean;
+  onCall: (id: string) => unknown;
+  onOpen?: (id: string) => void;
 }
 
-const Colleague = memo(function Colleague({ member, onOpen }: { member: Member; onOpen?: (id: string) => void }) {
-  return (
-    <MemberRow
-      member={member}
-      onPress={onOpen && (() => onOpen(member.id))}
-      action={canBeRung(member) && <CallButton member={member} />}
-    />
+const Colleague = memo(function Colleague({ member, calling, onCall, onOpen }: ColleagueProps) {
+  const t = useTexts(dialerTexts);
+  const { id, name } = member;
+  const callButton = canBeRung(member) && (
+    <IconButton icon="call" tone="success" label={t('callNamed', { name })} busy={calling} onPress={() => onCall(id)} />
   );
+  return <MemberRow member={member} onPress={onOpen && (() => onOpen(id))} action={callButton} />;
 });
 
 export function useColleagues() {
@@ -58,6 +51,12 @@ export function TeamList({ onBack }: { onBack?: () => void }) {
   const [search, setSearch] = useState('');
   const [openId, setOpenId] = useState<string>();
   const opened = all.find(({ id }) => id === openId);
+  const { placeCall, placing } = usePlaceCall();
+  const [calledId, setCalledId] = useState<string>();
+  const call = useStableCallback((memberId: string) => {
+    if (!placing) setCalledId(memberId);
+    return placeCall({ memberId });
+  });
 
   return (
     <Screen
@@ -73,9 +72,18 @@ export function TeamList({ onBack }: { onBack?: () => void }) {
             data={search ? all.filter(({ name, note }) => matchesSearch(`${name} ${note ?? ''}`, search)) : all}
             tabIndex={0}
             windowSize={5}
+            maxToRenderPerBatch={4}
+            updateCellsBatchingPeriod={10}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow pb-4"
-            renderItem={({ item }) => <Colleague member={item} onOpen={isAdmin ? setOpenId : undefined} />}
+            renderItem={({ item }) => (
+              <Colleague
+                member={item}
+                calling={placing && item.id === calledId}
+                onCall={call}
+                onOpen={isAdmin ? setOpenId : undefined}
+              />
+            )}
             ListEmptyComponent={
               <EmptyState
                 icon="people-outline"

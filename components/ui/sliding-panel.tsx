@@ -56,6 +56,8 @@ export function SlidingPanel({ size, backdrop, onClose, children }: Props) {
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={motion}
+        // A height that is known need not be measured before the slide can start.
+        {...(size !== 'fit' && { enableDynamicSizing: false, snapPoints: [full ? most : most + handleHeight] })}
         backgroundComponent={null}
         handleComponent={full ? null : Handle}
         enablePanDownToClose={!full}
