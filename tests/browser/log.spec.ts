@@ -93,6 +93,24 @@ test('the log scrolls on, holds new calls back from a reader, and Back keeps the
   await expect(button(page, /^040 5550002,/)).toBeInViewport();
 });
 
+test('one jump to the end brings the next page, and leaves the reader where they landed', async ({
+  server,
+  firm,
+  openAs,
+}) => {
+  const minutesAgo = (minutes) => server.clock.now() - (minutes + 10) * 60_000;
+  const calls = Array.from({ length: 300 }, (_, index) => ({
+    callerName: `Caller ${index}`,
+    startedAt: minutesAgo(index),
+  }));
+  await logCalls(server, firm, calls);
+  const page = await openAs(firm.admin, { path: 'log' });
+  await button(page, /^Caller 3,/).hover();
+  await page.mouse.wheel(0, 100_000);
+  await expect(button(page, /^Caller 55,/)).toBeAttached();
+  await expect(button(page, /^Caller 48,/)).toBeInViewport();
+});
+
 test('a missed caller is taken by one member, called back, and leaves everyone’s list', async ({ server, openAs }) => {
   const { a, c, ring, hangUp, act, phoneOf } = await createReception(server);
   const caller = '+358401234567';

@@ -4,7 +4,7 @@ import { createFirm } from '@/tests/support/firm';
 import { startTestServer } from '@/tests/support/test-server';
 import { test as base, expect } from '@playwright/test';
 import { resolve } from 'node:path';
-import { exportDirectory, metroUrl } from './web-app';
+import { exportDirectory, metroUrl, storeSignInOnce } from './web-app';
 
 export { expect };
 
@@ -66,12 +66,6 @@ export const test = base.extend({
     expect(seen, 'errors and warnings in the console').toEqual([]);
   },
 });
-
-function storeSignInOnce(signIn) {
-  if (location.protocol !== 'http:' || sessionStorage.getItem('test.signed-in')) return;
-  sessionStorage.setItem('test.signed-in', 'yes');
-  sessionStorage.setItem('luuri.sign-in', JSON.stringify(signIn));
-}
 
 /** Keeps a saved file from reloading the page in the middle of a test, and leaves the app's own socket real. */
 function silenceHotReload() {

@@ -3,3 +3,10 @@ export const metroUrl = process.env.METRO_URL;
 
 /** Set WEB_EXPORT_DIR to test an export that is already made, such as dist/web. */
 export const exportDirectory = process.env.WEB_EXPORT_DIR ?? '.data/test-web';
+
+/** Runs in the page. */
+export function storeSignInOnce(signIn) {
+  if (location.protocol !== 'http:' || sessionStorage.getItem('test.signed-in')) return;
+  sessionStorage.setItem('test.signed-in', 'yes');
+  sessionStorage.setItem('luuri.sign-in', JSON.stringify(signIn));
+}
