@@ -1,7 +1,7 @@
 import type { Device, PermissionState } from './device';
 import { pickFile } from './pick-file';
+import { tabTokens } from './tab-tokens';
 
-const signInKey = 'luuri.sign-in';
 const states = { granted: 'granted', denied: 'denied', prompt: 'undetermined' } as const;
 
 const permissionOf = (name: PermissionName) => async (): Promise<PermissionState> => {
@@ -27,12 +27,7 @@ const followLink = (link: { href: string; download?: string }) =>
   Object.assign(document.createElement('a'), link).click();
 
 export const browserDevice = (): Device => ({
-  // Session storage gives each tab a sign-in of its own.
-  tokens: {
-    load: async () => JSON.parse(sessionStorage.getItem(signInKey) ?? 'null'),
-    save: async (signIn) => sessionStorage.setItem(signInKey, JSON.stringify(signIn)),
-    clear: async () => sessionStorage.removeItem(signInKey),
-  },
+  tokens: tabTokens(),
   contacts: { permission: async () => 'unavailable', request: async () => 'unavailable', list: async () => [] },
   microphone: { permission: permissionOf('microphone'), request: requestMicrophone },
   push: {

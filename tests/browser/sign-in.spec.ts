@@ -37,6 +37,16 @@ test('a member signs in with the mailed code, and only that tab is signed in', a
   await expect(otherTab.getByLabel('E-mail')).toBeVisible();
 });
 
+test('a duplicated tab signs in anew, and the first stays signed in', async ({ firm, openAs }) => {
+  const page = await openAs(firm.agents[0]);
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  // A window that the page opens gets a copy of its session storage, as a duplicate does.
+  const [copy] = await Promise.all([page.waitForEvent('popup'), page.evaluate(() => void window.open(location.href))]);
+  await expect(copy.getByLabel('E-mail')).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
 test('a stranger learns only after the code that they are not a member', async ({ server, openAs }) => {
   const page = await openAs(null, { width: 1280, dark: true });
   await page.getByLabel('Code').fill(await askForCode(page, server, 'stranger@example.com'));

@@ -1,0 +1,38 @@
+import type { Device } from './device';
+
+const signInKey = 'luuri.sign-in';
+const tabKey = 'luuri.tab';
+/** On a reload, the page before may take a moment to let go. */
+const handOverMs = 2000;
+
+/** Takes a lock for as long as the page lives. False when another tab has it. */
+const hold = (name: string) =>
+  new Promise<boolean>((resolve) => {
+    navigator.locks
+      .request(name, { signal: AbortSignal.timeout(handOverMs) }, () => new Promise(() => resolve(true)))
+      .catch((error: Error) => resolve(error.name === 'SecurityError'));
+  });
+
+/** "Duplicate tab" copies session storage, and two tabs with one refresh token would end each other's sign-in. */
+async function dropCopiedSignIn() {
+  const name = sessionStorage.getItem(tabKey);
+  if (name && (await hold(name))) return;
+  if (name) sessionStorage.removeItem(signInKey);
+  const ownName = `${tabKey} ${crypto.randomUUID()}`;
+  sessionStorage.setItem(tabKey, ownName);
+  await hold(ownName);
+}
+
+/** Session storage gives each tab a sign-in of its own. */
+export function tabTokens(): Device['tokens'] {
+  let checked: Promise<void> | undefined;
+  return {
+    async load() {
+      // Without HTTPS a browser has no locks.
+      if (window.isSecureContext) await (checked ??= dropCopiedSignIn());
+      return JSON.parse(sessionStorage.getItem(signInKey) ?? 'null');
+    },
+    save: async (signIn) => sessionStorage.setItem(signInKey, JSON.stringify(signIn)),
+    clear: async () => sessionStorage.removeItem(signInKey),
+  };
+}
