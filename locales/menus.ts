@@ -29,7 +29,7 @@ export const menuTexts = defineTexts({
   greetingPlaceholder: { en: 'For Sales, press 1.', fi: 'Myynti, paina 1.', sv: 'För Försäljning, tryck 1.' },
   followsKeys: {
     en: 'Follows the keys until you edit it.',
-    fi: 'Seuraa näppäimiä, kunnes muokkaat sitä.',
+    fi: 'Päivittyy näppäinten mukaan, kunnes muokkaat sitä.',
     sv: 'Följer knapparna tills du ändrar i den.',
   },
   sharedGreeting: {
@@ -38,6 +38,7 @@ export const menuTexts = defineTexts({
     sv: 'Meddelandet används också på annat håll, så ändringar sparas som ett nytt meddelande.',
   },
   write: { en: 'Write the greeting for me', fi: 'Kirjoita tervehdys puolestani', sv: 'Skriv hälsningen åt mig' },
+  restore: { en: 'Bring back the earlier text', fi: 'Palauta aiempi teksti', sv: 'Återställ den tidigare texten' },
   outdated: {
     en: 'The keys have changed since the greeting was made.',
     fi: 'Näppäimet ovat muuttuneet tervehdyksen tekemisen jälkeen.',

@@ -16,7 +16,7 @@ export const messageTexts = defineTexts({
   words: { en: 'Text to speak', fi: 'Luettava teksti', sv: 'Text som läses upp' },
   wordsPlaceholder: {
     en: 'We are closed. Please leave a message after the tone.',
-    fi: 'Olemme suljettu. Jätä viesti äänimerkin jälkeen.',
+    fi: 'Palvelumme on nyt suljettu. Jätä viesti äänimerkin jälkeen.',
     sv: 'Vi har stängt. Lämna ett meddelande efter tonen.',
   },
   language: { en: 'Spoken in', fi: 'Puheen kieli', sv: 'Läses upp på' },
@@ -82,7 +82,7 @@ export const messageTexts = defineTexts({
     sv: 'Ett samtal som kopplas hit avslutas efter meddelandet.',
   },
   greeting: { en: 'Menu greeting', fi: 'Valikon tervehdys', sv: 'Menyhälsning' },
-  announcement: { en: 'Recording announcement', fi: 'Tallennusilmoitus', sv: 'Besked om inspelning' },
+  announcement: { en: 'Recording announcement', fi: 'Tallennusilmoitus', sv: 'Meddelande om inspelning' },
   audioMissing: { en: 'Audio missing', fi: 'Ääni puuttuu', sv: 'Ljudet saknas' },
   missing_text: {
     en: 'Callers cannot hear this message. Save it to have it spoken again.',

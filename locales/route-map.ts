@@ -23,6 +23,11 @@ export const routeMapTexts = defineTexts({
   },
   deeper: { en: 'Follow on from here', fi: 'Jatka tästä', sv: 'Fortsätt härifrån' },
   higher: { en: 'Back up the map', fi: 'Takaisin ylemmäs', sv: 'Tillbaka uppåt i kartan' },
+  unreached: {
+    en: 'Menus that no number leads to',
+    fi: 'Valikot, joihin mikään numero ei ohjaa',
+    sv: 'Menyer som inget nummer leder till',
+  },
   gone: { en: 'This no longer exists', fi: 'Tätä ei enää ole', sv: 'Det här finns inte längre' },
   goneHow: {
     en: 'Go back and choose another number or menu.',

@@ -9,7 +9,7 @@ export const testCallTexts = defineTexts({
   intro: {
     en: 'Be your own caller: hear the greetings, press keys and see whose phone would ring.',
     fi: 'Kokeile soittajana: kuuntele tervehdykset, paina näppäimiä ja katso, kenen puhelin soisi.',
-    sv: 'Pröva själv: hör hälsningarna, tryck på knapparna och se vems telefon som skulle ringa.',
+    sv: 'Prova själv: hör hälsningarna, tryck på knapparna och se vems telefon som skulle ringa.',
   },
   callTo: { en: 'Number or menu', fi: 'Numero tai valikko', sv: 'Nummer eller meny' },
   when: { en: 'Time of the call', fi: 'Puhelun ajankohta', sv: 'Tidpunkt för samtalet' },
@@ -31,7 +31,7 @@ export const testCallTexts = defineTexts({
   nothingMessage: {
     en: 'Add a number or a voice menu, and try it here.',
     fi: 'Lisää numero tai äänivalikko ja kokeile sitä täällä.',
-    sv: 'Lägg till ett nummer eller en talmeny och pröva här.',
+    sv: 'Lägg till ett nummer eller en talmeny och prova här.',
   },
   open: { en: 'The number is open', fi: 'Numero on auki', sv: 'Numret har öppet' },
   closed: { en: 'The number is closed', fi: 'Numero on suljettu', sv: 'Numret har stängt' },

@@ -101,19 +101,19 @@ export default function TestCallScreen() {
       </Field>
       {moment && (
         <>
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-3">
             <DateField
               label={states('date')}
               hint={f.weekday(new Date(moment.day).getUTCDay(), 'long')}
               value={moment.day}
               onChange={(day) => setMoment({ ...moment, day })}
-              className="flex-[5]"
+              className="min-w-40 flex-1"
             />
             <TimeField
               label={states('time')}
               value={moment.time}
               onChange={(time) => setMoment({ ...moment, time })}
-              className="flex-[4]"
+              className="min-w-32 flex-1"
             />
           </View>
           <Text variant="detail">{t('statesThen')}</Text>

@@ -21,6 +21,8 @@ export function GreetingFields({ form, greeting }: { form: Form<MenuDraft>; gree
   const messages = useTexts(messageTexts);
   const target = useTexts(targetTexts);
   const [choosing, setChoosing] = useState(false);
+  /** What the written greeting replaced, so that one tap loses nobody's own words. */
+  const [replaced, setReplaced] = useState<GreetingDraft | null>(null);
   const { message, text, language, writtenIn } = greeting;
   const draft = form.values.greeting;
   const isWritten = text === writtenIn(language);
@@ -61,7 +63,19 @@ export function GreetingFields({ form, greeting }: { form: Form<MenuDraft>; gree
               tone="accent"
               icon="auto-fix-high"
               label={t('write')}
-              onPress={() => write(language)}
+              onPress={() => {
+                setReplaced({ ...draft, text, language });
+                write(language);
+              }}
+            />
+          )}
+          {isWritten && replaced?.messageId === draft.messageId && (
+            <Button
+              variant="tinted"
+              tone="muted"
+              icon="undo"
+              label={t('restore')}
+              onPress={() => form.set('greeting', replaced)}
             />
           )}
           <SpokenLanguage

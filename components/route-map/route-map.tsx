@@ -3,11 +3,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { UnreachedNotice } from '@/components/menus/unreached-notice';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { SectionLabel } from '@/components/ui/section-label';
 import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
 import { routeMapTexts } from '@/locales/route-map';
-import { routeTree, stepsOf, type Routes } from '@shared/routing/route-tree';
+import { reachedIds, routeTree, stepsOf, type Routes } from '@shared/routing/route-tree';
 import { Branches } from './branches';
+import { StepCard } from './step-card';
 import { useStepLooks } from './use-step-looks';
 
 /** A step's card at its narrowest, with the screen's margins. */
@@ -26,6 +28,9 @@ export function RouteMap({ routes, type, id }: { routes: Routes; type: 'number' 
   const branching = stepsOf(root).filter((step) => step.branches.length > 0);
   const followed = branching.find((step) => step.id === followedIds.at(-1));
   const deserted = branching.filter(looks.hasNobody).map((step) => looks.of(step).name ?? '');
+  const reached = reachedIds(routes);
+  const strayIds =
+    type === 'number' && !followed ? [...routes.menus.keys()].filter((menuId) => !reached.has(menuId)) : [];
   const levels = Math.min(10, Math.max(2, Math.floor((width - leastWidth * fontScale) / levelWidth)));
 
   return (
@@ -50,6 +55,10 @@ export function RouteMap({ routes, type, id }: { routes: Routes; type: 'number' 
           onFollow={(step) => setFollowedIds([...followedIds, step.id])}
         />
       </View>
+      {strayIds.length > 0 && <SectionLabel>{t('unreached')}</SectionLabel>}
+      {strayIds.map((menuId) => (
+        <StepCard key={menuId} step={{ type: 'menu', id: menuId, repeated: false }} looks={looks} />
+      ))}
     </>
   );
 }

@@ -17,7 +17,7 @@ import type { StepLooks } from './use-step-looks';
 const pages = { ...editorPages, number: 'Number', repeat: 'Menu', back: 'Menu' } as const;
 const mostPeople = 6;
 
-export function StepCard({ step, looks }: { step: RouteStep; looks: StepLooks }) {
+export function StepCard({ step, looks }: { step: Pick<RouteStep, 'type' | 'id' | 'repeated'>; looks: StepLooks }) {
   const t = useTexts(routeMapTexts);
   const menus = useTexts(menuTexts);
   const navigate = useNavigate();
@@ -27,9 +27,9 @@ export function StepCard({ step, looks }: { step: RouteStep; looks: StepLooks })
       onPress={() => navigate.open(pages[step.type], { id: step.id })}
       className={cn('gap-2 p-2', tones[tone].border)}
     >
-      <View className="flex-row gap-2">
+      <View className="flex-row items-center gap-2">
         <IconTile icon={icon} tone={tone} size={34} />
-        <View className="flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-2 gap-y-1">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <View className="max-w-full">
             <Text variant="label" numberOfLines={2}>
               {name ?? '…'}

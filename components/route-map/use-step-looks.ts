@@ -114,7 +114,7 @@ export function useStepLooks(routes: Routes) {
   const looks = { ...targetLooks, ...actionLooks, number: { icon: 'call', tone: 'primary' } } as const;
 
   return {
-    of: ({ type, id }: RouteStep) => ({ ...looks[type], ...factsOf[type](id) }),
+    of: ({ type, id }: Pick<RouteStep, 'type' | 'id'>) => ({ ...looks[type], ...factsOf[type](id) }),
     hasNobody,
     /** Which of a schedule's two branches a call takes at this moment. */
     branchNow({ id }: RouteStep) {

@@ -43,7 +43,7 @@ function Happening({ icon, tone, title, details, final }: HappeningProps) {
 function Done({ text, tone = 'primary' }: { text: string; tone?: Tone }) {
   return (
     <View className={cn('ml-11 self-end rounded-2xl rounded-br-md px-3 py-2', tones[tone].solid)}>
-      <Text variant="label" tone="on-solid">
+      <Text variant="label" tone={tones[tone].onSolid}>
         {text}
       </Text>
     </View>

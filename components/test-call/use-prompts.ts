@@ -6,12 +6,16 @@ import { useCallback, useEffect, useRef } from 'react';
 export function usePrompts() {
   const player = useAudioPlayer(null);
   const screen = useNavigation();
-  const waiting = useRef<string[]>([]);
+  const queue = useRef({ uris: [] as string[], loading: false, cutOff: false });
 
   const play = useCallback(
-    ([uri, ...rest]: string[]) => {
-      waiting.current = rest;
-      if (!uri) return player.pause();
+    (uris: string[]) => {
+      // A browser reports an error for a sound that is stopped while it loads, so that one is let load first.
+      if (queue.current.loading) return void Object.assign(queue.current, { uris, cutOff: true });
+      const [uri, ...rest] = uris;
+      queue.current = { uris: rest, loading: Boolean(uri), cutOff: false };
+      player.pause();
+      if (!uri) return;
       void setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
       player.replace({ uri });
       player.play();
@@ -20,8 +24,11 @@ export function usePrompts() {
   );
 
   useEffect(() => {
-    const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-      if (didJustFinish && waiting.current.length > 0) play(waiting.current);
+    const subscription = player.addListener('playbackStatusUpdate', ({ duration, error, didJustFinish }) => {
+      if (!duration && !error) return;
+      queue.current.loading = false;
+      const { uris, cutOff } = queue.current;
+      if (cutOff || ((didJustFinish || error) && uris.length > 0)) play(uris);
     });
     return () => subscription.remove();
   }, [player, play]);
