@@ -46,13 +46,10 @@ module.exports = defineConfig([
   expo,
   {
     languageOptions: { globals: globals.node },
+    // Otherwise the import rules parse every dependency, to find what the type checker already knows.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
-      // The type checker knows these better, and they make the linter parse every dependency.
-      'import/namespace': 'off',
-      'import/no-named-as-default': 'off',
-      'import/no-named-as-default-member': 'off',
     },
   },
   {
@@ -62,7 +59,6 @@ module.exports = defineConfig([
       '@typescript-eslint/ban-ts-comment': 'error',
     },
   },
-  { files: ['tests/native/**'], languageOptions: { globals: globals.jest } },
   // Test fixtures hand over their value by calling `use`, which is not React's.
   { files: ['tests/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);

@@ -12,10 +12,9 @@ export function usePages<Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>, {
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
     placeholderData: keepPreviousData,
     staleTime: 0,
     meta: { persist },
   });
-  return { ...query, loadMore: () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage()) };
+  return { query, items: query.data?.pages.flatMap((page) => page.items) ?? [] };
 }

@@ -1,4 +1,5 @@
 import { useAuditWords } from '@/components/admin/use-audit-words';
+import { morePages } from '@/components/log/more-pages';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { QueryView } from '@/components/ui/query-view';
@@ -31,8 +32,10 @@ export default function AuditScreen() {
   const f = useFormat();
   const { api } = useServices();
   const wordsOf = useAuditWords();
-  const trail = usePages(['audit'], (cursor, signal) => api.call(auditEndpoints.list, { query: { cursor }, signal }));
-  useSocketEvent('setup', () => trail.refetch());
+  const { query, items: entries } = usePages(['audit'], (cursor, signal) =>
+    api.call(auditEndpoints.list, { query: { cursor }, signal }),
+  );
+  useSocketEvent('setup', () => query.refetch());
 
   function draw(entry: AuditEntry, later: AuditEntry | undefined) {
     const { sentence, lines } = wordsOf(entry);
@@ -62,13 +65,13 @@ export default function AuditScreen() {
 
   return (
     <Screen scroll={false} title={t('title')} onBack={useNavigate().back}>
-      <QueryView query={trail} markStale>
-        {(entries) => (
+      <QueryView query={query} markStale>
+        {() => (
           <FlatList
             data={entries}
             tabIndex={0}
             contentContainerClassName="grow pb-6"
-            onEndReached={trail.loadMore}
+            {...morePages(query)}
             renderItem={({ item, index }) => draw(item, entries[index - 1])}
             ListEmptyComponent={<EmptyState icon="history-edu" title={t('emptyTitle')} message={t('emptyMessage')} />}
           />

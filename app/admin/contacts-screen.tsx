@@ -3,6 +3,7 @@ import { ShareFromDevice } from '@/components/contacts/share-from-device';
 import { LoadedEditor } from '@/components/routing/editor-page';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
+import { morePages } from '@/components/log/more-pages';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
@@ -30,7 +31,7 @@ export default function ContactsScreen() {
   const { selectedId, open, close } = useListDetail('Contact');
   const [search, setSearch] = useState('');
   const [sharing, setSharing] = useState(false);
-  const contacts = useSharedContacts(search);
+  const { query, items } = useSharedContacts(search);
   const add = { label: t('addContact'), onPress: () => open(newId) };
 
   const list = (
@@ -58,14 +59,14 @@ export default function ContactsScreen() {
           )}
         </View>
       </View>
-      <QueryView query={contacts} markStale>
-        {(items) => (
+      <QueryView query={query} markStale>
+        {() => (
           <FlatList
             data={items}
             extraData={selectedId}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow pb-4"
-            onEndReached={contacts.loadMore}
+            {...morePages(query)}
             renderItem={({ item: { id, name, company, numbers } }) => (
               <ListRow
                 leading={<Avatar name={name} />}

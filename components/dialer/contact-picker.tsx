@@ -1,5 +1,6 @@
 import { ContactSheet } from '@/components/contacts/contact-sheet';
 import { MemberRow } from '@/components/presence/member-row';
+import { morePages } from '@/components/log/more-pages';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
@@ -57,7 +58,7 @@ export function ContactPicker(actions: NumberActions) {
       useDeviceContacts()?.all.filter((contact) => matchesContact(contact, search)),
     ),
     // Last, since it goes on page after page.
-    ...numberRows('shared', shared.data),
+    ...numberRows('shared', shared.items),
   ];
 
   function draw({ item }: { item: Row }) {
@@ -99,7 +100,7 @@ export function ContactPicker(actions: NumberActions) {
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow pb-4 pt-1"
-        onEndReached={shared.loadMore}
+        {...morePages(shared.query)}
         ListHeaderComponent={
           permission.state === 'undetermined' ? (
             <Notice
@@ -110,13 +111,9 @@ export function ContactPicker(actions: NumberActions) {
             />
           ) : null
         }
-        ListFooterComponent={
-          <QueryView query={shared}>
-            {() =>
-              rows.length === 0 && (
-                <EmptyState icon="search-off" tone="muted" message={t(search ? 'noMatches' : 'noContacts')} />
-              )
-            }
+        ListEmptyComponent={
+          <QueryView query={shared.query}>
+            {() => <EmptyState icon="search-off" tone="muted" message={t(search ? 'noMatches' : 'noContacts')} />}
           </QueryView>
         }
       />

@@ -8,8 +8,6 @@ export type EventOf<Type extends EventType> = SocketEvent & { type: Type };
 const silenceLimitMs = heartbeatMs * 2 + 2000;
 const longestRetryMs = 8000;
 
-export type Link = ReturnType<typeof createLink>;
-
 /** The socket that brings live events, and with it the app's knowledge of being online. */
 export function createLink(baseUrl: string, session: Session) {
   const store = createStore(() => ({ online: true }));

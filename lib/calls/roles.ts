@@ -3,7 +3,7 @@ import type { LiveCall } from '@shared/contracts/live-calls';
 export const ringOf = (call: LiveCall, memberId: string) => call.rings.find((ring) => ring.member.id === memberId);
 
 /** The member's own phone rings first when they place a call. */
-export const isPlacing = (call: LiveCall, memberId: string) =>
+const isPlacing = (call: LiveCall, memberId: string) =>
   call.fromMemberId === memberId && !call.answeredAt && Boolean(ringOf(call, memberId));
 
 export const isOwnCall = (call: LiveCall, memberId: string) =>

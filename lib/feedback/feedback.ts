@@ -19,8 +19,6 @@ interface FeedbackState {
   layers: string[];
 }
 
-export type Feedback = ReturnType<typeof createFeedback>;
-
 /** What floats over the screens. */
 export function createFeedback() {
   const store = createStore<FeedbackState>(() => ({ toast: null, question: null, layers: [] }));
