@@ -22,6 +22,14 @@ describe.concurrent('with no server', () => {
     expect([x.status(), phones.ringsAt(anna), events]).toEqual(['ringing', [], []]);
   });
 
+  test('a call that comes while Asterisk starts gets through', async (context) => {
+    const { phones, nextArrival } = await startAdapter(context);
+    await phones.asterisk.kill();
+    await phones.dial({ from: outsider, to: company });
+    await phones.asterisk.start();
+    expect(await nextArrival()).toMatchObject({ from: outsider, to: company });
+  });
+
   test('the latest outage numbers outlive a restart of Asterisk, in any spelling', async (context) => {
     const { phones, telephony } = await startAdapter(context, { env: { SIP_NUMBER_FORMAT: 'national-FI' } });
     await telephony.setOutageNumbers(

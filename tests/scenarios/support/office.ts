@@ -96,8 +96,14 @@ export async function openOffice({ phones, server }, organisation = {}) {
     /** An outsider calls. `x` is their line. */
     async call(number, caller = {}) {
       const x = await phones.dial({ from: firm.nextOutsider(), to: number.e164, ...caller });
+      const isNew = ({ id }) => !seenCallIds.has(id);
+      // On a loaded machine a short call can be over before the first look.
+      const logged = async () => (await admin.get('/calls')).items.filter(({ fromE164 }) => fromE164 === x.number);
       const { id } = await eventually(
-        async () => (await liveCalls()).find((each) => !seenCallIds.has(each.id)) ?? expect.fail('no new live call'),
+        async () =>
+          (await liveCalls()).find(isNew) ??
+          (await logged()).find(isNew) ??
+          expect.fail(`no new call, and the caller’s line is ${x.status()}`),
       );
       return { x, ...follow(id) };
     },
