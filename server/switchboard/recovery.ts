@@ -63,7 +63,9 @@ export async function catchUp(context: RunnerContext, runner: CallRunner, status
   const unsent = worthSending(call, runner.unsent.splice(0), statuses, context.clock.now());
   await runner.carryOut(unsent);
   const justDialled = unsent.flatMap((effect) => (effect.type === 'dial' ? effect.lineId : []));
-  for (const event of await missedEvents(context, call, statuses, justDialled)) await runner.apply(event);
+  const missed = await missedEvents(context, call, statuses, justDialled);
+  const noticedAt = context.clock.now();
+  for (const event of missed) await runner.apply(event, noticedAt);
   if (runner.call) await runner.carryOut(restoringCommands(runner.call));
   await runner.apply({ type: 'keys_lost' });
   await runner.apply({ type: 'deadline' });
