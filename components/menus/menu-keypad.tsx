@@ -58,7 +58,7 @@ export function MenuKeypad({ value: options, onChange, error, isFaulty, menuId }
   return (
     <>
       <FieldError error={error} />
-      <Card className="gap-3 px-2 pb-2">
+      <Card className="gap-3 bg-background px-2 pb-2">
         <Text variant="detail" className="text-center">
           {t('keysHint')}
         </Text>
