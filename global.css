@@ -14,6 +14,10 @@ a:focus-visible {
   box-shadow: inset 0 0 0 4px rgb(var(--surface));
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 input::placeholder,
 textarea::placeholder {
   color: rgb(var(--muted));

@@ -120,7 +120,7 @@ export const auditValueTexts = defineTexts({
   business: { en: 'business number', fi: 'yritysnumero', sv: 'företagsnummer' },
   simultaneous: { en: 'all at once', fi: 'kaikille yhtä aikaa', sv: 'alla samtidigt' },
   in_order: { en: 'in order', fi: 'peräkkäin', sv: 'i ordning' },
-  round_robin: { en: 'in turns', fi: 'kiertävä', sv: 'roterande' },
+  round_robin: { en: 'round robin', fi: 'kiertävä', sv: 'roterande' },
   company_number: { en: 'the company number', fi: 'yrityksen numero', sv: 'företagets nummer' },
   caller_number: { en: 'the caller’s number', fi: 'soittajan numero', sv: 'uppringarens nummer' },
   en: { en: 'English', fi: 'englanti', sv: 'engelska' },

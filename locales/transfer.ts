@@ -16,7 +16,7 @@ export const transferTexts = defineTexts({
     fi: 'Puhut ensin kollegan kanssa, ja soittaja odottaa pidossa.',
     sv: 'Du talar med kollegan först, medan samtalet är parkerat.',
   },
-  search: { en: 'Search people and groups', fi: 'Hae henkilöä tai ryhmää', sv: 'Sök personer och grupper' },
+  search: { en: 'Search people and groups', fi: 'Henkilö tai ryhmä', sv: 'Person eller grupp' },
   addNote: { en: 'Add a note', fi: 'Lisää saate', sv: 'Lägg till en kommentar' },
   note: { en: 'Note for your colleague', fi: 'Saate kollegalle', sv: 'Kommentar till kollegan' },
   availableCount: {

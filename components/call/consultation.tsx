@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useCallControl } from '@/hooks/use-call-control';
+import { useToast } from '@/hooks/use-feedback';
 import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
 import { transferTexts } from '@/locales/transfer';
@@ -74,7 +75,14 @@ export function ConsultationControls({ call, transfer }: Props) {
   const t = useTexts(transferTexts);
   const { control, acting } = useCallControl(call.id);
   const isAgent = transfer.from.id === useMe().member.id;
+  const toast = useToast();
   if (transfer.stage === 'caller_left') return null;
+
+  async function complete() {
+    const done = await control('completeTransfer');
+    if (done && isAgent) toast(t('sent', transfer.consultingWith ?? transfer.to));
+  }
+
   return (
     <ControlGrid>
       <ControlButton
@@ -98,7 +106,7 @@ export function ConsultationControls({ call, transfer }: Props) {
         label={t(isAgent ? 'complete' : 'accept')}
         tone="success"
         busy={acting === 'completeTransfer'}
-        onPress={() => control('completeTransfer')}
+        onPress={complete}
       />
     </ControlGrid>
   );

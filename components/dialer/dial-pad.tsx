@@ -1,3 +1,4 @@
+import { cn } from '@/components/ui/cn';
 import { IconButton } from '@/components/ui/icon-button';
 import { Keypad } from '@/components/ui/keypad';
 import { Text } from '@/components/ui/text';
@@ -29,6 +30,7 @@ interface Props {
 
 /** The header, the selectors, the entry and the gaps between five rows of keys. */
 const heightBesideKeys = 380;
+const smallestKey = 44;
 
 export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCall }: Props) {
   const t = useTexts(dialerTexts);
@@ -38,7 +40,8 @@ export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCa
   const online = useOnline();
   const microphone = usePermission('microphone');
   const { width, height } = useWindowDimensions();
-  const keySize = Math.max(48, Math.min(80, Math.floor((height - heightBesideKeys) / 5)));
+  const keySize = Math.max(smallestKey, Math.min(80, Math.floor((height - heightBesideKeys) / 5)));
+  const cramped = keySize === smallestKey;
   const text = formatEntry(digits, country);
   const short = isShortNumber(digits);
   const canCall = short || (digits !== '' && online && microphone.state !== 'denied');
@@ -57,7 +60,10 @@ export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCa
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center gap-3 px-4 pb-3">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={cn('grow justify-center px-4 pb-3', cramped ? 'gap-2' : 'gap-3')}
+    >
       <View>
         <TextInput
           aria-label={t('number')}
@@ -72,7 +78,7 @@ export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCa
           autoComplete="off"
           autoFocus={useWide()}
           allowFontScaling={false}
-          className="h-14 text-center font-light text-foreground web:outline-none"
+          className={cn('py-0 text-center font-light text-foreground web:outline-none', cramped ? 'h-11' : 'h-14')}
           style={{ fontSize: text ? Math.min(36, (Math.min(width, 480) * 1.45) / text.length) : 22 }}
         />
         <Text role="status" variant="detail" tone={problem ? 'danger' : 'primary'} className="min-h-[18px] text-center">

@@ -26,6 +26,8 @@ test('the Incoming sheet shows a shared contact’s name, and closes when a coll
   await expect(incomingSheet(page)).toContainText(/040 1234567.*to Main line.*Sales/);
   await expectAccessible(page);
 
+  await page.keyboard.type('still typing\n');
+  await expect(incomingSheet(page).locator('button:focus')).toHaveCount(0);
   await button(page, 'Silence').click();
   await page.getByRole('button', { name: 'Incoming call · Test Oy' }).click();
   await expect(incomingSheet(page)).toBeVisible();
