@@ -2,10 +2,11 @@ import type { Access } from '@shared/contracts/endpoint';
 import { id as idField } from '@shared/contracts/fields';
 import { limits } from '@shared/limits';
 import { check } from '@shared/validation/field-errors';
-import express, { Router, type Request } from 'express';
+import express, { Router, type Request, type Response } from 'express';
 import { promisify } from 'node:util';
 import type { z } from 'zod';
-import { found, invalidFields, tooLarge } from './refusals';
+import { atOnce } from './rate-limit';
+import { found, invalidFields, tooLarge, unchangeable } from './refusals';
 import { requestLanguage } from './request-language';
 import type { Actor, Route } from './route';
 
@@ -18,12 +19,20 @@ function checked(schema: z.ZodType | undefined, input: unknown) {
   return result.value;
 }
 
+/** A record may be sent back whole, so read-only fields are passed over. A change of only those must not seem saved. */
+function assertChangesSomething(sent: unknown, understood: unknown) {
+  const fieldsOf = (body: unknown) => Object.keys(body ?? {}).filter((field) => field !== 'version');
+  const [field] = fieldsOf(sent);
+  if (field && fieldsOf(understood).length === 0) throw unchangeable(field);
+}
+
 const anyContentType = () => true;
 const takesId = ({ endpoint }: Route) => endpoint.path.includes(':id');
 const filledIn = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
 export function apiRouter(routes: Route[], admit: Admit): Router {
   const router = Router();
+  const asUpload = atOnce(limits.uploadsPerOrganisation);
 
   // Fixed paths go first, so that /calls/live is not taken for a call's id.
   for (const route of routes.toSorted((a, b) => Number(takesId(a)) - Number(takesId(b)))) {
@@ -31,14 +40,10 @@ export function apiRouter(routes: Route[], admit: Admit): Router {
     const limit = uploadBytes ?? limits.jsonBodyBytes;
     const readBody = promisify(express[uploadBytes ? 'raw' : 'json']({ type: anyContentType, limit }));
 
-    router[method](path, async (request, response) => {
-      // Admission comes before the body, so that a stranger cannot make the server hold an upload.
-      const actor = access === 'public' ? undefined : await admit(request, access);
-      // Express would take in the whole body before refusing it. Only a connection that then closes needs that.
-      if (response.shouldKeepAlive && Number(request.get('Content-Length')) > limit) throw tooLarge(limit);
+    async function serve(actor: Actor | undefined, request: Request, response: Response) {
       await readBody(request, response);
       response.status(status ?? (reply ? 200 : 204)).set('Cache-Control', 'no-store');
-      const answer = await route.handle({
+      const asked = {
         actor,
         id: takesId(route) ? found(idField.safeParse(request.params.id).data) : undefined,
         query: checked(query, filledIn(request.query)),
@@ -46,8 +51,19 @@ export function apiRouter(routes: Route[], admit: Admit): Router {
         language: requestLanguage(request),
         request,
         response,
-      });
+      };
+      if (method === 'patch') assertChangesSomething(request.body, asked.body);
+      const answer = await route.handle(asked);
       if (!response.headersSent) response.json(answer);
+    }
+
+    router[method](path, async (request, response) => {
+      // Admission comes before the body, so that a stranger cannot make the server hold an upload.
+      const actor = access === 'public' ? undefined : await admit(request, access);
+      // Express would take in the whole body before refusing it. Only a connection that then closes needs that.
+      if (response.shouldKeepAlive && Number(request.get('Content-Length')) > limit) throw tooLarge(limit);
+      if (uploadBytes && actor) await asUpload(actor.orgId, () => serve(actor, request, response));
+      else await serve(actor, request, response);
     });
   }
   return router;

@@ -21,6 +21,15 @@ export const unreadableRequest = () =>
     sv: 'Begäran gick inte att läsa. Innehållet måste vara JSON i UTF-8.',
   });
 
+export const unchangeable = (field: string) =>
+  invalidFields({
+    [field]: {
+      en: 'This cannot be changed here.',
+      fi: 'Tätä tietoa ei voi muuttaa tässä.',
+      sv: 'Det här går inte att ändra här.',
+    },
+  });
+
 export const notFound = () =>
   new Refusal(404, 'not_found', {
     en: 'This does not exist, or it has been deleted.',
