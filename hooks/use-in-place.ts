@@ -20,7 +20,7 @@ const waitingForms = defineMemberService(() => new Map<string, (id: string) => u
 export function useCreateInPlace() {
   const navigate = useNavigate();
   const waiting = useMemberService(waitingForms);
-  return (type: MadeInPlace, onCreated: (id: string) => unknown) => {
+  return (type: keyof typeof editorPages, onCreated: (id: string) => unknown) => {
     // An id of its own lets a new menu's page open over another new menu's.
     const pageId = `${newId}-${waiting.size + 1}`;
     waiting.set(pageId, onCreated);

@@ -6,9 +6,11 @@ import { cn } from '@/components/ui/cn';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useCreateInPlace } from '@/hooks/use-in-place';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import { groupTexts } from '@/locales/groups';
+import { memberTexts } from '@/locales/members';
 import type { Member } from '@shared/contracts/members';
 
 interface Props {
@@ -22,6 +24,13 @@ interface Props {
 export function MemberSheet({ everyone, memberIds, onChange, onClose }: Props) {
   const t = useTexts(groupTexts);
   const common = useTexts(commonTexts);
+  const newMember = useTexts(memberTexts)('newMember');
+  const createInPlace = useCreateInPlace();
+
+  function invite() {
+    onClose();
+    createInPlace('member', (id) => onChange([...memberIds, id]));
+  }
 
   function row(member: Member) {
     const place = memberIds.indexOf(member.id) + 1;
@@ -59,7 +68,12 @@ export function MemberSheet({ everyone, memberIds, onChange, onClose }: Props) {
       onClose={onClose}
       footer={<Button label={common('done')} onPress={onClose} />}
     >
-      <SearchedList items={everyone} textOf={({ name, email }) => `${name} ${email}`} row={row} />
+      <SearchedList
+        items={everyone}
+        textOf={({ name, email }) => `${name} ${email}`}
+        row={row}
+        header={<Button compact variant="tinted" icon="add" label={newMember} onPress={invite} className="mx-4 mb-2" />}
+      />
     </Sheet>
   );
 }

@@ -63,3 +63,15 @@ test('the later of two administrators is told, and loses nothing typed', async (
   await press(page, 'Save mine');
   await expect(page.getByRole('button', { name: /^Export sales/ })).toBeVisible();
 });
+
+test('a colleague who is not yet a member is added without leaving the new group', async ({ firm, openAs }) => {
+  const page = await openAs(firm.admin, { path: 'admin/groups/new' });
+  await page.getByLabel('Name').fill('Workshop');
+  await press(page, 'Add members');
+  await press(page, 'New member');
+  await page.getByLabel('E-mail').fill(`${crypto.randomUUID()}@example.com`);
+  await page.getByLabel('Name').last().fill('Tuuli Aho');
+  await press(page, 'Save');
+  await expect(page.getByRole('listitem')).toContainText(['Tuuli Aho']);
+  await expect(page.getByLabel('Name')).toHaveValue('Workshop');
+});
