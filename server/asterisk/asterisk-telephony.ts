@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { hostname } from 'node:os';
 import type { Logger } from 'pino';
 import { systemClock } from '../clock';
@@ -23,6 +24,7 @@ export function createAsteriskTelephony(settings: AriSettings, log: Logger): Tel
   return (soundUrl) => {
     const ari = createAriClient(url);
     const recordings = createRecordings(ari);
+    const leftRinging = new LRUCache<string, true>({ max: 1000 });
     let stopFollowing: (() => Promise<void>) | undefined;
 
     async function announce(arrival: Arrival, listener: TelephonyListener) {
@@ -54,7 +56,10 @@ export function createAsteriskTelephony(settings: AriSettings, log: Logger): Tel
         stopFollowing = followEvents(
           ari,
           {
-            connected: () => listener.connected(),
+            connected() {
+              leftRinging.clear();
+              listener.connected();
+            },
             disconnected: () => listener.disconnected(),
             received: (event) => relay(event, listener),
           },
@@ -68,7 +73,7 @@ export function createAsteriskTelephony(settings: AriSettings, log: Logger): Tel
           ({ state }) => state !== 'offline',
           () => false,
         ),
-      perform: createPerformer({ ari, recordings, numberFormat, soundUrl }),
+      perform: createPerformer({ ari, recordings, numberFormat, soundUrl, leftRinging }),
       async handBack(lineId) {
         await unlessGone(ari.post(path`/channels/${lineId}/continue`, { context: contexts.outage, extension: 's' }));
       },

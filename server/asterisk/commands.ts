@@ -1,3 +1,4 @@
+import type { LRUCache } from 'lru-cache';
 import type { Background, HangUpReason, LineCommand, Sound } from '../call-flow/lines';
 import { path, unless, type AriClient } from './ari-client';
 import type { Bridge, Playback } from './ari-types';
@@ -38,18 +39,22 @@ interface Parts {
   recordings: Recordings;
   numberFormat: string;
   soundUrl: (sound: Sound) => string;
+  /** Callers taken charge of on this connection and not yet answered, who need one request to answer and not three. */
+  leftRinging: LRUCache<string, true>;
 }
 
-export function createPerformer({ ari, recordings, numberFormat, soundUrl }: Parts) {
+export function createPerformer({ ari, recordings, numberFormat, soundUrl, leftRinging }: Parts) {
   /** Stops the dialplan's countdown to the outage number. */
   const takeCharge = (lineId: string) =>
     unlessGone(ari.post(`${channel(lineId)}/variable`, { variable: 'TIMEOUT(absolute)', value: '0' }));
 
   async function answer(lineId: string) {
-    // Both requests would wait behind a playback, which only an answered line can have.
-    const line = await unlessMissing(ari.get<{ state: string }>(channel(lineId)));
-    if (!line || line.state === 'Up') return;
-    await takeCharge(lineId);
+    if (!leftRinging.delete(lineId)) {
+      // Both requests would wait behind a playback, which only an answered line can have.
+      const line = await unlessMissing(ari.get<{ state: string }>(channel(lineId)));
+      if (!line || line.state === 'Up') return;
+      await takeCharge(lineId);
+    }
     await unlessGone(ari.post(`${channel(lineId)}/answer`));
   }
 
@@ -86,7 +91,7 @@ export function createPerformer({ ari, recordings, numberFormat, soundUrl }: Par
         );
       case 'signal_ringing':
         // The dialplan has sent the ringing already.
-        return takeCharge(command.lineId);
+        return takeCharge(command.lineId).then(() => leftRinging.set(command.lineId, true));
       case 'answer':
         return answer(command.lineId);
       case 'hang_up':

@@ -9,7 +9,13 @@ import { section } from './section';
 const heading = '; Written by `npm run asterisk:config`, which replaces any change made here.\n\n';
 
 /** Asterisk runs on its defaults without these, but logs an error for each. */
-const emptyFiles = 'acl ccss cel features pjproject res_http_media_cache stasis udptl websocket_client'.split(' ');
+const emptyFiles = 'acl ccss cel features pjproject res_http_media_cache udptl websocket_client'.split(' ');
+
+/**
+ * Nothing reads these, yet they are most of what Asterisk queues for the server. It ignores new calls while that queue
+ * is long.
+ */
+const unreadMessages = ['ast_channel_varset_type', 'ast_rtp_rtcp_sent_type', 'ast_rtp_rtcp_received_type'];
 
 function configFiles(settings: ConfigSettings, directory: string): Record<string, string> {
   const { hostname, port } = new URL(settings.ARI_URL);
@@ -26,6 +32,7 @@ function configFiles(settings: ConfigSettings, directory: string): Record<string
     'ari.conf':
       section('general', { enabled: true, websocket_write_timeout: 1000 }) +
       section(username, { type: 'user', read_only: false, password }),
+    'stasis.conf': section('declined_message_types', { decline: unreadMessages }),
     'pjsip.conf': pjsipConf(settings),
     'rtp.conf': section('general', { rtpstart: settings.RTP_PORTS.first, rtpend: settings.RTP_PORTS.last }),
     'extensions.conf': dialplan,
