@@ -1,10 +1,13 @@
 import { closeCodes, type SocketEvent } from '@shared/contracts/events';
 import { limits } from '@shared/limits';
+import type { Duplex } from 'node:stream';
 import { WebSocket } from 'ws';
 import type { Clock } from '../clock';
 
 export interface Device {
   socket: WebSocket;
+  /** The connection under the socket. */
+  stream: Duplex;
   orgId: string;
   memberId: string;
   signInId: string;
@@ -13,6 +16,8 @@ export interface Device {
 
 /** A device this far behind has stopped reading. It refetches when it reconnects, so nothing is lost. */
 const mostUnsentBytes = 1024 * 1024;
+/** Writing to a thousand devices at one go would hold up the calls. */
+const devicesPerTurn = 50;
 const asText = { binary: false };
 
 export const refuse = (socket: WebSocket, code: keyof typeof closeCodes) => socket.close(closeCodes[code], code);
@@ -20,21 +25,38 @@ export const refuse = (socket: WebSocket, code: keyof typeof closeCodes) => sock
 /** The devices connected to this process, by organisation. */
 export function createDevices(clock: Clock) {
   const byOrganisation = new Map<string, Set<Device>>();
+  const backlog = new Map<Device, Buffer[]>();
   const awaitingPong = new WeakSet<WebSocket>();
 
   const of = (orgId: string) => [...(byOrganisation.get(orgId) ?? [])];
   const all = () => [...byOrganisation.keys()].flatMap(of);
   const stamped = <Type extends string>(type: Type) => ({ type, at: new Date(clock.now()).toISOString() });
 
-  function sendTo(devices: Iterable<Device>, event: SocketEvent) {
-    const now = clock.now();
-    const bytes = Buffer.from(JSON.stringify(event));
-    for (const { socket, licensedUntil } of devices) {
-      if (socket.readyState !== WebSocket.OPEN) continue;
-      if (now >= licensedUntil) refuse(socket, 'licence');
-      else if (socket.bufferedAmount > mostUnsentBytes) socket.terminate();
-      else socket.send(bytes, asText);
+  function write({ socket, stream, licensedUntil }: Device, messages: Buffer[]) {
+    if (socket.readyState !== WebSocket.OPEN) return;
+    if (clock.now() >= licensedUntil) return refuse(socket, 'licence');
+    if (socket.bufferedAmount > mostUnsentBytes) return socket.terminate();
+    stream.cork();
+    for (const message of messages) socket.send(message, asText);
+    stream.uncork();
+  }
+
+  function writeSome() {
+    let left = devicesPerTurn;
+    for (const [device, messages] of backlog) {
+      if (left-- === 0) return void setImmediate(writeSome);
+      backlog.delete(device);
+      write(device, messages);
     }
+  }
+
+  function sendTo(devices: Iterable<Device>, event: SocketEvent) {
+    const isWriting = backlog.size > 0;
+    const message = Buffer.from(JSON.stringify(event));
+    for (const device of devices) {
+      if (!backlog.get(device)?.push(message)) backlog.set(device, [message]);
+    }
+    if (!isWriting) writeSome();
   }
 
   return {

@@ -1,6 +1,7 @@
 import { closeCodes, eventsPath, heartbeatMs, type OrganisationEvent } from '@shared/contracts/events';
 import { limits } from '@shared/limits';
 import type { Server } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { WebSocketServer, type RawData, type WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Gate } from '../auth/gate';
@@ -49,11 +50,11 @@ export function serveEvents(server: Server, gate: Gate, { bus, clock, log }: Ser
     else socket.close(tryAgainLater);
   }
 
-  async function admit(socket: WebSocket, message: RawData) {
+  async function admit(socket: WebSocket, stream: Duplex, message: RawData) {
     const changesBefore = accessChanges;
     const { orgId, member, signIn, licence, organisation } = await gate.admit(accessTokenIn(message), 'member');
     const licensedUntil = licenceEnd(licence, organisation.timezone);
-    const device = { socket, orgId, memberId: member.id, signInId: signIn.id, licensedUntil };
+    const device = { socket, stream, orgId, memberId: member.id, signInId: signIn.id, licensedUntil };
     devices.add(device);
     if (accessChanges !== changesBefore) await recheck([device]);
   }
@@ -69,7 +70,7 @@ export function serveEvents(server: Server, gate: Gate, { bus, clock, log }: Ser
       socket.once('close', () => clearTimeout(silence));
       socket.once('message', (message) => {
         clearTimeout(silence);
-        admit(socket, message).catch((error: unknown) => turnAway(socket, error));
+        admit(socket, stream, message).catch((error: unknown) => turnAway(socket, error));
       });
     });
   });

@@ -22,6 +22,19 @@ test('an event reaches its own organisation whole, at any size, and no other', a
   await expect.poll(() => [told(ourDevice), told(theirDevice)]).toEqual([[long, long], ['theirs']]);
 });
 
+test('every one of many devices gets a burst of events in order', async () => {
+  const firm = await createFirm(server, { agents: 6 });
+  const devices = [];
+  for (const agent of firm.agents) {
+    devices.push(...(await Promise.all(Array.from({ length: limits.socketsPerMember }, agent.listen))));
+  }
+  const texts = [...'abcde'];
+  await server.db.transaction(async (tx) => {
+    for (const at of texts) await publish(tx, firm.orgId, { type: 'call_backs', at });
+  });
+  await expect.poll(() => devices.map(told)).toEqual(devices.map(() => texts));
+});
+
 test('devices are told to refetch after the server lost its event link', async () => {
   const firm = await createFirm(server);
   const device = await firm.admin.listen();
