@@ -15,9 +15,11 @@ export type StoredContact = Pick<Contact, 'id' | 'name' | 'company' | 'numbers'>
 type Place = Pick<typeof contacts.$inferSelect, 'searchText' | 'id'>;
 
 /** Contacts in list order, from after a place in it. */
-export const contactPage = (db: Queries, orgId: string, after: Place | undefined, size: number, matching?: SQL) =>
-  db
-    .select()
+export function contactPage(db: Queries, orgId: string, after: Place | undefined, size: number, matching?: SQL) {
+  const inOrder = [contacts.searchText, contacts.id];
+  // Choosing the ids first lets a search read the index alone, without visiting each row that it passes over.
+  const ids = db
+    .select({ id: contacts.id })
     .from(contacts)
     .where(
       and(
@@ -26,8 +28,14 @@ export const contactPage = (db: Queries, orgId: string, after: Place | undefined
         matching,
       ),
     )
-    .orderBy(contacts.searchText, contacts.id)
+    .orderBy(...inOrder)
     .limit(size);
+  return db
+    .select()
+    .from(contacts)
+    .where(sql`${contacts.id} = any(array${ids})`)
+    .orderBy(...inOrder);
+}
 
 /** In small pages, so that reading them all never holds up a call. */
 export async function* allContacts(db: Queries, orgId: string): AsyncGenerator<StoredContact> {

@@ -4,7 +4,7 @@ import type { Step } from '../call-flow/events';
 import type { Facts } from '../call-flow/facts';
 import type { Database } from '../database/database';
 import { loadRoutingSetup } from '../records/routing-setup';
-import { factsOf, loadPeople, type Person } from './people';
+import { factsOf, loadPeople, peopleByIds, type Person } from './people';
 import { shareRuns } from './share-runs';
 
 /** A member's row as a step wants it, and the copy that the step was based on. */
@@ -25,6 +25,7 @@ export function createFirmCache(db: Database, orgId: string) {
   /** Reservations on their way to the database. Other calls go round them instead of losing a race there. */
   const claims = new Map<string, string>();
   let isLoading = false;
+  const somePeople = peopleByIds(db, orgId);
 
   async function loadAll() {
     allOutdated = false;
@@ -37,7 +38,7 @@ export function createFirmCache(db: Database, orgId: string) {
   }
 
   async function loadSome(ids: string[]) {
-    for (const person of await loadPeople(db, orgId, ids)) people.set(person.row.id, person);
+    for (const person of await somePeople.execute({ ids })) people.set(person.row.id, person);
   }
 
   async function loadOutdated() {

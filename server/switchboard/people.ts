@@ -1,7 +1,7 @@
 import { licences, members, type LicenceRow, type MemberRow } from '@/drizzle/schema';
 import { backAt } from '@shared/availability/member-state';
 import type { Organisation } from '@shared/contracts/organisation';
-import { and, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { MemberFacts } from '../call-flow/facts';
 import type { Queries } from '../database/database';
 import { barOn } from '../phone/allowed-number';
@@ -23,15 +23,20 @@ export interface Person {
   known?: { minute: number; hasReturned: boolean; facts: MemberFacts };
 }
 
-/** A member who was removed during a call is kept until the call frees them. */
-export function loadPeople(db: Queries, orgId: string, ids?: string[]): Promise<Person[]> {
-  const wanted = ids ? inArray(members.id, ids) : or(isNull(members.removedAt), isNotNull(members.reservedCallId));
-  return db
+const selectPeople = (db: Queries, orgId: string, wanted: SQL | undefined) =>
+  db
     .select({ row: members, licence: licences, rowVersion: sql<string>`${members}.xmin::text` })
     .from(members)
     .leftJoin(licences, eq(licences.memberId, members.id))
     .where(and(eq(members.orgId, orgId), wanted));
-}
+
+/** A member who was removed during a call is kept until the call frees them. */
+export const loadPeople = (db: Queries, orgId: string): Promise<Person[]> =>
+  selectPeople(db, orgId, or(isNull(members.removedAt), isNotNull(members.reservedCallId)));
+
+/** Prepared, since every call of the organisation waits for it after a member's state has changed. */
+export const peopleByIds = (db: Queries, orgId: string) =>
+  selectPeople(db, orgId, sql`${members.id} = any(${sql.placeholder('ids')})`).prepare('people_by_ids');
 
 export function factsOf(person: Person, organisation: Organisation, now: number): MemberFacts {
   const { row, licence, known } = person;
