@@ -2,7 +2,6 @@ import { limits } from '@shared/limits';
 import { describe, expect, test } from 'vitest';
 import { arrive, talk } from './support/openings';
 import { idOf } from './support/set-ups';
-import { outsider } from './support/simulation';
 
 // The exact edges, and the faults, that a scenario in real time cannot hit.
 
@@ -29,6 +28,21 @@ describe('a claim', () => {
     simulation.pass(0.1);
     expect(ringing()).toEqual(['member 1']);
   });
+});
+
+test('a member is rung for 30 s, and the wait ends when voicemail begins', () => {
+  const { simulation, running, ringing, caller } = arrive({ number: { entry: ['member', 0] } });
+  simulation.pass(29.9);
+  expect(ringing()).toEqual(['member 0']);
+  simulation.pass(0.1);
+  expect(ringing()).toEqual([]);
+  for (const sound of ['unreachable', 'voicemail', 'tone']) {
+    expect(caller.heard.at(-1)).toBe(sound);
+    simulation.pass(1);
+    simulation.finishPlayback(caller);
+  }
+  expect(running.view().waitSec).toBe(31);
+  expect(running.effects.at(-1)).toMatchObject({ type: 'record_voicemail', maxSec: 180 });
 });
 
 test('a member has 6 s from the end of the prompt, also past the ring timeout', () => {
