@@ -50,6 +50,7 @@ module.exports = defineConfig([
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      'import/namespace': 'off',
     },
   },
   {
