@@ -11,6 +11,7 @@ import { useTexts } from '@/hooks/use-texts';
 import { menuTexts } from '@/locales/menus';
 import { targetTexts } from '@/locales/targets';
 import type { Digit, MenuOption } from '@shared/contracts/menus';
+import type { TargetType } from '@shared/contracts/targets';
 import { inSpokenOrder } from '@shared/routing/greeting';
 import { actionLooks, useKeyLooks } from './use-key-looks';
 
@@ -34,13 +35,16 @@ export function MenuKeypad({ value: options, onChange, error, isFaulty, menuId }
   // A target that is made in place arrives long after its sheet has closed.
   const latest = useRef(options);
   useEffect(() => void (latest.current = options), [options]);
-  const assign = (key: Digit, ...given: MenuOption[]) =>
-    onChange(inSpokenOrder([...latest.current.filter((option) => option.digit !== key), ...given]));
 
-  const closeAnd = (action: () => unknown) => () => {
+  function assign(key: Digit, ...given: MenuOption[]) {
     setDigit(null);
-    action();
-  };
+    onChange(inSpokenOrder([...latest.current.filter((option) => option.digit !== key), ...given]));
+  }
+
+  function edit(type: TargetType, id: string) {
+    setDigit(null);
+    navigate.open(editorPages[type], { id });
+  }
 
   function keyState(key: Digit) {
     const option = optionAt(key);
@@ -79,15 +83,15 @@ export function MenuKeypad({ value: options, onChange, error, isFaulty, menuId }
                   icon={actionLooks[targetType].icon}
                   label={t(targetType)}
                   selected={chosen?.targetType === targetType}
-                  onPress={closeAnd(() => assign(digit, { digit, targetType, targetId: null }))}
+                  onPress={() => assign(digit, { digit, targetType, targetId: null })}
                 />
               ))}
-              {chosen && <Chip icon="block" label={t('unused')} onPress={closeAnd(() => assign(digit))} />}
+              {chosen && <Chip icon="block" label={t('unused')} onPress={() => assign(digit)} />}
               {chosen && chosen.targetId !== null && (
                 <Chip
                   icon="edit"
                   label={target('edit', { name: lookOf(chosen).name })}
-                  onPress={closeAnd(() => navigate.open(editorPages[chosen.targetType], { id: chosen.targetId }))}
+                  onPress={() => edit(chosen.targetType, chosen.targetId)}
                 />
               )}
             </ChipRow>
