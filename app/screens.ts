@@ -1,4 +1,4 @@
-import { lazy, type ComponentType } from 'react';
+import { createElement, lazy, useState, type ComponentType } from 'react';
 import { IncomingSheet } from '@/components/call/incoming-sheet';
 import { CallSync } from '@/components/calls/call-sync';
 import { OwnCallBar } from '@/components/calls/own-call-bar';
@@ -15,9 +15,21 @@ import { HomeScreen } from './tabs/home-screen';
 import { SettingsScreen } from './tabs/settings-screen';
 import { TeamScreen } from './tabs/team-screen';
 
+type LaterScreens = typeof import('./later-screens');
+let loaded: LaterScreens | undefined;
+
 /** A screen that daily work does not need is loaded when the first of its kind is opened. */
-const later = (name: keyof typeof import('./later-screens')) =>
-  lazy<ComponentType>(async () => ({ default: (await import('./later-screens'))[name] }));
+function later(name: keyof LaterScreens) {
+  const fetched = lazy<ComponentType>(async () => {
+    loaded = await import('./later-screens');
+    return { default: loaded[name] };
+  });
+  return function LaterScreen() {
+    // `lazy` would flash its spinner once for each screen, even when the code is already here.
+    const [screen] = useState<ComponentType>(() => loaded?.[name] ?? fetched);
+    return createElement(screen);
+  };
+}
 
 export const screens: Partial<Record<RouteName, ComponentType>> = {
   // Everyone
