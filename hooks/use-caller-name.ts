@@ -12,8 +12,16 @@ export function useCallerName() {
   const deviceContacts = useDeviceContacts();
   return (call: CallRecord) => {
     const e164 = outsideNumberOf(call);
-    const number = e164 && f.phone(e164);
+    // Formatting a number is slow, and a row with a name does not show it.
+    const number = () => e164 && f.phone(e164);
     const name = call.callerName ?? deviceContacts?.byNumber.get(e164 ?? '')?.name;
-    return { name: name ?? number ?? t('withheld'), number, e164, known: Boolean(name) };
+    return {
+      name: name ?? number() ?? t('withheld'),
+      get number() {
+        return number();
+      },
+      e164,
+      known: Boolean(name),
+    };
   };
 }
