@@ -30,7 +30,12 @@ export function GreetingFields({ form, greeting }: { form: Form<MenuDraft>; gree
 
   /** Whoever changes the greeting has the present keys before them. */
   const revise = (change: Partial<GreetingDraft>) =>
-    form.set('greeting', { ...draft, keys: keysOf(form.values.options), ...change });
+    form.set('greeting', {
+      ...draft,
+      keys: keysOf(form.values.options),
+      basedOn: greeting.isEdited ? draft.basedOn : message?.version,
+      ...change,
+    });
   const choose = (messageId: string | null) => revise({ messageId, text: null, language: null });
   const write = (next: Language) => revise({ language: next, text: draft.messageId && writtenIn(next) });
 

@@ -11,6 +11,8 @@ export interface GreetingDraft {
   language: Language | null;
   /** The keys that it was made for. */
   keys: string;
+  /** The message's version when its text was first edited here. */
+  basedOn?: number;
 }
 
 export interface MenuDraft extends Omit<VoiceMenu, 'id' | 'orgId' | 'version' | 'greetingMessageId' | 'greetingKeys'> {

@@ -17,7 +17,7 @@ import { useGreeting } from './use-greeting';
 /** A menu and the new words of its greeting, if any. Without a message to put them in, they get one of their own. */
 const menuWithWords = menuEndpoints.create.body
   .partial({ greetingMessageId: true })
-  .extend({ greeting: messageEndpoints.speak.body.optional() });
+  .extend({ greeting: messageEndpoints.speak.body.optional(), basedOn: z.int().optional() });
 
 const needsKey = because({ en: menuTexts.en('needsKey'), fi: menuTexts.fi('needsKey'), sv: menuTexts.sv('needsKey') }, [
   'options',
@@ -45,12 +45,17 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
       const { text, language, keys, isEdited, isShared } = greetingOf(draft);
       const greeting = text !== null && isEdited ? { text, language } : undefined;
       const greetingMessageId = greeting && isShared ? undefined : (draft.greeting.messageId ?? undefined);
-      return { ...draft, greeting, greetingMessageId, greetingKeys: keys };
+      return { ...draft, greeting, greetingMessageId, greetingKeys: keys, basedOn: draft.greeting.basedOn };
     })
     .pipe(menuWithWords);
 
   /** In such an order that a refusal of either the words or the menu leaves both as callers know them. */
-  async function submit({ greeting, greetingMessageId, ...menu }: z.output<typeof menuWithWords>) {
+  async function submit({
+    greeting,
+    greetingMessageId,
+    basedOn,
+    ...menu
+  }: z.output<typeof menuWithWords> & { version?: number }) {
     if (!greetingMessageId) {
       const name = t('greetingName', { name: menu.name.slice(0, longestStem) });
       const { id } = await createMessage({ name, ...greeting, takesVoicemail: false });
@@ -60,6 +65,8 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
       });
     }
     if (!greeting) return saveMenu({ ...menu, greetingMessageId });
+    // New words leave the menu's own version as it was, so an empty save asks whether someone else has changed them.
+    if (menu.version) await api.call(messageEndpoints.update, { id: greetingMessageId, body: { version: basedOn } });
     const { audioToken } = await api.call(messageEndpoints.speak, { body: greeting });
     const saved = await saveMenu({ ...menu, greetingMessageId });
     await api.call(messageEndpoints.update, { id: greetingMessageId, body: { ...greeting, audioToken } });

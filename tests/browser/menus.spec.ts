@@ -124,3 +124,18 @@ test('a cycle is named before anything is sent, and a shared greeting is not rew
     (await firm.admin.get(`/messages/${(await firm.admin.get(`/menus/${id}`)).greetingMessageId}`)).text;
   expect([await textOf(main), await textOf(sales)]).toEqual(['This is Main.', 'To go back, press 9.']);
 });
+
+test('new words for a greeting do not replace a colleague’s unasked', async ({ server, openAs }) => {
+  const { admin, group } = await createReception(server);
+  const { id, greetingMessageId } = await addMenu(admin, 'Main', { 1: ['group', group] });
+  const savedText = async () => (await admin.get(`/messages/${greetingMessageId}`)).text;
+  const page = await openAs(admin, { path: `admin/menus/${id}` });
+  await expect(greeting(page)).toHaveValue('This is Main.');
+  await greeting(page).fill('Mine.');
+  await admin.patch(`/messages/${greetingMessageId}`, { text: 'Theirs.' });
+  await button(page, 'Save').click();
+  await expect(page.getByText('Someone else saved this first')).toBeVisible();
+  expect(await savedText()).toBe('Theirs.');
+  await button(page, 'Save mine').click();
+  await expect.poll(savedText).toBe('Mine.');
+});
