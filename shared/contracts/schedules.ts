@@ -73,12 +73,14 @@ const orAbsent = (time: typeof timeOfDay) =>
     .optional();
 
 /** Several for the same dates give them several spans. Where they overlap otherwise, the narrowest decides. */
-const scheduleException = exceptionDates
+const exceptionAsSent = exceptionDates
   .safeExtend({ closed: z.boolean().default(false), open: orAbsent(openingTime), close: orAbsent(timeOfDay) })
   .refine(({ closed, open }) => closed || open, because(required, ['open']))
   .refine(({ closed, close }) => closed || close, because(required, ['close']))
   .refine((exception) => exception.closed || hasLength(exception), withoutLength);
-export type ScheduleException = z.infer<typeof scheduleException>;
+export type ScheduleException = z.infer<typeof exceptionAsSent>;
+/** The app edits and sends exceptions in their stored form. Only outside clients leave parts out. */
+const scheduleException = exceptionAsSent as z.ZodType<ScheduleException, ScheduleException>;
 
 const fields = { name, weekly: weeklyHours, exceptions: z.array(scheduleException).max(limits.scheduleExceptions) };
 
