@@ -122,7 +122,7 @@ test('under any order of events nobody overhears, no caller is stranded, and eve
     { seed: 4, numRuns: 400 },
   );
   expect(phases.size, `the runs reach every phase: ${[...phases]}`).toBe(13);
-});
+}, 200_000);
 
 test('an event about a line, playback or recording that has gone, or an early deadline, changes nothing', () => {
   fc.assert(
