@@ -2,7 +2,7 @@ import type { MemberParty, PhaseNamed } from '../call';
 import type { Actor } from '../events';
 import { handOver, returnToAgent } from '../phases/consulting';
 import { transferBlind } from '../phases/ringing';
-import { enterTalking } from '../phases/talking';
+import { enterTalking } from '../phases/enter-talking';
 import { refusals } from '../refusals';
 import { partyOf } from '../seats';
 import { noteTransfer } from '../transfer-entry';

@@ -3,7 +3,7 @@ import { playMessage, playPrompt } from '../playback';
 import { route } from '../route';
 import type { Turn } from '../turn';
 import type { PhaseRules, Seat } from './phase-rules';
-import { enterTalking } from './talking';
+import { enterTalking } from './enter-talking';
 
 /** Tells the outside party that the call is recorded. */
 export function enterAnnouncement(turn: Turn, caller: Party, next: PhaseNamed<'announcement'>['next']) {

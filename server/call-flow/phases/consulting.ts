@@ -3,7 +3,7 @@ import { noteHandover, noteTransfer } from '../transfer-entry';
 import { tell, type Turn } from '../turn';
 import { enterCallerLeft } from './caller-left';
 import type { PhaseRules } from './phase-rules';
-import { enterTalking } from './talking';
+import { enterTalking } from './enter-talking';
 
 export function handOver(turn: Turn, { caller, agent, target, transfer }: PhaseNamed<'consulting'>, by: Party) {
   noteHandover(turn, transfer, target.member, (by === target ? target : agent).member);

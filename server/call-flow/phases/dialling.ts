@@ -8,7 +8,7 @@ import { newId, note, tell, type Turn } from '../turn';
 import { enterAnnouncement } from './announcement';
 import { endCall } from './ended';
 import type { PhaseRules } from './phase-rules';
-import { enterTalking } from './talking';
+import { enterTalking } from './enter-talking';
 
 /** The agent waits while the outside party is rung. */
 export function enterDialling(turn: Turn, agent: MemberParty) {

@@ -5,7 +5,7 @@ import { tell } from '../turn';
 import { endCall, enderOf } from './ended';
 import type { PhaseRules } from './phase-rules';
 import { transferBlind } from './ringing';
-import { enterTalking } from './talking';
+import { enterTalking } from './enter-talking';
 
 const notices: Partial<Record<RingOutcome, CallNotice['kind']>> = {
   declined: 'transfer_declined',

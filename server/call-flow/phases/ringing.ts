@@ -10,7 +10,7 @@ import { noteHandover, noteTransfer } from '../transfer-entry';
 import { named, note, type Turn } from '../turn';
 import { failDialling } from './dialling';
 import type { PhaseRules } from './phase-rules';
-import { enterTalking } from './talking';
+import { enterTalking } from './enter-talking';
 import { enterUnreachable } from './unreachable';
 
 /** The caller waits alone while members are rung. */
