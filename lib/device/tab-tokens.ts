@@ -6,17 +6,18 @@ const tabKey = 'luuri.tab';
 const handOverMs = 2000;
 
 /** Takes a lock for as long as the page lives. False when another tab has it. */
-const hold = (name: string) =>
+const hold = (name: string, options: LockOptions = { ifAvailable: true }) =>
   new Promise<boolean>((resolve) => {
     navigator.locks
-      .request(name, { signal: AbortSignal.timeout(handOverMs) }, () => new Promise(() => resolve(true)))
+      .request(name, options, (lock) => (lock ? new Promise(() => resolve(true)) : resolve(false)))
       .catch((error: Error) => resolve(error.name === 'SecurityError'));
   });
 
 /** "Duplicate tab" copies session storage, and two tabs with one refresh token would end each other's sign-in. */
 async function dropCopiedSignIn() {
   const name = sessionStorage.getItem(tabKey);
-  if (name && (await hold(name))) return;
+  // First without the time limit, which a slow device could spend on starting while the lock is free.
+  if (name && ((await hold(name)) || (await hold(name, { signal: AbortSignal.timeout(handOverMs) })))) return;
   if (name) sessionStorage.removeItem(signInKey);
   const ownName = `${tabKey} ${crypto.randomUUID()}`;
   sessionStorage.setItem(tabKey, ownName);
