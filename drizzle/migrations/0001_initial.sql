@@ -54,6 +54,7 @@ CREATE TABLE "calls" (
 	"outside_e164" text,
 	"number_id" uuid,
 	"caller_name" text,
+	"called_name" text,
 	"from_member_id" uuid,
 	"status" "call_status" NOT NULL,
 	"miss_reason" "miss_reason",

@@ -48,6 +48,7 @@ export const calls = pgTable(
     outsideE164: text('outside_e164'),
     numberId: uuid(),
     callerName: text(),
+    calledName: text(),
     fromMemberId: uuid(),
     status: callStatus().notNull(),
     missReason: missReason(),
