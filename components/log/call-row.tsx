@@ -32,7 +32,8 @@ export const CallRow = memo(function CallRow({ call, height, selected, onOpen }:
   const answered = status === 'answered';
   const time = f.time(call.startedAt);
   const why = call.direction === 'inbound' && call.missReason && t(call.missReason);
-  const detail = [why || call.handlerName, call.groupName].filter(Boolean).join(' · ') || t(call.direction);
+  const detail =
+    [why || call.calledName || call.handlerName, call.groupName].filter(Boolean).join(' · ') || t(call.direction);
   const marks = [call.hasRecording && t('recorded'), call.hasVoicemail && t('messageLeft'), call.note && t('note')];
   const spoken = [name, t(call.direction), t(status), detail, time, answered && f.duration(call.talkSec), ...marks];
 

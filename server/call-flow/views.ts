@@ -19,6 +19,7 @@ export function recordOf(call: Call, now: number): Omit<CallRecord, 'hasRecordin
   const handler = whereabouts(phase) ? null : call.handler;
   return {
     ...{ id, orgId, providerCallId, direction, fromE164, toE164, numberId, callerName, fromMemberId },
+    calledName: call.calledName,
     status: rulesOf(phase).status(phase, call),
     missReason: hasEnded(call) && call.answeredAt === null ? (call.missReason ?? 'nobody_answered') : null,
     handlerMemberId: handler?.id ?? null,
@@ -62,7 +63,6 @@ export function liveCallOf(call: Call, now: number): LiveCall {
     hasVoicemail: false,
     note: null,
     revision: call.revision,
-    calledName: call.calledName,
     at: whereabouts(phase),
     menuChoice: call.menuChoice,
     rings: ringsOf(call).map((ring) => ({

@@ -15,6 +15,7 @@ const fixedFields = [
   'outsideE164',
   'numberId',
   'callerName',
+  'calledName',
   'fromMemberId',
   'startedAt',
 ] as const;

@@ -48,6 +48,8 @@ export const callRecord = z.object({
   numberId: id.nullable(),
   /** The outside party by the shared contacts, in either direction. Internal: the member who called. */
   callerName: z.string().nullable(),
+  /** The colleague whom an internal call was placed to. */
+  calledName: z.string().nullable(),
   /** Who placed an outbound or internal call. */
   fromMemberId: id.nullable(),
   status: z.enum(callStatuses),

@@ -44,8 +44,6 @@ export type CallNotice = z.infer<typeof callNotice>;
 export const liveCall = callRecord.extend({
   /** Grows with every step, so that a device can tell which of two copies is newer. */
   revision: z.int(),
-  /** The colleague whom an internal call was placed to. */
-  calledName: z.string().nullable(),
   /** The menu, group, member or message that a waiting caller is at. */
   at: namedTarget.nullable(),
   /** The last key that led somewhere. */
