@@ -1,5 +1,5 @@
 import { useAuditWords } from '@/components/admin/use-audit-words';
-import { morePages } from '@/components/log/more-pages';
+import { morePages } from '@/components/ui/more-pages';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { QueryView } from '@/components/ui/query-view';

@@ -3,7 +3,7 @@ import { ShareFromDevice } from '@/components/contacts/share-from-device';
 import { LoadedEditor } from '@/components/routing/editor-page';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
-import { morePages } from '@/components/log/more-pages';
+import { morePages } from '@/components/ui/more-pages';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';

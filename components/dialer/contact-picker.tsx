@@ -1,6 +1,6 @@
 import { ContactSheet } from '@/components/contacts/contact-sheet';
 import { MemberRow } from '@/components/presence/member-row';
-import { morePages } from '@/components/log/more-pages';
+import { morePages } from '@/components/ui/more-pages';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';

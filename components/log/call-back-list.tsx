@@ -17,7 +17,7 @@ import { callBackTexts, logTexts } from '@/locales/log';
 import type { CallBack } from '@shared/contracts/call-backs';
 import { CallBackActions } from './call-back-actions';
 import { lookOf } from './call-look';
-import { morePages } from './more-pages';
+import { morePages } from '@/components/ui/more-pages';
 
 type OnOpen = (callId: string) => unknown;
 

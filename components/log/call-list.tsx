@@ -10,7 +10,7 @@ import { layOutDays, type LogLine } from '@/lib/log/day-groups';
 import { logTexts } from '@/locales/log';
 import type { CallRecord } from '@shared/contracts/call-records';
 import { CallRow } from './call-row';
-import { morePages, type ScrollEvent } from './more-pages';
+import { morePages, type ScrollEvent } from '@/components/ui/more-pages';
 
 interface Props {
   calls: CallRecord[];
