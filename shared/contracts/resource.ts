@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, type Access } from './endpoint';
 import { listOf, version } from './fields';
 
-/** A PATCH body: any of the fields, and optionally the version that the change is based on. */
+/** A PATCH body holds some of the fields, and optionally the version that the change is based on. */
 export const changesTo = <Shape extends z.ZodRawShape>(fields: Shape) => z.object({ ...fields, version }).partial();
 
 interface Resource<Path, Readers, Item, Create, Update> {

@@ -13,10 +13,7 @@ async function giveKey(page, digit, choice) {
   await button(page.getByRole('dialog', { name: `Key ${digit}` }), choice).click();
 }
 
-test('acceptance 5: in a menu built in the app, a third wrong key leads to the invalid target', async ({
-  server,
-  openAs,
-}) => {
+test('in a menu built in the app, a third wrong key leads to the invalid target', async ({ server, openAs }) => {
   const { admin, c, number, ring, act, pass, phoneOf, hangUp } = await createReception(server);
   const page = await openAs(admin, { path: 'admin/menus' });
   await button(page, 'New voice menu').click();

@@ -6,11 +6,7 @@ import { choose, expectAccessible } from './support/page-helpers';
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const type = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
-test('acceptance 2: an empty organisation gets a number with a new group of two, and it rings', async ({
-  server,
-  firm,
-  openAs,
-}) => {
+test('an empty organisation gets a number with a new group of two, and it rings', async ({ server, firm, openAs }) => {
   const [aino, benjamin, cecilia] = firm.agents;
   const e164 = firm.nextNumber();
   const page = await openAs(firm.admin, { path: 'admin/numbers' });
@@ -42,7 +38,7 @@ test('acceptance 2: an empty organisation gets a number with a new group of two,
   server.network.hangUp(caller);
 });
 
-test('acceptance 4: on Saturday a weekday number plays its closed message, and the log says voicemail', async ({
+test('on Saturday a weekday number plays its closed message, and the log says voicemail', async ({
   server,
   openAs,
 }) => {

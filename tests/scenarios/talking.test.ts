@@ -140,6 +140,7 @@ scenario('either colleague controls an internal call', async (world) => {
   await office.hangUpAndExpectNothingLeft(lineA);
   await call.expectLogged({
     direction: 'internal',
+    calledName: b.name,
     status: 'completed',
     hasRecording: false,
     memberIds: [a.id, b.id, c.id],
