@@ -12,13 +12,11 @@ export const auditRoutes = ({ db }: Services) => [
       .where(and(eq(auditEntries.orgId, actor.orgId), cursor ? lt(auditEntries.id, Number(cursor)) : undefined))
       .orderBy(desc(auditEntries.id))
       .limit(limit + 1);
-    const items = rows
-      .slice(0, limit)
-      .map(({ id, at, orgId: _orgId, actorId: _actorId, ...entry }) => ({
-        ...entry,
-        id: `${id}`,
-        at: at.toISOString(),
-      }));
+    const items = rows.slice(0, limit).map(({ id, at, orgId: _orgId, actorId: _actorId, ...entry }) => ({
+      ...entry,
+      id: `${id}`,
+      at: at.toISOString(),
+    }));
     return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
   }),
 ];
