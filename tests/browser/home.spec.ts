@@ -50,8 +50,9 @@ test('a state chosen offline shows the banner, survives a restart and reaches ot
   await stateButton(page, 'Off duty').click();
   await expect(page.getByText('Waiting to be sent')).toBeVisible();
   // The queued choice is dated to within a request's travel time, so the newer one has to be clearly newer.
-  await page.clock.install({ time: Date.now() + 60_000 });
+  server.clock.advance(60_000);
   await a.put('/members/me/state', { state: 'busy' });
+  server.clock.advance(-60_000);
   await network.restore();
   await expect(page.getByText('Your change to Off duty was not saved')).toBeVisible();
   await expect(stateButton(page, 'Busy')).toBeChecked();
