@@ -2,6 +2,7 @@ import { build } from 'esbuild';
 import { Router } from 'express';
 import { basename, extname, resolve } from 'node:path';
 import { callSampleRate, encodeWav } from '../../server/audio/wav';
+import { tones } from '../../components/ui/tones';
 import { palettes } from '../../theme.config';
 import { toneVoice } from '../phone-network/voices';
 
@@ -22,9 +23,9 @@ function themeCss(): string {
     `:root { ${variables(palettes.light)} }`,
     `@media (prefers-color-scheme: dark) { :root { ${variables(palettes.dark)} } }`,
     `.call-colours { ${variables(palettes.call)} }`,
-    ...['primary', 'success', 'warning', 'danger', 'muted'].map(
-      (tone) =>
-        `.${tone} { --tone: var(--${tone}); --tone-text: var(--${tone}-text); --tone-solid: var(--${tone}-solid); }`,
+    ...Object.entries(tones).map(
+      ([tone, { onSolid }]) =>
+        `.${tone} { --tone: var(--${tone}); --tone-text: var(--${tone}-text); --tone-solid: var(--${tone}-solid); --tone-ink: var(--${onSolid}); }`,
     ),
   ].join('\n');
 }

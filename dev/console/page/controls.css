@@ -74,7 +74,7 @@ select.quiet {
   padding: 0 14px;
   border-radius: 10px;
   background: var(--tone-solid, var(--muted-solid));
-  color: var(--on-solid);
+  color: var(--tone-ink, var(--on-solid));
   font-weight: 600;
   text-decoration: none;
   white-space: nowrap;
@@ -181,7 +181,7 @@ summary {
 }
 [aria-current] .step-mark {
   background: var(--tone-solid);
-  color: var(--on-solid);
+  color: var(--tone-ink);
 }
 
 .form {
