@@ -1,8 +1,8 @@
-import { readContactFile } from '@/server/contacts/import/read-file';
+import { contactsIn, readEntries } from '@/server/contacts/import/read-file';
 import { expect, test } from 'vitest';
 
 async function read(text, country = 'FI') {
-  const { contacts, remarks } = await readContactFile(Buffer.from(text), country);
+  const { contacts, remarks } = await contactsIn(await readEntries(Buffer.from(text)), country);
   return [...contacts.flatMap(({ name, numbers }) => [name, ...numbers]), ...remarks.map(({ reason }) => reason.en)];
 }
 

@@ -2,8 +2,9 @@ import { limits } from '@shared/limits';
 import { searchText } from '@shared/search-text';
 import { randomUUID } from 'node:crypto';
 import type { StoredContact } from '../store';
+import type { FileEntry } from './entry';
 import { inTurns } from './in-turns';
-import type { FileContact, Remark } from './read-file';
+import { contactsIn, type FileContact, type Remark } from './read-file';
 import { reasons } from './reasons';
 
 /**
@@ -15,8 +16,8 @@ function identitiesOf({ name, company, numbers }: Omit<StoredContact, 'id'>) {
   return [...numbers, ...(company ? [searchText(company)] : [])].map((shared) => `${who}\n${shared}`);
 }
 
-/** What to save so that the stored contacts hold all that the file does. */
-export async function mergeContacts(stored: AsyncIterable<StoredContact>, fromFile: FileContact[]) {
+/** Works out what to save so that the stored contacts hold all that a file does. */
+export async function startMerge(stored: AsyncIterable<StoredContact>, country: string) {
   const known = new Map<string, StoredContact>();
   const remember = (contact: StoredContact) =>
     identitiesOf(contact).forEach((identity) => known.set(identity, contact));
@@ -25,7 +26,8 @@ export async function mergeContacts(stored: AsyncIterable<StoredContact>, fromFi
   const added = new Set<StoredContact>();
   const updated = new Set<StoredContact>();
   const remarks: Remark[] = [];
-  await inTurns(fromFile, ({ row, ...entry }) => {
+
+  function mergeOne({ row, ...entry }: FileContact, changed: Set<StoredContact>) {
     const matches = identitiesOf(entry).map((identity) => known.get(identity));
     const match = matches.find(Boolean);
     const newNumbers = entry.numbers.filter((_, index) => !matches[index]);
@@ -40,6 +42,17 @@ export async function mergeContacts(stored: AsyncIterable<StoredContact>, fromFi
     contact.company ??= entry.company;
     remember(contact);
     (match && !added.has(match) ? updated : added).add(contact);
-  });
-  return { added: [...added], updated: [...updated], remarks };
+    changed.add(contact);
+  }
+
+  /** Takes in the file's next entries, and gives the contacts that they changed. */
+  async function take(entries: FileEntry[]) {
+    const read = await contactsIn(entries, country);
+    const changed = new Set<StoredContact>();
+    remarks.push(...read.remarks);
+    await inTurns(read.contacts, (contact) => mergeOne(contact, changed));
+    return [...changed];
+  }
+
+  return { added, updated, remarks, take };
 }

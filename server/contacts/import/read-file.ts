@@ -62,15 +62,22 @@ function judge({ row, ...entry }: FileEntry, country: string): { contact?: FileC
   };
 }
 
-/** The contacts in a CSV or vCard file, and what was left out of them. */
-export async function readContactFile(bytes: Buffer, country: string) {
+/** The rows of a CSV file, or the cards of a vCard file. */
+export async function readEntries(bytes: Buffer): Promise<FileEntry[]> {
   const text = decode(bytes);
   if (!text.trim()) throw emptyFile();
+  const entries: FileEntry[] = [];
+  await inTurns(isVCard(text) ? vCardEntries(text) : csvEntries(text), (entry) => {
+    if (entries.push(entry) > limits.importContacts) throw tooManyContacts();
+  });
+  return entries;
+}
+
+/** The contacts that the entries hold, and what was left out of them. */
+export async function contactsIn(entries: FileEntry[], country: string) {
   const contacts: FileContact[] = [];
   const remarks: Remark[] = [];
-  let entries = 0;
-  await inTurns(isVCard(text) ? vCardEntries(text) : csvEntries(text), (entry) => {
-    if (++entries > limits.importContacts) throw tooManyContacts();
+  await inTurns(entries, (entry) => {
     const judged = judge(entry, country);
     if (judged.contact) contacts.push(judged.contact);
     remarks.push(...judged.remarks);

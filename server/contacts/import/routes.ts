@@ -2,9 +2,9 @@ import { contactImportEndpoints } from '@shared/contracts/contact-import';
 import { publish } from '../../events/topics';
 import { route } from '../../http/route';
 import type { Services } from '../../services';
-import { allContacts, changeContacts, saveContacts } from '../store';
-import { mergeContacts } from './merge';
-import { readContactFile } from './read-file';
+import { allContacts, changeContacts, saveContacts, type StoredContact } from '../store';
+import { startMerge } from './merge';
+import { readEntries } from './read-file';
 
 const batchSize = 500;
 const batchesPerProgress = 4;
@@ -13,7 +13,7 @@ const sampleSize = 20;
 export const contactImportRoutes = (services: Services) => [
   route(contactImportEndpoints.run, async ({ actor, body, query, language }) => {
     const { orgId, member, organisation } = actor;
-    const file = await readContactFile(body, organisation.country);
+    const entries = await readEntries(body);
 
     // It goes outside the import's transaction, which would hold it back until the end.
     function tellProgress(saved: number, total: number) {
@@ -24,17 +24,23 @@ export const contactImportRoutes = (services: Services) => [
     }
 
     return changeContacts(services, actor, async ({ tx, record }) => {
-      const { added, updated, remarks: mergeRemarks } = await mergeContacts(allContacts(tx, orgId), file.contacts);
+      const { added, updated, remarks, take } = await startMerge(allContacts(tx, orgId), organisation.country);
+      const save = (batch: StoredContact[]) => !query.preview && batch.length > 0 && saveContacts(tx, orgId, batch);
+
+      // PostgreSQL saves one batch while the next one's numbers are read.
+      let batch: StoredContact[] = [];
+      for (let done = 0; done < entries.length; done += batchSize) {
+        if (!query.preview && done % (batchSize * batchesPerProgress) === 0) tellProgress(done, entries.length);
+        [, batch] = await Promise.all([save(batch), take(entries.slice(done, done + batchSize))]);
+      }
+      await save(batch);
+
       const changed = [...added, ...updated];
       if (!query.preview && changed.length > 0) {
-        for (let saved = 0; saved < changed.length; saved += batchSize) {
-          if (saved % (batchSize * batchesPerProgress) === 0) tellProgress(saved, changed.length);
-          await saveContacts(tx, orgId, changed.slice(saved, saved + batchSize));
-        }
-        const changes = Object.entries({ added, updated }).map(([field, { length }]) => ({
+        const changes = Object.entries({ added, updated }).map(([field, { size }]) => ({
           field,
           from: null,
-          to: length,
+          to: size,
         }));
         await record(
           { action: 'imported', subjectId: null, subjectName: '', changes },
@@ -42,13 +48,15 @@ export const contactImportRoutes = (services: Services) => [
         );
       }
 
-      const remarks = [...file.remarks, ...mergeRemarks].sort((a, b) => a.row - b.row);
+      const skipped = remarks.filter((remark) => remark.skipped).length;
       return {
-        added: added.length,
-        updated: updated.length,
-        unchanged: file.contacts.length - changed.length - mergeRemarks.length,
-        skipped: remarks.filter((remark) => remark.skipped).length,
-        remarks: remarks.map((remark) => ({ ...remark, reason: remark.reason[language] })),
+        added: added.size,
+        updated: updated.size,
+        unchanged: entries.length - changed.length - skipped,
+        skipped,
+        remarks: remarks
+          .sort((a, b) => a.row - b.row)
+          .map((remark) => ({ ...remark, reason: remark.reason[language] })),
         sample: changed.slice(0, sampleSize).map(({ id: _id, ...contact }) => contact),
       };
     });
