@@ -10,7 +10,8 @@ vi.mock('expo-constants', () => ({ default: {} }));
 
 function callAt(time, fields = {}) {
   const at = `2026-05-04T${time}:00.000Z`;
-  const empty = 'numberId callerName fromMemberId handlerMemberId handlerName groupId groupName answeredAt note';
+  const empty =
+    'numberId callerName calledName fromMemberId handlerMemberId handlerName groupId groupName answeredAt note';
   return {
     ...Object.fromEntries(empty.split(' ').map((name) => [name, null])),
     ...{

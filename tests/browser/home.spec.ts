@@ -22,6 +22,7 @@ test('in an ordered group, only the Available member rings', async ({ server, op
 });
 
 test('a state chosen offline shows the banner, survives a restart and reaches other devices on reconnect', async ({
+  server,
   firm,
   openAs,
 }) => {
