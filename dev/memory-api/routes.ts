@@ -101,7 +101,14 @@ export function serveRecords(parts: Parts) {
   on(reportEndpoints.get, ({ query: period }) => {
     const zeros = (names: readonly string[]) => Object.fromEntries(names.map((name) => [name, 0]));
     const empty = { ...period, totals: zeros(reportEndpoints.get.reply.shape.totals.keyof().options) };
-    return { ...empty, previous: empty, byHour: [], byMember: [], byGroup: [], unanswered: zeros(unansweredReasons) };
+    return {
+      ...empty,
+      previous: { ...empty, until: null },
+      byHour: [],
+      byMember: [],
+      byGroup: [],
+      unanswered: zeros(unansweredReasons),
+    };
   });
   for (const resource of Object.keys(resources)) serveResource(resource as ResourceName, parts);
   return { putCall: serveCalls(parts) };

@@ -43,7 +43,8 @@ export function reportCsv(report: Report, organisationName: string, language: La
   const rows = [
     [label('title'), organisationName],
     ...heading('figure', 'period', 'previous'),
-    ...(['from', 'to'] as const).map((day) => [label(day), report[day], previous[day]]),
+    [label('from'), report.from, previous.from],
+    [label('to'), report.to, previous.until ? `${previous.to} ${previous.until}` : previous.to],
     ...(['calls', 'inbound', 'outbound', 'internal', ...outcomes, ...rates] as const).map((figure) => [
       label(figure),
       totals[figure],

@@ -1,20 +1,13 @@
 import { groups } from '@/drizzle/schema';
 import type { Period } from '@shared/contracts/period';
 import { unansweredReasons, type Report } from '@shared/contracts/reports';
-import { addDays, dayMs } from '@shared/schedule/wall-clock';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { findCalls } from '../log/find-calls';
 import type { Firm } from '../log/local-time';
 import { figuresOf, ratio, sumOf, totalsOf } from './figures';
+import { periodBefore } from './period-before';
 import { tallyCalls, tallyHours, tallyMembers, type Tally } from './tallies';
-
-function periodBefore({ from, to }: Period): Period {
-  const days = (Date.parse(to) - Date.parse(from)) / dayMs + 1;
-  return { from: addDays(from, -days), to: addDays(from, -1) };
-}
-
-const periodTotals = async (db: Queries, firm: Firm, period: Period) => totalsOf(await tallyCalls(db, firm, period));
 
 async function groupRows(db: Queries, firm: Firm, period: Period, inbound: Tally[]): Promise<Report['byGroup']> {
   const present = await db.select({ id: groups.id, name: groups.name }).from(groups).where(eq(groups.orgId, firm.id));
@@ -29,11 +22,11 @@ async function groupRows(db: Queries, firm: Firm, period: Period, inbound: Tally
   return rows.sort((a, b) => b.inbound - a.inbound || a.name.localeCompare(b.name));
 }
 
-export async function reportOf(db: Queries, firm: Firm, period: Period): Promise<Report> {
-  const before = periodBefore(period);
+export async function reportOf(db: Queries, firm: Firm, period: Period, now: number): Promise<Report> {
+  const { before, cutAt } = periodBefore(period, firm.timezone, now);
   const [tallies, previousTotals, hours, members] = await Promise.all([
     tallyCalls(db, firm, period, { inDetail: true }),
-    periodTotals(db, firm, before),
+    tallyCalls(db, firm, before, { cutAt }).then(totalsOf),
     tallyHours(db, firm, period),
     tallyMembers(db, firm, period),
   ]);

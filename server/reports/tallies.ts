@@ -1,6 +1,6 @@
 import { callParts, calls, members } from '@/drizzle/schema';
 import type { Period } from '@shared/contracts/period';
-import { and, count, desc, eq, sql, type Column } from 'drizzle-orm';
+import { and, count, desc, eq, lt, sql, type Column } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { during, localHour, loggedCalls, type Firm } from '../log/local-time';
 
@@ -8,7 +8,12 @@ import { during, localHour, loggedCalls, type Firm } from '../log/local-time';
 
 const total = (column: Column) => sql`sum(${column})`.mapWith(Number);
 
-export function tallyCalls(db: Queries, firm: Firm, period: Period, { inDetail = false } = {}) {
+export function tallyCalls(
+  db: Queries,
+  firm: Firm,
+  period: Period,
+  { inDetail, cutAt }: { inDetail?: boolean; cutAt?: Date },
+) {
   const kind = { direction: calls.direction, outcome: calls.outcome };
   const detail = { missReason: calls.missReason, groupId: calls.groupId };
   return db
@@ -20,7 +25,7 @@ export function tallyCalls(db: Queries, firm: Firm, period: Period, { inDetail =
       talkSec: total(calls.talkSec),
     })
     .from(calls)
-    .where(loggedCalls(firm, period))
+    .where(and(loggedCalls(firm, period), cutAt && lt(calls.startedAt, cutAt)))
     .groupBy(...Object.values(inDetail ? { ...kind, ...detail } : kind));
 }
 

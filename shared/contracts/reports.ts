@@ -24,8 +24,8 @@ const report = z.object({
   from: day,
   to: day,
   totals,
-  /** As many days, ending the day before `from`. */
-  previous: z.object({ from: day, to: day, totals }),
+  /** As many days before. If the period takes in today, they end at the matching day, at the time `until` (HH:MM). */
+  previous: z.object({ from: day, to: day, until: z.string().nullable(), totals }),
   /** Inbound calls by the hour of the day in which they started: always 24 entries. */
   byHour: z.array(z.object({ hour: z.int(), answered: z.int(), missed: z.int(), voicemail: z.int() })),
   /** Answered calls in any direction that the member took part in, and their own share of the talking. */

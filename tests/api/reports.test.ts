@@ -56,6 +56,27 @@ test('a member who was only consulted is counted as the Log lists them, with no 
   expect(await readLog(admin, rowFilters.member(c.id))).toHaveLength(1);
 });
 
+test('a period that is still going on is compared with as much of the one before', async () => {
+  const today = addDays(lately().to, 2);
+  const [yesterday, weekAgo] = [addDays(today, -1), addDays(today, -7)];
+  server.clock.set(`${today}T09:30+09:00`);
+  const firm = await createFirm(server, { agents: 0, timezone: 'Asia/Tokyo' });
+  const starts = [yesterday, weekAgo].flatMap((day) => [`${day}T09:29+09:00`, `${day}T09:40+09:00`]);
+  await logCalls(
+    server,
+    firm,
+    starts.map((startedAt) => ({ startedAt })),
+  );
+
+  const soFar = { until: expect.stringMatching(/^09:3\d$/), totals: { calls: 1 } };
+  for (const [from, to, previous] of [
+    [today, today, { to: yesterday, ...soFar }],
+    [addDays(today, -4), addDays(today, 2), { to: weekAgo, ...soFar }],
+    [addDays(today, -6), yesterday, { to: weekAgo, until: null, totals: { calls: 2 } }],
+  ])
+    expect((await reportOf(firm.admin, { from, to })).previous).toMatchObject(previous);
+});
+
 test.each([
   ['from=2026-05-05&to=2026-05-04', { to: 'The period ends before it starts.' }],
   ['from=2021-05-04&to=2026-05-04', { to: 'A report can cover at most 5 years.' }],
