@@ -7,7 +7,7 @@ export const healthEndpoints = {
   lines: endpoint({
     method: 'get',
     path: '/health/lines',
-    access: 'admin',
+    access: 'member',
     reply: z.object({ state: z.enum(['up', 'phone_system_down', 'trunk_down']) }),
   }),
   /** 503 when either is down, with an error's `code` and `message` beside them. */
