@@ -10,6 +10,9 @@ export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 const naming = { casing: 'snake_case' } as const;
 
+/** For a transaction whose readings must agree with each other. */
+export const oneSnapshot = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
+
 /** How long a database may stay silent before it counts as down. */
 export const databasePatienceMs = 5000;
 

@@ -1,6 +1,9 @@
+import { groups } from '@/drizzle/schema';
 import { groupEndpoints, type Group } from '@shared/contracts/groups';
 import { limits } from '@shared/limits';
 import { groupReferences } from '@shared/routing/references';
+import { rowVersions } from '../database/row-versions';
+import { keptList } from '../http/kept-list';
 import { route } from '../http/route';
 import { toRoutedGroup } from '../records/routing-setup';
 import type { Services } from '../services';
@@ -30,7 +33,11 @@ export function groupRoutes(services: Services) {
   });
 
   return [
-    route(groupEndpoints.list, async ({ actor }) => listByName(actor, (await records.list(actor)).map(toGroup))),
+    keptList(services, groupEndpoints.list, {
+      edition: (db, { id }) => rowVersions(db, id, groups),
+      read: async (db, organisation) =>
+        listByName(organisation, (await records.list(db, organisation.id)).map(toGroup)),
+    }),
     route(groupEndpoints.get, ({ actor, id }) => records.get(actor, id).then(toGroup)),
     route(groupEndpoints.create, ({ actor, body: { memberIds, ...fields } }) =>
       records

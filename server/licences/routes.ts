@@ -1,6 +1,9 @@
 import { licences, members } from '@/drizzle/schema';
 import { licenceEndpoints } from '@shared/contracts/licences';
+import { localDate } from '@shared/schedule/wall-clock';
 import { and, eq, isNull } from 'drizzle-orm';
+import { rowVersions } from '../database/row-versions';
+import { keptList } from '../http/kept-list';
 import { found } from '../http/refusals';
 import { route } from '../http/route';
 import { toLicence } from '../records/licence';
@@ -10,14 +13,16 @@ import { assertLicensedAdminRemains, handOver } from './assignment';
 import { licenceTaken } from './refusals';
 
 export const licenceRoutes = (services: Services) => [
-  route(licenceEndpoints.list, async ({ actor: { orgId, organisation } }) => {
-    const rows = await services.db
-      .select()
-      .from(licences)
-      .where(eq(licences.orgId, orgId))
-      .orderBy(licences.validUntil, licences.id);
-    const now = services.clock.now();
-    return { items: rows.map((row) => toLicence(row, organisation.timezone, now)), nextCursor: null };
+  keptList(services, licenceEndpoints.list, {
+    edition: async (db, { id, timezone }, now) => [await rowVersions(db, id, licences), localDate(now, timezone)],
+    async read(db, { id, timezone }, now) {
+      const rows = await db
+        .select()
+        .from(licences)
+        .where(eq(licences.orgId, id))
+        .orderBy(licences.validUntil, licences.id);
+      return { items: rows.map((row) => toLicence(row, timezone, now)), nextCursor: null };
+    },
   }),
 
   route(licenceEndpoints.assign, ({ actor, id, body: { memberId } }) =>

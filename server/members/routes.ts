@@ -3,14 +3,15 @@ import { memberEndpoints } from '@shared/contracts/members';
 import { limits } from '@shared/limits';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { keptList } from '../http/kept-list';
 import { perHour } from '../http/rate-limit';
 import { found } from '../http/refusals';
 import { route, type Actor } from '../http/route';
 import type { Services } from '../services';
 import { changeSetup } from '../setup/change-setup';
-import { listByName } from '../setup/setup-records';
 import { addMember, editMember, readMembers, removeMember } from './changes';
 import { invitationMail } from './invitation-mail';
+import { memberList } from './list';
 
 /** A phone gets the pushes of whoever signed in on it last. */
 async function setDeviceToken(tx: Queries, { signIn }: Actor, deviceToken: string | null) {
@@ -32,9 +33,7 @@ export function memberRoutes(services: Services) {
   }
 
   return [
-    route(memberEndpoints.list, async ({ actor }) =>
-      listByName(actor, await readMembers(db, actor.organisation, clock.now())),
-    ),
+    keptList(services, memberEndpoints.list, memberList),
     route(memberEndpoints.get, async ({ actor, id }) =>
       found((await readMembers(db, actor.organisation, clock.now(), id))[0]),
     ),

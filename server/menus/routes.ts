@@ -3,6 +3,8 @@ import { menuEndpoints } from '@shared/contracts/menus';
 import { findMenuCycle } from '@shared/routing/menu-cycle';
 import { menuReferences } from '@shared/routing/references';
 import { eq } from 'drizzle-orm';
+import { rowVersions } from '../database/row-versions';
+import { keptList } from '../http/kept-list';
 import { invalidField } from '../http/refusals';
 import { route } from '../http/route';
 import type { Services } from '../services';
@@ -24,7 +26,10 @@ export function menuRoutes(services: Services) {
   });
 
   return [
-    route(menuEndpoints.list, async ({ actor }) => listByName(actor, await records.list(actor))),
+    keptList(services, menuEndpoints.list, {
+      edition: (db, { id }) => rowVersions(db, id, menus),
+      read: async (db, organisation) => listByName(organisation, await records.list(db, organisation.id)),
+    }),
     route(menuEndpoints.get, ({ actor, id }) => records.get(actor, id)),
     route(menuEndpoints.create, ({ actor, body }) =>
       records.create(actor, {
@@ -38,7 +43,7 @@ export function menuRoutes(services: Services) {
     route(menuEndpoints.update, ({ actor, id, body }) => records.update(actor, id, () => withWholeTargets(body))),
     route(menuEndpoints.remove, ({ actor, id }) => records.remove(actor, id)),
     route(menuEndpoints.usage, async ({ actor }) => {
-      const menuIds = (await records.list(actor)).map(({ id }) => id);
+      const menuIds = (await records.list(services.db, actor.orgId)).map(({ id }) => id);
       return { items: await menuUsage(services.db, actor.orgId, menuIds, services.clock.now()), nextCursor: null };
     }),
   ];

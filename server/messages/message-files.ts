@@ -33,6 +33,10 @@ export async function saveMessageFile(services: Services, orgId: string, wav: Bu
   return file;
 }
 
+/** When a file was last added to the organisation's messages, or went missing from them. */
+export const filesChangedAt = async ({ audio }: Services, orgId: string) =>
+  (await stat(audio.files.path(`${orgId}/${folder}`)).catch(unlessMissing))?.mtimeMs;
+
 async function removeUnusedMessageFiles({ db, audio, clock }: Services): Promise<void> {
   for (const { orgId } of await db.select({ orgId: organisations.id }).from(organisations)) {
     const names = await readdir(audio.files.path(`${orgId}/${folder}`)).catch(unlessMissing);

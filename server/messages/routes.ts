@@ -1,12 +1,20 @@
+import { messages } from '@/drizzle/schema';
 import { messageEndpoints, type VoiceMessage } from '@shared/contracts/messages';
 import { limits } from '@shared/limits';
+import { minuteMs } from '@shared/schedule/wall-clock';
 import type { MessageSource } from '../audio/prepare-message';
+import { rowVersions } from '../database/row-versions';
+import { keptList } from '../http/kept-list';
 import { perMinute } from '../http/rate-limit';
 import { route, type Actor } from '../http/route';
+import { noteNewGreeting } from '../menus/greetings';
 import type { Services } from '../services';
 import { listByName, setupRecords, type SetupRow } from '../setup/setup-records';
 import { messageAudio } from './message-audio';
-import { keepAWhile } from './message-files';
+import { filesChangedAt, keepAWhile } from './message-files';
+
+/** A small part of the time that a link to a message's audio lasts. */
+const linksRenewedMs = 5 * minuteMs;
 
 export function messageRoutes(services: Services) {
   const { audio } = services;
@@ -29,9 +37,12 @@ export function messageRoutes(services: Services) {
   return [
     route(messageEndpoints.speak, ({ actor, body }) => previewFor(actor, body)),
     route(messageEndpoints.upload, ({ actor, body }) => previewFor(actor, { bytes: body })),
-    route(messageEndpoints.list, async ({ actor }) =>
-      listByName(actor, await Promise.all((await records.list(actor)).map(toMessage))),
-    ),
+    keptList(services, messageEndpoints.list, {
+      edition: (db, { id }, now) =>
+        Promise.all([rowVersions(db, id, messages), filesChangedAt(services, id), Math.floor(now / linksRenewedMs)]),
+      read: async (db, organisation) =>
+        listByName(organisation, await Promise.all((await records.list(db, organisation.id)).map(toMessage))),
+    }),
     route(messageEndpoints.get, ({ actor, id }) => records.get(actor, id).then(toMessage)),
     route(messageEndpoints.create, async ({ actor, body: { name, takesVoicemail, ...wanted } }) => {
       const { language = actor.organisation.language } = wanted;
@@ -46,7 +57,12 @@ export function messageRoutes(services: Services) {
       const content = await changedContent(before, body);
       if (content) await keepAWhile(services, before.audioFile);
       const edit = content ? { version: before.version, ...fields, ...content } : fields;
-      return toMessage(await records.update(actor, id, () => edit));
+      const isSaidAnew = content && (content.source === 'recording' || content.text !== before.text);
+      const saved = await records.update(actor, id, async (_stored, change) => {
+        if (isSaidAnew) await noteNewGreeting(change, id);
+        return edit;
+      });
+      return toMessage(saved);
     }),
     route(messageEndpoints.remove, ({ actor, id }) =>
       records.remove(actor, id, ({ audioFile }) => keepAWhile(services, audioFile)),

@@ -48,7 +48,9 @@ export function numberRoutes(services: Services) {
 
   return [
     route(numberEndpoints.list, async ({ actor }) => ({
-      items: (await records.list(actor)).sort((a, b) => a.position - b.position).map(toCompanyNumber),
+      items: (await records.list(services.db, actor.orgId))
+        .sort((a, b) => a.position - b.position)
+        .map(toCompanyNumber),
       nextCursor: null,
     })),
     route(numberEndpoints.get, ({ actor, id }) => records.get(actor, id).then(toCompanyNumber)),

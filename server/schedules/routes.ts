@@ -9,7 +9,9 @@ export function scheduleRoutes(services: Services) {
   const records = setupRecords(services, 'schedule', { nameOf: ({ name }) => name });
 
   return [
-    route(scheduleEndpoints.list, async ({ actor }) => listByName(actor, await records.list(actor))),
+    route(scheduleEndpoints.list, async ({ actor }) =>
+      listByName(actor.organisation, await records.list(services.db, actor.orgId)),
+    ),
     route(scheduleEndpoints.get, ({ actor, id }) => records.get(actor, id)),
     route(scheduleEndpoints.create, ({ actor, body }) => records.create(actor, body)),
     route(scheduleEndpoints.update, ({ actor, id, body }) => records.update(actor, id, () => body)),

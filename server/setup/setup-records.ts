@@ -1,4 +1,4 @@
-import { groups, menus, messages, numbers, schedules } from '@/drizzle/schema';
+import { groups, menus, messages, numbers, schedules, type OrganisationRow } from '@/drizzle/schema';
 import { byName } from '@shared/by-name';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -43,7 +43,7 @@ export function setupRecords<Type extends RecordType>(services: Services, type: 
   }
 
   return {
-    list: async ({ orgId }: Actor) => (await services.db.select().from(table).where(eq(table.orgId, orgId))) as Row[],
+    list: async (db: Queries, orgId: string) => (await db.select().from(table).where(eq(table.orgId, orgId))) as Row[],
 
     get: ({ orgId }: Actor, id: string) => read(services.db, orgId, id),
 
@@ -59,10 +59,14 @@ export function setupRecords<Type extends RecordType>(services: Services, type: 
       }),
 
     /** A save that changes nothing keeps the version, and leaves no trace. */
-    update: (actor: Actor, id: string, editOf: (stored: Row) => Partial<Row> | Promise<Partial<Row>>): Promise<Row> =>
+    update: (
+      actor: Actor,
+      id: string,
+      editOf: (stored: Row, change: SetupChange) => Partial<Row> | Promise<Partial<Row>>,
+    ): Promise<Row> =>
       changeSetup(services, actor, async (change) => {
         const stored = await read(change.tx, actor.orgId, id);
-        const edit = await editOf(stored);
+        const edit = await editOf(stored, change);
         assertVersion(stored, edit.version);
         if (changesIn(stored, edit).length === 0) return stored;
         await check?.(change, { ...stored, ...edit }, stored);
@@ -86,6 +90,6 @@ export function setupRecords<Type extends RecordType>(services: Services, type: 
 }
 
 /** The whole list in the alphabet of the organisation's language. */
-export function listByName<Item extends { id: string; name: string }>({ organisation }: Actor, items: Item[]) {
-  return { items: items.toSorted(byName(organisation.language)), nextCursor: null };
+export function listByName<Item extends { id: string; name: string }>({ language }: OrganisationRow, items: Item[]) {
+  return { items: items.toSorted(byName(language)), nextCursor: null };
 }

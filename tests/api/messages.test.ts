@@ -1,4 +1,5 @@
 import { encodeWav } from '@/server/audio/wav';
+import { isGreetingOutdated } from '@shared/routing/greeting';
 import { readdir, rm } from 'node:fs/promises';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { createFirm } from '../support/firm';
@@ -83,6 +84,23 @@ test('the standard voicemail plays, can be reworded and cannot be deleted', asyn
   expect(await audioOf(await edit(standard, { text: 'Speak up' }))).not.toBe(await audioOf(standard));
   const { body } = await admin.request('delete', `/messages/${standard.id}`);
   expect(body.usedBy).toMatchObject([{ type: 'organisation', as: 'voicemail' }]);
+});
+
+test('a greeting that is said anew catches up with its menu’s keys, and an open editor can still save', async () => {
+  const message = await admin.post('/messages', { name: 'Welcome', text: 'Welcome' });
+  const options = [{ digit: '1', targetType: 'repeat' }];
+  const menu = await admin.post('/menus', {
+    name: 'Main',
+    greetingMessageId: message.id,
+    options,
+    greetingKeys: '2=back',
+  });
+  const standing = async () =>
+    (await admin.get('/menus')).items.map((each) => [isGreetingOutdated(each), each.version]);
+  await edit(message, { name: 'Hello' });
+  expect(await standing()).toEqual([[true, menu.version]]);
+  await edit(message, { audioToken: (await admin.post('/messages/audio', tone(1))).audioToken });
+  expect(await standing()).toEqual([[false, menu.version]]);
 });
 
 test('a lost file shows as missing audio, and saving the text brings it back', async () => {
