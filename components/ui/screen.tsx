@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { cn } from './cn';
 import { Header, type HeaderProps } from './header';
+import { withKeyboard } from './with-keyboard';
 
 interface Props extends HeaderProps {
   /** Off for a screen that brings its own list, which then gets no padding. */
@@ -20,7 +21,7 @@ export function Screen({ scroll = true, wide, footer, children, ...header }: Pro
     <View className="flex-1 bg-background">
       <Header {...header} className={column} />
       {scroll ? (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+        <ScrollView tabIndex={0} {...withKeyboard} contentContainerClassName="grow">
           <View className={cn(column, 'grow gap-3 p-4 pb-8')}>{children}</View>
         </ScrollView>
       ) : (
