@@ -1,13 +1,11 @@
 import { licences, members, organisations, signIns } from '@/drizzle/schema';
 import type { Access } from '@shared/contracts/endpoint';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
-import { databasePatienceMs } from '../database/database';
+import { unlessSilent } from '../database/unless-silent';
 import { Refusal } from '../http/refusal';
-import { databaseDown } from '../http/refusals';
 import type { Actor } from '../http/route';
 import { toLicence } from '../records/licence';
 import type { Services } from '../services';
-import { within } from '../within';
 import { noLicence, notAdmin, notMember, unauthenticated } from './refusals';
 import { createTokens } from './tokens';
 
@@ -25,9 +23,7 @@ export function createGate({ db, clock, settings }: Services) {
     .where(sql`${signIns.id} = any(${sql.placeholder('ids')})`)
     .prepare('sign_ins_with_member');
 
-  // This is every request's first query, so it is the one to find a database that has stopped answering.
-  const lookUp = (ids: string[]) =>
-    within(databasePatienceMs, signInsWithMember.execute({ ids }), () => Promise.reject(databaseDown()));
+  const lookUp = (ids: string[]) => unlessSilent(signInsWithMember.execute({ ids }));
 
   type Row = Awaited<ReturnType<typeof lookUp>>[number];
 

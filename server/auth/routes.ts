@@ -1,5 +1,6 @@
 import { authEndpoints } from '@shared/contracts/auth';
 import { limits } from '@shared/limits';
+import { unlessSilent } from '../database/unless-silent';
 import { perMinute } from '../http/rate-limit';
 import { route } from '../http/route';
 import { toMember } from '../records/member';
@@ -20,18 +21,19 @@ export function authRoutes(services: Services) {
     route(authEndpoints.signIn, async ({ body: { email, code }, language, request, response }) => {
       await countSignInRequest(request.ip ?? '');
       if (code) {
-        await codes.redeem(email, code);
+        await unlessSilent(codes.redeem(email, code));
         return signIns.start(email);
       }
-      await mailer.send({ to: email, ...codeMail(await codes.issue(email), language) }).catch((error: unknown) => {
+      const issued = await unlessSilent(codes.issue(email));
+      await mailer.send({ to: email, ...codeMail(issued, language) }).catch((error: unknown) => {
         log.warn({ err: error }, 'sign-in code not sent');
         throw mailDown();
       });
       response.status(202);
       return { expiresInSec: codeLifetimeMin * 60 };
     }),
-    route(authEndpoints.refresh, ({ body }) => signIns.refresh(body.refreshToken)),
-    route(authEndpoints.signOut, ({ body }) => signIns.signOut(body.refreshToken)),
+    route(authEndpoints.refresh, ({ body }) => unlessSilent(signIns.refresh(body.refreshToken))),
+    route(authEndpoints.signOut, ({ body }) => unlessSilent(signIns.signOut(body.refreshToken))),
     route(authEndpoints.me, ({ actor: { member, organisation, licence, signIn } }) => ({
       member: {
         ...toMember(member, licence?.state === 'active', organisation.timezone, clock.now()),

@@ -5,6 +5,7 @@ import { DateTime } from 'luxon';
 import { extname } from 'node:path';
 import { audioRefusals } from '../audio/refusals';
 import { sendAudioFile } from '../audio/send-audio';
+import { unlessSilent } from '../database/unless-silent';
 import { found } from '../http/refusals';
 import { route } from '../http/route';
 import { readMembers } from '../members/changes';
@@ -44,7 +45,7 @@ export function recordingRoutes(services: Services) {
     route(recordingEndpoints.audio, async ({ id, query, request, response }) => {
       const claims = linkSigner(services).verify(query.token);
       if (claims?.recordingId !== id) throw audioRefusals.gone();
-      const wanted = await findRecording(claims.orgId, id);
+      const wanted = await unlessSilent(findRecording(claims.orgId, id));
       const [member] = wanted ? await readMembers(db, wanted.organisation, clock.now(), claims.memberId) : [];
       if (!wanted || !member?.licensed) throw audioRefusals.gone();
       if (claims.fileName) response.set('Content-Disposition', `attachment; filename="${claims.fileName}"`);

@@ -110,8 +110,20 @@ test('a database that has gone silent gives a 503, and does not keep the server 
   onTestFinished(() => Promise.all([link.close(), own.drop()]));
   const stranded = await startTestServer({ log: createLogger('silent') }, { databaseUrl: link.url });
   const { admin } = await createFirm(stranded, { agents: 0 });
+  const { refreshToken } = await admin.signIn();
+  const requests = [
+    ['get', '/groups'],
+    ['post', '/auth/signin', { email: admin.email }],
+    ['post', '/auth/signin', { email: admin.email, code: '123456' }],
+    ['post', '/auth/refresh', { refreshToken }],
+    ['post', '/auth/signout', { refreshToken }],
+  ];
   await admin.get('/me');
+  // Each is to find a connection that is already open, since opening one has a limit of its own.
+  const connections = await Promise.all([...requests, ...requests].map(() => stranded.db.$client.connect()));
+  for (const connection of connections) connection.release();
   link.freeze();
-  expect(await admin.request('get', '/groups')).toMatchObject({ status: 503, body: { code: 'database_down' } });
+  const replies = await Promise.all(requests.map((request) => admin.request(...request)));
+  expect(replies).toMatchObject(requests.map(() => ({ status: 503, body: { code: 'database_down' } })));
   await stranded.stop();
 }, 60_000);
