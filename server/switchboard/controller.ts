@@ -29,12 +29,14 @@ export function createController(parts: Parts) {
   let hasStarted = false;
 
   const persist: Persist = async (work) => {
-    for (; ; await wait(outageRetryMs)) {
+    for (let isLogged = false; ; await wait(outageRetryMs)) {
       stopping.signal.throwIfAborted();
       try {
         if (hasLock) return await work();
       } catch (error) {
         if (!isDatabaseDown(error)) throw error;
+        if (!isLogged) log.warn({ err: error }, 'a call waits for the database');
+        isLogged = true;
       }
     }
   };
@@ -76,6 +78,7 @@ export function createController(parts: Parts) {
   return {
     isReady: () => hasStarted && hasLock && link.isUp(),
     idle: () => waitWhile(isBusy),
+    isRunning: (callId: string) => runners.has(callId),
 
     async start() {
       await board.load();

@@ -42,7 +42,7 @@ export function createSwitchboard(databaseUrl: string, given: Pick<Parts, 'bus' 
   let releaseLock: (() => Promise<void>) | undefined;
   const ready = () => (controller?.isReady() ? controller : undefined);
   const relay = createRelay(parts, ready);
-  const stopSweeper = startSweeper(parts);
+  const stopSweeper = startSweeper(parts, (callId) => ready()?.isRunning(callId) === false);
 
   const factsAt = async (orgId: string, now: number) => (await firms.current(orgId)).factsAt(now);
 
