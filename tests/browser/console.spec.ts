@@ -1,4 +1,5 @@
 import { startTestDemo } from '@/tests/support/demo';
+import { button } from './support/call-helpers';
 import { test as base, expect } from './support/fixtures';
 import { expectAccessible } from './support/page-helpers';
 
@@ -12,8 +13,6 @@ const test = base.extend({
     { scope: 'worker' },
   ],
 });
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test("a newcomer follows the console's guide to a transferred call, and then calls as if on Saturday", async ({
   server,

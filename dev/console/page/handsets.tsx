@@ -1,6 +1,7 @@
 import type { LineView, MemberView, Sim } from '../protocol';
 import { act } from './connection';
 import { Earpiece } from './earpiece';
+import { HangUpButton } from './hang-up-button';
 import { Button, Section, Switch, type Tone } from './parts';
 import { useScene } from './scene';
 
@@ -45,12 +46,7 @@ function HandsetLine({ line }: { line: LineView }) {
             onClick={() => act({ type: 'press', lineId, digit: '1' })}
           />
         )}
-        <Button
-          tone="danger"
-          icon="call_end"
-          label={isRung ? 'Refuse' : 'Hang up'}
-          onClick={() => act({ type: 'hang_up', lineId })}
-        />
+        <HangUpButton line={line} />
       </div>
     </div>
   );

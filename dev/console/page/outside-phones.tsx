@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import type { LineView } from '../protocol';
 import { act } from './connection';
 import { Earpiece } from './earpiece';
+import { HangUpButton } from './hang-up-button';
 import { Button, Section } from './parts';
 import { useScene } from './scene';
 
@@ -58,12 +59,7 @@ function OutsidePhone({ line }: { line: LineView }) {
             <Button tone="success" icon="call" label="Answer" onClick={() => act({ type: 'pick_up', lineId })} />
           )}
           {isRung && <Button icon="block" label="Busy" onClick={() => act({ type: 'busy', lineId })} />}
-          <Button
-            tone="danger"
-            icon="call_end"
-            label={isRung ? 'Refuse' : 'Hang up'}
-            onClick={() => act({ type: 'hang_up', lineId })}
-          />
+          <HangUpButton line={line} />
         </div>
       )}
     </article>
