@@ -2,12 +2,16 @@ import { groups } from '@/drizzle/schema';
 import type { Period } from '@shared/contracts/period';
 import { unansweredReasons, type Report } from '@shared/contracts/reports';
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Queries } from '../database/database';
 import { findCalls } from '../log/find-calls';
 import type { Firm } from '../log/local-time';
 import { figuresOf, ratio, sumOf, totalsOf } from './figures';
 import { periodBefore } from './period-before';
 import { tallyCalls, tallyHours, tallyMembers, type Tally } from './tallies';
+
+/** Each query keeps a core busy. However many reports are asked for, the other cores are left to calls. */
+const inTurn = pLimit(2);
 
 async function groupRows(db: Queries, firm: Firm, period: Period, inbound: Tally[]): Promise<Report['byGroup']> {
   const present = await db.select({ id: groups.id, name: groups.name }).from(groups).where(eq(groups.orgId, firm.id));
@@ -24,17 +28,17 @@ async function groupRows(db: Queries, firm: Firm, period: Period, inbound: Tally
 
 export async function reportOf(db: Queries, firm: Firm, period: Period, now: number): Promise<Report> {
   const { before, cutAt } = periodBefore(period, firm.timezone, now);
-  const [tallies, previousTotals, hours, members] = await Promise.all([
-    tallyCalls(db, firm, period, { inDetail: true }),
-    tallyCalls(db, firm, before, { cutAt }).then(totalsOf),
-    tallyHours(db, firm, period),
-    tallyMembers(db, firm, period),
+  const [members, tallies, previous, hours] = await Promise.all([
+    inTurn(() => tallyMembers(db, firm, period)),
+    inTurn(() => tallyCalls(db, firm, period, { inDetail: true })),
+    inTurn(() => tallyCalls(db, firm, before, { cutAt })),
+    inTurn(() => tallyHours(db, firm, period)),
   ]);
   const inbound = tallies.filter(({ direction }) => direction === 'inbound');
   return {
     ...period,
     totals: totalsOf(tallies),
-    previous: { ...before, totals: previousTotals },
+    previous: { ...before, totals: totalsOf(previous) },
     byHour: Array.from({ length: 24 }, (_, hour) => ({
       hour,
       answered: sumOf(hours, 'calls', { hour, outcome: 'answered' }),

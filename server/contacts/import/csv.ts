@@ -8,7 +8,7 @@ import { noHeader, unclosedQuote } from './refusals';
 
 const lenient = { relax_column_count: true, relax_quotes: true, ltrim: true, record_delimiter: ['\r\n', '\n', '\r'] };
 const headerWithinChars = 16_384;
-const sliceBytes = 16_384;
+const sliceBytes = 2048;
 
 /** The separator is the one with which a row near the top reads as a header. */
 const separatorOf = (text: string) =>
