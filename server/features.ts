@@ -15,6 +15,7 @@ import { callerRenaming } from './log/caller-names';
 import { callLogging } from './log/log-ended-call';
 import { logRoutes } from './log/routes';
 import { menuRoutes } from './menus/routes';
+import { menuTallying } from './menus/usage';
 import { messageFileCleanUp } from './messages/message-files';
 import { messageRoutes } from './messages/routes';
 import { numberRoutes } from './numbers/routes';
@@ -66,4 +67,6 @@ export const featureJobs: Job[] = [
   callerRenaming,
   recordingCollector,
   recordingRetention,
+  // Last, since other calls' ends wait for the rows that it locks.
+  menuTallying,
 ];

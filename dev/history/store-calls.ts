@@ -1,9 +1,11 @@
 import { callEvents, callParts, calls } from '@/drizzle/schema';
 import type { CallRecord } from '@shared/contracts/call-records';
 import { outsideNumberOf } from '@shared/log/call-facts';
+import { inArray } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { partsOf, recordOf } from '../../server/call-flow/views';
 import type { Queries } from '../../server/database/database';
+import { tallyMenuUse } from '../../server/menus/usage';
 import type { SimulatedCall } from './simulate-day';
 
 /** Keeps a statement under PostgreSQL's limit on parameters. */
@@ -43,5 +45,12 @@ export async function storeCalls(db: Queries, simulated: SimulatedCall[]): Promi
   await insertAll(db, calls, rows);
   await insertAll(db, callEvents, events);
   await insertAll(db, callParts, parts);
+  await tallyMenuUse(
+    db,
+    inArray(
+      callEvents.callId,
+      records.map(({ id }) => id),
+    ),
+  );
   return records;
 }

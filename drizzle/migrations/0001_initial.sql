@@ -26,6 +26,11 @@ CREATE TABLE "audit_entries" (
 	"changes" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_words" (
+	"org_id" uuid NOT NULL,
+	"word" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "call_events" (
 	"call_id" uuid NOT NULL,
 	"position" integer NOT NULL,
@@ -114,6 +119,16 @@ CREATE TABLE "call_backs" (
 	"taken_by_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "menu_tallies" (
+	"org_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"menu_id" uuid NOT NULL,
+	"entry_type" text NOT NULL,
+	"valid_digit" text NOT NULL,
+	"times" integer NOT NULL,
+	CONSTRAINT "menu_tallies_pkey" PRIMARY KEY("org_id","day","menu_id","entry_type","valid_digit")
+);
+--> statement-breakpoint
 CREATE TABLE "pending_caller_names" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -182,6 +197,11 @@ CREATE TABLE "members" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"removed_at" timestamp (3) with time zone,
 	CONSTRAINT "members_mobile_number" CHECK ("members"."mobile_number" ~ '^[+][1-9][0-9]{7,14}$')
+);
+--> statement-breakpoint
+CREATE TABLE "node_locks" (
+	"node" text PRIMARY KEY NOT NULL,
+	"holder" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "organisations" (
@@ -320,11 +340,12 @@ ALTER TABLE "numbers" ADD CONSTRAINT "numbers_schedule_id_schedules_id_fk" FOREI
 ALTER TABLE "numbers" ADD CONSTRAINT "numbers_announcement_message_id_messages_id_fk" FOREIGN KEY ("announcement_message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedules" ADD CONSTRAINT "schedules_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_org" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
-CREATE INDEX "call_events_in_menus" ON "call_events" USING btree ("org_id","at") WHERE ("call_events"."entry" #>> '{menu,id}' is not null or "call_events"."entry" #>> '{target,type}' = 'menu');--> statement-breakpoint
+CREATE INDEX "call_words_whole" ON "call_words" USING btree ("word","org_id");--> statement-breakpoint
+CREATE INDEX "call_words_in_part" ON "call_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "call_parts_by_member" ON "call_parts" USING btree ("member_id","started_at","call_id");--> statement-breakpoint
 CREATE INDEX "call_parts_by_time" ON "call_parts" USING btree ("org_id","started_at","member_id","talk_sec");--> statement-breakpoint
 CREATE INDEX "calls_by_time" ON "calls" USING btree ("org_id","started_at","id","group_id","direction","outcome","miss_reason","wait_sec","talk_sec") WHERE "calls"."ended_at" is not null;--> statement-breakpoint
-CREATE INDEX "calls_by_facets" ON "calls" USING gin ((array["org_id"::text || ' ' || floor(date_part('epoch', "started_at" at time zone 'UTC') / 1209600)::integer::text, "org_id"::text || ' ' || floor(date_part('epoch', "started_at" at time zone 'UTC') / 1209600)::integer::text || case "direction" when 'inbound' then ' inbound' when 'outbound' then ' outbound' when 'internal' then ' internal' else '' end || case "outcome" when 'answered' then ' answered' when 'missed' then ' missed' when 'voicemail' then ' voicemail' when 'failed' then ' failed' else '' end || case "miss_reason" when 'closed' then ' closed' when 'left_in_menu' then ' left_in_menu' when 'nobody_available' then ' nobody_available' when 'nobody_answered' then ' nobody_answered' when 'busy' then ' busy' when 'invalid_number' then ' invalid_number' when 'cancelled' then ' cancelled' when 'lines_down' then ' lines_down' else '' end]),(array[date_part('hour', "started_at" at time zone 'UTC')::integer]),(array["number_id"]),(array["group_id"]),"member_ids","search_text" gin_trgm_ops) WITH (fastupdate=false) WHERE "calls"."ended_at" is not null;--> statement-breakpoint
+CREATE INDEX "calls_by_tags" ON "calls" USING gin ((string_to_array(replace(rtrim("search_text") || ' ' || case "direction" when 'inbound' then '/inbound' when 'outbound' then '/outbound' when 'internal' then '/internal' else '' end || case "outcome" when 'answered' then '/answered' when 'missed' then '/missed' when 'voicemail' then '/voicemail' when 'failed' then '/failed' else '' end || case "miss_reason" when 'closed' then '/closed' when 'left_in_menu' then '/left_in_menu' when 'nobody_available' then '/nobody_available' when 'nobody_answered' then '/nobody_answered' when 'busy' then '/busy' when 'invalid_number' then '/invalid_number' when 'cancelled' then '/cancelled' when 'lines_down' then '/lines_down' else '' end || ' ' || '/' || date_part('hour', "started_at" at time zone 'UTC')::integer::text || ' ' || coalesce("number_id"::text, '') || ' ' || coalesce("group_id"::text, ''), ' ', '@' || left("org_id"::text, 6) || floor(date_part('epoch', "started_at" at time zone 'UTC') / 1209600)::integer::text || ' ') || '@' || left("org_id"::text, 6) || floor(date_part('epoch', "started_at" at time zone 'UTC') / 1209600)::integer::text, ' ')) collate "C","member_ids") WITH (fastupdate=false) WHERE "calls"."ended_at" is not null;--> statement-breakpoint
 CREATE INDEX "calls_by_outside_party" ON "calls" USING btree ("org_id","outside_e164","started_at");--> statement-breakpoint
 CREATE INDEX "contact_numbers_contact" ON "contact_numbers" USING btree ("contact_id");--> statement-breakpoint
 CREATE INDEX "contacts_order" ON "contacts" USING btree ("org_id","search_text","id");--> statement-breakpoint

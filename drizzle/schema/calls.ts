@@ -1,7 +1,8 @@
 import { callDirections, callOutcomes, callStatuses, missReasons } from '@shared/contracts/call-records';
 import type { TimelineEntry } from '@shared/contracts/timeline';
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { tagsOf } from './call-tags';
 import { moment, primaryId } from './columns';
 import { orgId } from './organisations';
 
@@ -9,30 +10,6 @@ export const callDirection = pgEnum('call_direction', callDirections);
 export const callStatus = pgEnum('call_status', callStatuses);
 export const missReason = pgEnum('miss_reason', missReasons);
 export const callOutcome = pgEnum('call_outcome', callOutcomes);
-
-export const fortnightSec = 14 * 24 * 60 * 60;
-
-type Faceted = 'orgId' | 'startedAt' | 'direction' | 'outcome' | 'missReason' | 'numberId' | 'groupId' | 'memberIds';
-
-/** An index cannot cast an enum to text, since its labels could be renamed. */
-const labelOf = (column: SQLWrapper, labels: readonly string[]) =>
-  sql`case ${column} ${sql.raw(labels.map((label) => `when '${label}' then ' ${label}'`).join(' '))} else '' end`;
-
-/** What a Log filter can ask of a call, each as an array, which is the form that a GIN index takes. */
-export function facetsOf(call: Record<Faceted, SQLWrapper>) {
-  const inUtc = sql`${call.startedAt} at time zone 'UTC'`;
-  const fortnight = sql`floor(date_part('epoch', ${inUtc}) / ${sql.raw(String(fortnightSec))})::integer`;
-  const shelf = sql`${call.orgId}::text || ' ' || ${fortnight}::text`;
-  const kind = sql`${labelOf(call.direction, callDirections)} || ${labelOf(call.outcome, callOutcomes)} || ${labelOf(call.missReason, missReasons)}`;
-  return {
-    /** "<organisation> <fortnight>", and the same followed by a kind, such as " inbound missed closed". */
-    shelf: sql`(array[${shelf}, ${shelf} || ${kind}])`,
-    utcHour: sql`(array[date_part('hour', ${inUtc})::integer])`,
-    number: sql`(array[${call.numberId}])`,
-    group: sql`(array[${call.groupId}])`,
-    member: sql`${call.memberIds}`,
-  };
-}
 
 /** The log. It keeps names and ids without references, so that a row outlives the set-up that it passed through. */
 export const calls = pgTable(
@@ -92,14 +69,8 @@ export const calls = pgTable(
         table.talkSec,
       )
       .where(sql`${table.endedAt} is not null`),
-    // The shelf must come first: GIN tries the columns in order, and only then does it skip the other fortnights.
-    index('calls_by_facets')
-      .using(
-        'gin',
-        facetsOf(table).shelf,
-        ...Object.values(facetsOf(table)).slice(1),
-        table.searchText.op('gin_trgm_ops'),
-      )
+    index('calls_by_tags')
+      .using('gin', tagsOf(table), table.memberIds)
       .with({ fastupdate: false })
       .where(sql`${table.endedAt} is not null`),
     index('calls_by_outside_party').on(table.orgId, table.outsideE164, table.startedAt),
@@ -112,9 +83,6 @@ export const callId = () =>
     .notNull()
     .references(() => calls.id);
 
-export const isAboutMenu = (entry: SQLWrapper) =>
-  sql`(${entry} #>> '{menu,id}' is not null or ${entry} #>> '{target,type}' = 'menu')`;
-
 export const callEvents = pgTable(
   'call_events',
   {
@@ -124,10 +92,7 @@ export const callEvents = pgTable(
     at: moment().notNull(),
     entry: jsonb().$type<TimelineEntry>().notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.callId, table.position] }),
-    index('call_events_in_menus').on(table.orgId, table.at).where(isAboutMenu(table.entry)),
-  ],
+  (table) => [primaryKey({ columns: [table.callId, table.position] })],
 );
 
 /** Each member's share of an answered call that has ended. One who was only consulted has no talk time. */

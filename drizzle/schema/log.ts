@@ -1,5 +1,17 @@
 import { recordingKinds } from '@shared/contracts/recordings';
-import { boolean, index, integer, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { TimelineEntry } from '@shared/contracts/timeline';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { callId } from './calls';
 import { moment, primaryId } from './columns';
 import { orgId } from './organisations';
@@ -30,6 +42,26 @@ export const pendingCallerNames = pgTable('pending_caller_names', {
   orgId: uuid().notNull(),
   e164: text('e164').notNull(),
 });
+
+/** How often ended calls did each thing in each menu, by the day of UTC. */
+export const menuTallies = pgTable(
+  'menu_tallies',
+  {
+    orgId: uuid().notNull(),
+    day: date().notNull(),
+    menuId: uuid().notNull(),
+    entryType: text().$type<TimelineEntry['type']>().notNull(),
+    /** Empty unless the entry is of a key that led somewhere. */
+    validDigit: text().notNull(),
+    times: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'menu_tallies_pkey',
+      columns: [table.orgId, table.day, table.menuId, table.entryType, table.validDigit],
+    }),
+  ],
+);
 
 export const recordingKind = pgEnum('recording_kind', recordingKinds);
 

@@ -1,25 +1,21 @@
 import { contacts } from '@/drizzle/schema';
-import { contactSearchTerms } from '@shared/contact-search';
 import { contactEndpoints, type Contact } from '@shared/contracts/contacts';
 import { id as idField } from '@shared/contracts/fields';
-import { and, eq, like } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Queries } from '../database/database';
-import { containing } from '../database/like';
 import { found } from '../http/refusals';
 import { route } from '../http/route';
 import { toE164 } from '../phone/allowed-number';
 import type { Services } from '../services';
 import { assertVersion, changesIn } from '../setup/edits';
-import { changeContacts, contactPage, saveContacts } from './store';
+import { findContacts } from './find-contacts';
+import { changeContacts, saveContacts } from './store';
 
 const idLength = 36;
 
 const toContact = ({ searchText: _searchText, ...contact }: typeof contacts.$inferSelect): Contact => contact;
 const one = (orgId: string, id: string) => and(eq(contacts.orgId, orgId), eq(contacts.id, id));
-
-const matchingContacts = (search: string) =>
-  and(...contactSearchTerms(search).map((term) => like(contacts.searchText, containing(term))));
 
 async function findContact(db: Queries, orgId: string, id: string) {
   const [row] = await db.select().from(contacts).where(one(orgId, id));
@@ -35,13 +31,7 @@ export const contactRoutes = (services: Services) => [
     const after = cursor
       ? { id: found(idField.safeParse(cursor.slice(0, idLength)).data), searchText: cursor.slice(idLength) }
       : undefined;
-    const rows = await contactPage(
-      services.db,
-      actor.orgId,
-      after,
-      limit + 1,
-      search ? matchingContacts(search) : undefined,
-    );
+    const rows = await findContacts(services.db, actor.orgId, { after, search, limit: limit + 1 });
     const last = rows.length > limit ? rows[limit - 1] : undefined;
     return { items: rows.slice(0, limit).map(toContact), nextCursor: last ? last.id + last.searchText : null };
   }),

@@ -2,7 +2,7 @@ import { contactNumbers, contacts } from '@/drizzle/schema';
 import type { AuditEntry } from '@shared/contracts/audit';
 import type { Contact } from '@shared/contracts/contacts';
 import { contactSearchText } from '@shared/contact-search';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { queuedTransaction } from '../database/queued-transaction';
 import { publish } from '../events/topics';
@@ -10,38 +10,15 @@ import type { Actor } from '../http/route';
 import { renameLoggedCallers } from '../log/caller-names';
 import type { Services } from '../services';
 import { audit } from '../setup/change-setup';
+import { findContacts, type Place } from './find-contacts';
 
 export type StoredContact = Pick<Contact, 'id' | 'name' | 'company' | 'numbers'> & Partial<Pick<Contact, 'source'>>;
-type Place = Pick<typeof contacts.$inferSelect, 'searchText' | 'id'>;
-
-/** Contacts in list order, from after a place in it. */
-export function contactPage(db: Queries, orgId: string, after: Place | undefined, size: number, matching?: SQL) {
-  const inOrder = [contacts.searchText, contacts.id];
-  // Choosing the ids first lets a search read the index alone, without visiting each row that it passes over.
-  const ids = db
-    .select({ id: contacts.id })
-    .from(contacts)
-    .where(
-      and(
-        eq(contacts.orgId, orgId),
-        after && sql`(${contacts.searchText}, ${contacts.id}) > (${after.searchText}, ${after.id})`,
-        matching,
-      ),
-    )
-    .orderBy(...inOrder)
-    .limit(size);
-  return db
-    .select()
-    .from(contacts)
-    .where(sql`${contacts.id} = any(array${ids})`)
-    .orderBy(...inOrder);
-}
 
 /** In small pages, so that reading them all never holds up a call. */
 export async function* allContacts(db: Queries, orgId: string): AsyncGenerator<StoredContact> {
   let after: Place | undefined;
   do {
-    const page = await contactPage(db, orgId, after, 500);
+    const page = await findContacts(db, orgId, { after, limit: 500 });
     yield* page.map(({ id, name, company, numbers }) => ({ id, name, company, numbers }));
     after = page.at(-1);
   } while (after);

@@ -1,2 +1,7 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
+
 /** The LIKE pattern for text that stands anywhere, with its own % and _ taken literally. */
-export const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
+export const containsAny = (column: SQLWrapper, texts: string[]) =>
+  sql`${column} like any(${sql.param(texts.map(containing))})`;

@@ -42,9 +42,9 @@ export function menuRoutes(services: Services) {
     ),
     route(menuEndpoints.update, ({ actor, id, body }) => records.update(actor, id, () => withWholeTargets(body))),
     route(menuEndpoints.remove, ({ actor, id }) => records.remove(actor, id)),
-    route(menuEndpoints.usage, async ({ actor }) => {
-      const menuIds = (await records.list(services.db, actor.orgId)).map(({ id }) => id);
-      return { items: await menuUsage(services.db, actor.orgId, menuIds, services.clock.now()), nextCursor: null };
-    }),
+    route(menuEndpoints.usage, async ({ actor }) => ({
+      items: await menuUsage(services.db, actor.orgId, services.clock.now()),
+      nextCursor: null,
+    })),
   ];
 }

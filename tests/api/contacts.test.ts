@@ -39,6 +39,16 @@ describe('shared contacts', () => {
     expect(second.nextCursor).toBeNull();
   });
 
+  test('a search goes on in order behind thousands of other contacts', async () => {
+    const admin = await newAdmin();
+    const others = Array.from({ length: 3100 }, (_, index) => `Matti ${index}`);
+    const wanted = ['Aino Virta', 'Ulla Virtanen', 'Ville Virta'];
+    await upload(admin, ['Name,Phone', ...[...others, ...wanted].map((name) => `${name},0401234567`)].join('\n'));
+    const first = await admin.get('/contacts?search=virta&limit=2');
+    const second = await admin.get(`/contacts?search=virta&cursor=${encodeURIComponent(first.nextCursor)}`);
+    expect([...first.items, ...second.items].map(({ name }) => name)).toEqual(wanted);
+  });
+
   test('a bad number is named, and a save over a newer one is refused', async () => {
     const admin = await newAdmin();
     const { id, version } = await admin.post('/contacts', { name: 'Aino', numbers: ['0401234567'] });

@@ -138,6 +138,24 @@ test('any combination of filters lists what the rule for live rows accepts, also
   await fc.assert(fc.asyncProperty(filters, listsTheMatches), { seed: 6, numRuns: 50 });
 });
 
+test('a real call is found behind thousands of others by parts of its words, also after its caller is named', async () => {
+  const reception = await createReception(server);
+  const { a, admin, talk, hangUp } = reception;
+  const { x, id } = await talk(a, '+358407654321');
+  await hangUp(x);
+  const later = Array.from({ length: 3050 }, (_, index) => ({
+    startedAt: server.clock.now() + 1000 + index,
+    outside: `+35840100${String(index).padStart(4, '0')}`,
+  }));
+  await logCalls(server, reception, later);
+  const found = async (filter) => idsOf(await readLog(a, filter));
+
+  for (const search of ['alto ain', 'aa', '7654', '040 765', '040'])
+    expect(await found({ search, outcome: 'answered' }), search).toEqual([id]);
+  await admin.post('/contacts', { name: 'Åsa Lindström', numbers: ['040 765 4321'] });
+  await expect.poll(() => found({ search: 'ström' })).toEqual([id]);
+});
+
 test('a call is logged once it has ended, for everyone who took part, and its transfer names both members', async () => {
   const { a, b, c, talk, act, accept, hangUp, logged } = await createReception(server);
   const { x, id } = await talk(a);

@@ -1,7 +1,10 @@
 import { callEvents, calls } from '@/drizzle/schema';
+import { tallyMenuUse } from '@/server/menus/usage';
+import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createFirm } from '../support/firm';
+import { createReception } from '../support/reception';
 import { startTestServer } from '../support/test-server';
 
 let server, firm, admin;
@@ -97,6 +100,7 @@ async function logCall(daysAgo, entries) {
     .insert(calls)
     .values({ id: callId, orgId, providerCallId: callId, status: 'missed', startedAt: at, ...parties });
   await server.db.insert(callEvents).values(entries.map((entry, position) => ({ callId, orgId, position, at, entry })));
+  await tallyMenuUse(server.db, eq(callEvents.callId, callId));
 }
 
 test('usage counts what callers did in each menu during the last 30 days', async () => {
@@ -118,4 +122,17 @@ test('usage counts what callers did in each menu during the last 30 days', async
   ];
   expect(items).toContainEqual({ menuId: main.id, visits: 4, keys, timeouts: 1, wrongKeys: 2, hangUps: 1 });
   expect(items).toContainEqual({ menuId: unused.id, visits: 0, keys: [], timeouts: 0, wrongKeys: 0, hangUps: 0 });
+});
+
+test('calls that end together are each counted once in their menu', async () => {
+  const { admin, number, group, voicemailMessageId, ring, act } = await createReception(server);
+  const options = [{ digit: '1', targetType: 'group', targetId: group.id }];
+  const { id } = await admin.post('/menus', { name: 'Main', greetingMessageId: voicemailMessageId, options });
+  await admin.patch(`/numbers/${number.id}`, { entryTargetType: 'menu', entryTargetId: id });
+  const callers = [await ring(), await ring(), await ring()];
+  await act(() => server.network.press(callers[0], '1'));
+  await act(() => callers.forEach((caller) => server.network.hangUp(caller)));
+  expect((await admin.get('/menus/usage')).items).toEqual([
+    { menuId: id, visits: 3, keys: [{ digit: '1', presses: 1 }], timeouts: 0, wrongKeys: 0, hangUps: 2 },
+  ]);
 });
