@@ -5,3 +5,8 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.woff2' {
+  const asset: number;
+  export default asset;
+}

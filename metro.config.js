@@ -7,5 +7,12 @@ const config = getDefaultConfig(__dirname);
 const inFolder = (name) => new RegExp(`^${path.join(__dirname, name).replace(/\W/g, '\\$&')}([\\\\/]|$)`);
 config.resolver.blockList = [config.resolver.blockList, ['.data', 'dist', 'test-results'].map(inFolder)].flat();
 
+config.resolver.assetExts.push('woff2');
+
+// A module runs when it is first used, so the start pays only for what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // A rem of 16 gives phones the browser's measures.
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16, disableTypeScriptGeneration: true });

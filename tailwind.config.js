@@ -13,7 +13,9 @@ module.exports = {
   // Otherwise every element declares fifty variables, which slows each restyling.
   experimental: { optimizeUniversalDefaults: forBrowser },
   theme: {
-    fontFamily: fonts,
+    fontFamily: Object.fromEntries(
+      Object.entries(fonts).map(([name, font]) => [name, forBrowser ? [font, 'system-ui', 'sans-serif'] : font]),
+    ),
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`])),

@@ -66,6 +66,7 @@ const fonts = {
   normal: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  icons: 'material',
 };
 
 module.exports = { palettes: { light, dark, call }, fonts };

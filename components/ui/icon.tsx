@@ -1,10 +1,8 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { useColors } from './theme-scope';
-import { isTone, type Ink } from './tones';
+import { Text } from 'react-native';
+import { inkClass, type Ink } from './tones';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
-
-export const useInk = (ink: Ink) => useColors()[isTone(ink) ? (`${ink}-text` as const) : ink];
 
 interface Props {
   name: IconName;
@@ -12,7 +10,19 @@ interface Props {
   tone?: Ink;
 }
 
-/** Decoration only: the control or text beside it carries the meaning. */
+/**
+ * Decoration only: the control or text beside it carries the meaning. It writes the glyph itself, since the set's own
+ * component is three deep and asks after the font for every icon.
+ */
 export function Icon({ name, size = 20, tone = 'foreground' }: Props) {
-  return <MaterialIcons name={name} size={size} color={useInk(tone)} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      className={`font-icons web:h-[1em] web:w-[1em] web:select-none web:leading-none ${inkClass(tone)}`}
+      style={{ fontSize: size }}
+    >
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
+  );
 }

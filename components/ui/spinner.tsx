@@ -1,7 +1,8 @@
 import { ActivityIndicator } from 'react-native';
-import { useInk } from './icon';
-import type { Ink } from './tones';
+import { useColors } from './theme-scope';
+import { isTone, type Ink } from './tones';
 
 export function Spinner({ tone = 'primary', large }: { tone?: Ink; large?: boolean }) {
-  return <ActivityIndicator aria-hidden color={useInk(tone)} size={large ? 'large' : 'small'} />;
+  const color = useColors()[isTone(tone) ? (`${tone}-text` as const) : tone];
+  return <ActivityIndicator aria-hidden color={color} size={large ? 'large' : 'small'} />;
 }

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { cn } from './cn';
-import { isTone, tones, type Ink } from './tones';
+import { inkClass, type Ink } from './tones';
 
 const variants = {
   display: 'font-bold text-[30px] leading-[36px] tracking-[-0.6px]',
@@ -15,12 +15,6 @@ const variants = {
   caption: 'font-normal text-[12px] leading-[16px] text-muted-text',
 };
 
-const plainInks = {
-  foreground: 'text-foreground',
-  background: 'text-background',
-  'on-solid': 'text-on-solid',
-  'on-bright': 'text-on-bright',
-};
 const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
 
 interface Props extends TextProps {
@@ -33,11 +27,10 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone, tabular, level, className, style, ...props }: Props) {
-  const ink = tone && (isTone(tone) ? tones[tone].text : plainInks[tone]);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={cn('text-foreground', variants[variant], ink, className)}
+      className={cn('text-foreground', variants[variant], tone && inkClass(tone), className)}
       style={tabular ? [tabularFigures, style] : style}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}

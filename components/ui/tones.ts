@@ -56,3 +56,12 @@ export type Tone = keyof typeof tones;
 export type Ink = Tone | 'foreground' | 'background' | 'on-solid' | 'on-bright';
 
 export const isTone = (ink: Ink): ink is Tone => ink in tones;
+
+const plainInks = {
+  foreground: 'text-foreground',
+  background: 'text-background',
+  'on-solid': 'text-on-solid',
+  'on-bright': 'text-on-bright',
+};
+
+export const inkClass = (ink: Ink) => (isTone(ink) ? tones[ink].text : plainInks[ink]);
