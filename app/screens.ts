@@ -1,11 +1,5 @@
 import { createElement, lazy, useState, type ComponentType } from 'react';
-import { IncomingSheet } from '@/components/call/incoming-sheet';
-import { CallSync } from '@/components/calls/call-sync';
-import { OwnCallBar } from '@/components/calls/own-call-bar';
-import { WaitingBadge } from '@/components/calls/waiting-badge';
-import { PresenceSync } from '@/components/presence/presence-sync';
-import { CallBackBadge, LogSync } from '@/components/log/log-sync';
-import type { RouteName, TabName } from '@/lib/navigation/routes';
+import type { RouteName } from '@/lib/navigation/routes';
 import { CallDetailScreen } from './log/call-detail-screen';
 import { LogScreen } from './tabs/log-screen';
 import { ActiveCallScreen } from './call/active-call-screen';
@@ -31,7 +25,7 @@ function later(name: keyof LaterScreens) {
   };
 }
 
-export const screens: Partial<Record<RouteName, ComponentType>> = {
+export const screens: Record<RouteName, ComponentType> = {
   // Everyone
   Log: LogScreen,
   CallDetail: CallDetailScreen,
@@ -67,11 +61,3 @@ export const screens: Partial<Record<RouteName, ComponentType>> = {
   RouteMap: later('RouteMap'),
   TestCall: later('TestCall'),
 };
-
-/** They live for as long as a licensed member is signed in. */
-export const alwaysMounted: ComponentType[] = [LogSync, PresenceSync, CallSync, IncomingSheet];
-
-/** Drawn above every screen. */
-export const bars: ComponentType[] = [OwnCallBar];
-
-export const tabBadges: Partial<Record<TabName, ComponentType>> = { Log: CallBackBadge, Calls: WaitingBadge };

@@ -20,7 +20,7 @@ export async function createServices(apiUrl: string, device: Device) {
   const send = createTransport(baseUrl, () => preferences.getState().language);
   const session = await restoreSession(send, device.tokens, queryClient);
   const link = createLink(baseUrl, session);
-  const api = createApi({ baseUrl, send, session, onUnreachable: link.doubt });
+  const api = createApi({ send, session, onUnreachable: link.doubt });
   const licence: LicenceService = {
     getState: () => queryClient.getQueryData<Me>(meKey)?.licence ?? { state: 'none', validUntil: null },
   };

@@ -2,13 +2,13 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OwnCallBar } from '@/components/calls/own-call-bar';
 import { OfflineBanner } from '@/components/frame/offline-banner';
 import { Logo } from '@/components/ui/logo';
 import { ThemeScope } from '@/components/ui/theme-scope';
-import { useCurrentRoute } from '@/hooks/use-navigate';
+import { useCurrentRoute, useNavigate } from '@/hooks/use-navigate';
 import { useWide } from '@/hooks/use-wide';
 import { tabOf } from '@/lib/navigation/routes';
-import { bars } from '../screens';
 import { useSchemeOf } from './screen-layout';
 import { TabButtons } from './tab-buttons';
 
@@ -16,6 +16,7 @@ import { TabButtons } from './tab-buttons';
 export function Frame({ children }: { children: ReactNode }) {
   const wide = useWide();
   const insets = useSafeAreaInsets();
+  const navigate = useNavigate();
   const route = useCurrentRoute();
   const scheme = useSchemeOf(route);
   return (
@@ -28,16 +29,14 @@ export function Frame({ children }: { children: ReactNode }) {
           style={{ paddingTop: insets.top + 12 }}
         >
           <Logo size={40} />
-          <TabButtons rail current={route && tabOf(route)} />
+          <TabButtons rail current={route && tabOf(route)} onOpen={navigate.open} />
         </View>
       )}
       <View className="flex-1">
         <ThemeScope scheme={scheme} className="flex-none bg-background">
           <View style={{ height: insets.top }} />
           <OfflineBanner />
-          {bars.map((Bar, index) => (
-            <Bar key={index} />
-          ))}
+          <OwnCallBar />
         </ThemeScope>
         {children}
       </View>

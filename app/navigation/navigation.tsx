@@ -1,16 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { useColors } from '@/components/ui/theme-scope';
-import { useLateParts } from '@/components/ui/use-late-parts';
-import { useServices } from '@/hooks/use-services';
-import { stayInSync } from '@/lib/api/stay-in-sync';
 import { pagePaths } from '@/lib/navigation/routes';
-import { alwaysMounted } from '../screens';
 import { Frame } from './frame';
 import { linking, type StackParams } from './linking';
+import { LiveParts } from './live-parts';
 import { screenLayout } from './screen-layout';
 import { Tabs } from './tabs';
 import { useScreens } from './use-screens';
@@ -20,16 +17,6 @@ const documentTitle = { enabled: false };
 
 /** Another record of the same kind is another page, with its own way back. */
 const recordOf = ({ params }: { params?: object }) => (params as { id?: string } | undefined)?.id;
-
-/** Mounted once the navigator is ready, so that its parts can navigate at once and miss no event. */
-function LiveParts() {
-  const services = useServices();
-  useEffect(() => stayInSync(services), [services]);
-  useEffect(() => services.feedback.dropQuestion, [services]);
-  // Starts their download, to have them before the first sheet or dropdown opens.
-  useLateParts();
-  return alwaysMounted.map((Part, index) => <Part key={index} />);
-}
 
 export function Navigation() {
   const pages = useScreens(pagePaths);

@@ -22,9 +22,17 @@ function ScreenLayout({ name, children }: { name: RouteName; children: ReactNode
   const { bottom } = useSafeAreaInsets();
   const reachesBottom = !typing && (wide || !isTab(name));
   return (
-    // A browser would let the keyboard wander into the tabs that lie behind.
-    <ThemeScope scheme={useSchemeOf(name)} className={cn('bg-background', !focused && 'web:invisible')}>
-      <View role="main" className="flex-1" style={{ paddingBottom: reachesBottom ? bottom : 0 }}>
+    // A browser would let the keyboard wander into the tabs that lie behind. Neither this way of hiding them nor the
+    // navigator's pointer setting is inherited past here, so a change of tab restyles nothing inside.
+    <ThemeScope
+      scheme={useSchemeOf(name)}
+      className={cn('bg-background', !focused && 'web:[content-visibility:hidden]')}
+    >
+      <View
+        role="main"
+        className="flex-1 web:pointer-events-auto"
+        style={{ paddingBottom: reachesBottom ? bottom : 0 }}
+      >
         <ErrorBoundary>
           <Suspense fallback={<Loading />}>{children}</Suspense>
         </ErrorBoundary>

@@ -1,14 +1,14 @@
-import { memo } from 'react';
+import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
+import { WaitingBadge } from '@/components/calls/waiting-badge';
+import { CallBackBadge } from '@/components/log/log-sync';
 import { cn } from '@/components/ui/cn';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
 import { tabPaths, type TabName } from '@/lib/navigation/routes';
 import { tabTexts } from '@/locales/tabs';
-import { tabBadges } from '../screens';
 import { useScreens } from './use-screens';
 
 const icons: Record<TabName, IconName> = {
@@ -19,25 +19,28 @@ const icons: Record<TabName, IconName> = {
   Settings: 'settings',
 };
 
+const badges: Partial<Record<TabName, ComponentType>> = { Calls: WaitingBadge, Log: CallBackBadge };
+
+interface Props {
+  rail?: boolean;
+  onOpen: (name: TabName) => unknown;
+}
+
 const TabButton = memo(function TabButton({
   name,
   selected,
   rail,
-}: {
-  name: TabName;
-  selected: boolean;
-  rail?: boolean;
-}) {
+  onOpen,
+}: Props & { name: TabName; selected: boolean }) {
   const t = useTexts(tabTexts);
-  const navigate = useNavigate();
   const tone = selected ? 'primary' : 'muted';
-  const TabBadge = tabBadges[name];
+  const TabBadge = badges[name];
   return (
     <Touchable
       haptic
       role="tab"
       aria-selected={selected}
-      onPress={() => navigate.open(name)}
+      onPress={() => onOpen(name)}
       className={cn(
         'items-center justify-center gap-0.5 rounded-[14px]',
         rail ? ['h-16', selected ? 'bg-primary/10' : 'bg-surface web:hover:bg-muted/10'] : 'min-w-14 grow',
@@ -57,12 +60,12 @@ const TabButton = memo(function TabButton({
   );
 });
 
-export function TabButtons({ current, rail }: { current: string | undefined; rail?: boolean }) {
+export function TabButtons({ current, rail, onOpen }: Props & { current: string | undefined }) {
   const tabs = useScreens(tabPaths);
   return (
     <View role="tablist" className={rail ? 'gap-1.5 self-stretch' : 'h-[60px] flex-row'}>
       {tabs.map(({ name }) => (
-        <TabButton key={name} name={name} selected={name === current} rail={rail} />
+        <TabButton key={name} name={name} selected={name === current} rail={rail} onOpen={onOpen} />
       ))}
     </View>
   );

@@ -5,8 +5,7 @@ import { screens } from '../screens';
 /** Those of these routes that the member may open, in order. */
 export function useScreens<Name extends RouteName>(paths: Record<Name, string>) {
   const isAdmin = useMe().member.role === 'admin';
-  return (Object.keys(paths) as Name[]).flatMap((name) => {
-    const component = screens[name as RouteName];
-    return component && (isAdmin || !isForAdministrators(name)) ? [{ name, component }] : [];
-  });
+  return (Object.keys(paths) as Name[])
+    .filter((name) => isAdmin || !isForAdministrators(name))
+    .map((name) => ({ name, component: screens[name as RouteName] }));
 }

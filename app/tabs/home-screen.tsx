@@ -4,7 +4,6 @@ import { OwnState } from '@/components/home/own-state';
 import { TeamPreview } from '@/components/home/team-preview';
 import { TeamList } from '@/components/presence/team-list';
 import { OwnDisplayNumber } from '@/components/settings/display-number';
-import { Afterwards } from '@/components/ui/afterwards';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { SplitView } from '@/components/ui/split-view';
@@ -27,11 +26,9 @@ export function HomeScreen() {
     <Screen title={member.name} subtitle={organisation.name} actions={teamButton}>
       <HomeNotices />
       <OwnState />
-      <Afterwards>
-        <OwnDisplayNumber />
-        <GroupToggles />
-        {!wide && <TeamPreview />}
-      </Afterwards>
+      <OwnDisplayNumber />
+      <GroupToggles />
+      {!wide && <TeamPreview />}
     </Screen>
   );
   return <SplitView list={own} detail={<TeamList />} hint={t('team')} icon="people" />;

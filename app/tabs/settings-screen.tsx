@@ -21,13 +21,12 @@ import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
 import { useThemePreference } from '@/hooks/use-theme-preference';
 import { useUpdateMe } from '@/hooks/use-update-me';
+import { themes } from '@/lib/preferences/preferences';
 import { commonTexts } from '@/locales/common';
 import { settingsTexts } from '@/locales/settings';
 import { languageNames, languages, type Language } from '@shared/language';
 import { useMutation } from '@tanstack/react-query';
 import Constants from 'expo-constants';
-
-const themes = ['system', 'light', 'dark'] as const;
 
 function SignOutButton() {
   const t = useTexts(settingsTexts);

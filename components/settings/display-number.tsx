@@ -27,7 +27,14 @@ export function DisplayNumberField({ chosenId, onChange, hint }: Props) {
     <Dropdown
       label={t('displayNumber')}
       hint={hint}
-      options={allowed.map(({ id, e164, label }) => ({ value: id, label: f.phone(e164), detail: label }))}
+      options={allowed.map(({ id, e164, label }) => ({
+        value: id,
+        detail: label,
+        // Formatting is slow, and a closed list shows only one number.
+        get label() {
+          return f.phone(e164);
+        },
+      }))}
       value={displayNumberOf(allowed, chosenId)?.id}
       onChange={onChange}
     />

@@ -1,3 +1,5 @@
+// Run on arrival and not at first use, so that the first sheet opens as fast as the next.
+import '@gorhom/bottom-sheet';
 import { Dropdown } from 'react-native-element-dropdown';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PanArea } from './pan-area';

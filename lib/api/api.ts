@@ -4,7 +4,6 @@ import { ApiError, isUnauthorised } from './api-error';
 import type { Delivery, Request, Transport } from './transport';
 
 interface Parts {
-  baseUrl: string;
   send: Transport;
   session: Session;
   onUnreachable: () => void;
@@ -13,7 +12,7 @@ interface Parts {
 export type Api = ReturnType<typeof createApi>;
 
 /** Requests in the name of whoever is signed in. */
-export function createApi({ baseUrl, send, session, onUnreachable }: Parts) {
+export function createApi({ send, session, onUnreachable }: Parts) {
   async function authorised<E extends Endpoint>(endpoint: E, request: Request<E>, delivery?: Delivery) {
     const accessToken = session.accessToken();
     try {
@@ -35,6 +34,5 @@ export function createApi({ baseUrl, send, session, onUnreachable }: Parts) {
     /** For a route that answers with a file. */
     download: async <E extends Endpoint>(endpoint: E, request: Request<E> = {}) =>
       new Uint8Array((await authorised(endpoint, request, { responseType: 'arraybuffer' })) as ArrayBuffer),
-    url: (path: string) => (path.startsWith('/') ? baseUrl + path : path),
   };
 }

@@ -8,7 +8,8 @@ export function stayInSync({ api, link, queryClient, device }: Services) {
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     link.wake();
-    void refetch(queryClient);
+    // The socket tells of whatever changed on the server meanwhile. These change in the device's own apps.
+    for (const kind of ['permission', 'device-contacts']) void refetch(queryClient, [kind]);
   });
 
   const stops = [

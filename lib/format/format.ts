@@ -37,13 +37,16 @@ export function createFormat(language: Language, timeZone: string, country: stri
   const locale = locales[language];
   const t = commonTexts[language];
 
-  const inUtc = (options: Intl.DateTimeFormatOptions) =>
-    new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  // Making a formatter costs far more than using one, so each is made at its first use.
+  function dayWriter(options: Intl.DateTimeFormatOptions) {
+    let formatter: Intl.DateTimeFormat | undefined;
+    return (value: string) =>
+      (formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })).format(noonOf(value));
+  }
   const month = language === 'fi' ? 'numeric' : 'short';
-  const withYear = inUtc({ day: 'numeric', month, year: 'numeric' });
-  const withoutYear = inUtc({ day: 'numeric', month });
-  const clockFace = inUtc({ timeStyle: 'short' });
-  const weekdays = { short: inUtc({ weekday: 'short' }), long: inUtc({ weekday: 'long' }) };
+  const day = dayWriter({ day: 'numeric', month, year: 'numeric' });
+  const withoutYear = dayWriter({ day: 'numeric', month });
+  const weekdays = { short: dayWriter({ weekday: 'short' }), long: dayWriter({ weekday: 'long' }) };
   const numberFormats: Intl.NumberFormat[] = [];
 
   const local = (instant: Instant) => new Date(wallTime(new Date(instant).getTime(), timeZone)).toISOString();
@@ -51,14 +54,10 @@ export function createFormat(language: Language, timeZone: string, country: stri
   const timeOfDay = (instant: Instant) => local(instant).slice(11, 16);
   const today = () => dayOf(now());
 
-  const day = (value: string) => withYear.format(noonOf(value));
-  const clock = (value: string) => {
-    const written = clockFace.format(new Date(`${aSunday}T${value}:00Z`));
-    return value === '24:00' ? written.replace(/^0+/, '24') : written;
-  };
+  /** "08:05" in English, and "8.05" in Finnish and Swedish. */
+  const clock = (value: string) => (language === 'en' ? value : value.replace(/^0/, '').replace(':', '.'));
   const time = (instant: Instant) => clock(timeOfDay(instant));
-  const shortDay = (value: string) =>
-    value.slice(0, 4) === today().slice(0, 4) ? withoutYear.format(noonOf(value)) : day(value);
+  const shortDay = (value: string) => (value.slice(0, 4) === today().slice(0, 4) ? withoutYear(value) : day(value));
 
   function dayName(value: string) {
     const present = today();
@@ -89,11 +88,10 @@ export function createFormat(language: Language, timeZone: string, country: stri
       const on = dayOf(instant);
       return on === today() ? time(instant) : `${dayName(on) ?? shortDay(on)} ${time(instant)}`;
     },
-    dayHeading: (value: string) =>
-      dayName(value) ?? `${capitalised(weekdays.long.format(noonOf(value)))} ${shortDay(value)}`,
+    dayHeading: (value: string) => dayName(value) ?? `${capitalised(weekdays.long(value))} ${shortDay(value)}`,
     /** 0 is Sunday. */
     weekday: (index: number, length: 'short' | 'long' = 'long') =>
-      capitalised(weekdays[length].format(noonOf(addDays(aSunday, index)))),
+      capitalised(weekdays[length](addDays(aSunday, index))),
     duration,
     timer,
     number,

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { deviceLanguage } from '@/lib/i18n/device-language';
 
 const themeKey = 'luuri.theme';
-const themes = ['system', 'light', 'dark'] as const;
+export const themes = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof themes)[number];
 
 /** The theme is kept on the device. The language is the member's, and the device's until they have chosen one. */
