@@ -5,8 +5,3 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
-
-declare module '*.woff2' {
-  const asset: number;
-  export default asset;
-}

@@ -60,6 +60,8 @@ module.exports = defineConfig([
       '@typescript-eslint/ban-ts-comment': 'error',
     },
   },
+  // Expo's rule lets assets be required, but does not know this kind.
+  { files: ['app/fonts.ts'], rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.woff2$'] }] } },
   // Test fixtures hand over their value by calling `use`, which is not React's.
   { files: ['tests/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);
