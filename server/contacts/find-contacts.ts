@@ -11,6 +11,7 @@ const walkedContacts = 3000;
 
 const inOrder = sql`${contacts.searchText}, ${contacts.id}`;
 const hasTrigram = (term: string) => /[\p{L}\p{N}]{3}/u.test(term);
+const mentions = (terms: string[]) => and(sql`true`, ...terms.map((term) => containsAny(contacts.searchText, [term])));
 
 /**
  * Contacts in list order, from after a place in it. PostgreSQL would read the list in order for any common name, even
@@ -23,7 +24,6 @@ export async function findContacts(
 ) {
   const terms = search ? contactSearchTerms(search) : [];
   const inRange = and(eq(contacts.orgId, orgId), after && sql`(${inOrder}) > (${after.searchText}, ${after.id})`);
-  const matches = and(sql`true`, ...terms.map((term) => containsAny(contacts.searchText, [term])));
   // Choosing the ids first lets a search read the index alone, without visiting each row that it passes over.
   const firstAmong = (candidates: SQL) =>
     db
@@ -32,11 +32,12 @@ export async function findContacts(
       .where(
         sql`${contacts.id} = any(array(
           select id from (select ${inOrder} from ${contacts} where ${candidates}) as ${contacts}
-          where ${matches} order by ${inOrder} limit ${limit}))`,
+          where ${mentions(terms)} order by ${inOrder} limit ${limit}))`,
       )
       .orderBy(inOrder);
 
-  if (!terms.some(hasTrigram)) return firstAmong(sql`${inRange}`);
+  const indexed = terms.filter(hasTrigram);
+  if (indexed.length === 0) return firstAmong(sql`${inRange}`);
   const walked = await firstAmong(sql`${inRange} order by ${inOrder} limit ${walkedContacts}`);
-  return walked.length === limit ? walked : firstAmong(sql`${and(inRange, matches)} offset 0`);
+  return walked.length === limit ? walked : firstAmong(sql`${and(inRange, mentions(indexed))} offset 0`);
 }
