@@ -18,7 +18,7 @@ export type StoredContact = Pick<Contact, 'id' | 'name' | 'company' | 'numbers'>
 export async function* allContacts(db: Queries, orgId: string): AsyncGenerator<StoredContact> {
   let after: Place | undefined;
   do {
-    const page = await findContacts(db, orgId, { after, limit: 500 });
+    const page = await findContacts(db, orgId, { after, limit: 250 });
     yield* page.map(({ id, name, company, numbers }) => ({ id, name, company, numbers }));
     after = page.at(-1);
   } while (after);
@@ -26,10 +26,7 @@ export async function* allContacts(db: Queries, orgId: string): AsyncGenerator<S
 
 /** Adds the new ones and overwrites the known ones. */
 export async function saveContacts(tx: Queries, orgId: string, saved: StoredContact[]): Promise<void> {
-  const rows = saved.map((contact) => ({
-    ...contact,
-    search_text: contactSearchText(contact),
-  }));
+  const rows = saved.map((contact) => ({ search_text: contactSearchText(contact), ...contact }));
   // One JSON parameter instead of thousands keeps a large import from tying up the process.
   await tx.execute(sql`
     with given as (

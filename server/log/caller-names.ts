@@ -19,7 +19,7 @@ const contactName = (orgId: SQLWrapper | string, e164: SQLWrapper | string) => s
 /** Has the logged calls of these numbers take their names anew from the shared contacts, soon after `tx` commits. */
 export async function renameLoggedCallers(tx: Queries, orgId: string, e164s: string[]): Promise<void> {
   await tx.execute(
-    sql`insert into ${pendingCallerNames} (org_id, e164) select distinct ${orgId}::uuid, unnest(${sql.param(e164s)}::text[])`,
+    sql`insert into ${pendingCallerNames} (org_id, e164) select distinct ${orgId}::uuid, string_to_table(${e164s.join()}, ',')`,
   );
   await send(tx, namesPending, null);
 }

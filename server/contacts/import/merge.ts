@@ -19,28 +19,30 @@ function identitiesOf({ name, company, numbers }: Omit<StoredContact, 'id'>) {
 /** Works out what to save so that the stored contacts hold all that a file does. */
 export async function startMerge(stored: AsyncIterable<StoredContact>, country: string) {
   const known = new Map<string, StoredContact>();
-  const remember = (contact: StoredContact) =>
-    identitiesOf(contact).forEach((identity) => known.set(identity, contact));
+  const remember = (contact: StoredContact, identities = identitiesOf(contact)) =>
+    identities.forEach((identity) => known.set(identity, contact));
   await inTurns(stored, remember);
 
   const added = new Set<StoredContact>();
   const updated = new Set<StoredContact>();
   const remarks: Remark[] = [];
 
-  function mergeOne({ row, ...entry }: FileContact, changed: Set<StoredContact>) {
-    const matches = identitiesOf(entry).map((identity) => known.get(identity));
+  function mergeOne(entry: FileContact, changed: Set<StoredContact>) {
+    const { row, name, company } = entry;
+    const identities = identitiesOf(entry);
+    const matches = identities.map((identity) => known.get(identity));
     const match = matches.find(Boolean);
     const newNumbers = entry.numbers.filter((_, index) => !matches[index]);
-    if (match && newNumbers.length === 0 && (match.company || !entry.company)) return;
+    if (match && newNumbers.length === 0 && (match.company || !company)) return;
 
-    const contact = match ?? { ...entry, id: randomUUID(), numbers: [] };
+    const contact = match ?? { id: randomUUID(), name, company, numbers: [] };
     if (contact.numbers.length + newNumbers.length > limits.contactNumbers) {
-      remarks.push({ row, name: entry.name, reason: reasons.manyNumbers, skipped: true });
+      remarks.push({ row, name, reason: reasons.manyNumbers, skipped: true });
       return;
     }
     contact.numbers = [...contact.numbers, ...newNumbers];
-    contact.company ??= entry.company;
-    remember(contact);
+    contact.company ??= company;
+    remember(contact, match ? identitiesOf(contact) : identities);
     (match && !added.has(match) ? updated : added).add(contact);
     changed.add(contact);
   }

@@ -36,7 +36,8 @@ const tidy = (text: string) =>
     .trim()
     .normalize();
 
-function judge({ row, ...entry }: FileEntry, country: string): { contact?: FileContact; remarks: Remark[] } {
+function judge(entry: FileEntry, country: string): { contact?: FileContact; remarks: Remark[] } {
+  const { row } = entry;
   const company = tidy(entry.company);
   const name = tidy(entry.name) || company;
   const remark = (reason: Wording, skipped: boolean) => ({

@@ -6,8 +6,8 @@ import { allContacts, changeContacts, saveContacts, type StoredContact } from '.
 import { startMerge } from './merge';
 import { readEntries } from './read-file';
 
-const batchSize = 500;
-const batchesPerProgress = 4;
+const batchSize = 125;
+const batchesPerProgress = 16;
 const sampleSize = 20;
 
 export const contactImportRoutes = (services: Services) => [
