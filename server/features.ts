@@ -26,6 +26,7 @@ import { recordingCollector } from './recordings/collector';
 import { recordingRetention } from './recordings/retention';
 import { recordingRoutes } from './recordings/routes';
 import { reportRoutes } from './reports/routes';
+import { sumStoring } from './reports/store-sums';
 import { scheduleRoutes } from './schedules/routes';
 import type { Services } from './services';
 import { testCallRoutes } from './test-call/routes';
@@ -67,6 +68,7 @@ export const featureJobs: Job[] = [
   callerRenaming,
   recordingCollector,
   recordingRetention,
+  sumStoring,
   // Last, since other calls' ends wait for the rows that it locks.
   menuTallying,
 ];

@@ -1,4 +1,4 @@
-import { callEvents, callParts, calls } from '@/drizzle/schema';
+import { callEvents, callParts, calls, callSums, memberSums, quarterSums } from '@/drizzle/schema';
 import type { CallRecord } from '@shared/contracts/call-records';
 import { outsideNumberOf } from '@shared/log/call-facts';
 import { inArray } from 'drizzle-orm';
@@ -52,5 +52,13 @@ export async function storeCalls(db: Queries, simulated: SimulatedCall[]): Promi
       records.map(({ id }) => id),
     ),
   );
+  // These calls are of past days, which may have been added up already. The server does that again.
+  for (const table of [callSums, quarterSums, memberSums])
+    await db.delete(table).where(
+      inArray(
+        table.orgId,
+        records.map(({ orgId }) => orgId),
+      ),
+    );
   return records;
 }

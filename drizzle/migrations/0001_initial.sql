@@ -315,6 +315,34 @@ CREATE TABLE "sign_ins" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_sums" (
+	"org_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"group_id" uuid,
+	"direction" "call_direction" NOT NULL,
+	"outcome" "call_outcome" NOT NULL,
+	"miss_reason" "miss_reason",
+	"calls" integer NOT NULL,
+	"wait_sec" integer NOT NULL,
+	"talk_sec" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "member_sums" (
+	"org_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"member_id" uuid NOT NULL,
+	"answered" integer NOT NULL,
+	"talk_sec" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "quarter_sums" (
+	"org_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"answered" integer NOT NULL,
+	"missed" integer NOT NULL,
+	"voicemail" integer NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_events" ADD CONSTRAINT "call_events_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "call_parts" ADD CONSTRAINT "call_parts_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -368,4 +396,7 @@ CREATE UNIQUE INDEX "numbers_e164" ON "numbers" USING btree ("e164");--> stateme
 CREATE INDEX "numbers_org" ON "numbers" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "schedules_org" ON "schedules" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_email" ON "sign_ins" USING btree ("email");--> statement-breakpoint
-CREATE UNIQUE INDEX "sign_ins_device_token" ON "sign_ins" USING btree ("device_token");
+CREATE UNIQUE INDEX "sign_ins_device_token" ON "sign_ins" USING btree ("device_token");--> statement-breakpoint
+CREATE INDEX "call_sums_by_time" ON "call_sums" USING btree ("org_id","started_at");--> statement-breakpoint
+CREATE INDEX "member_sums_by_time" ON "member_sums" USING btree ("org_id","started_at");--> statement-breakpoint
+CREATE INDEX "quarter_sums_by_time" ON "quarter_sums" USING btree ("org_id","started_at");

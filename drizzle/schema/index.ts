@@ -9,3 +9,4 @@ export * from './node-locks';
 export * from './organisations';
 export * from './routing';
 export * from './sign-ins';
+export * from './sums';

@@ -12,6 +12,6 @@ export function periodBefore({ from, to }: Period, timezone: string, now: number
   const wallThen = wallNow - days * dayMs;
   return {
     before: { ...before, to: dateOfWallTime(wallThen), until: new Date(wallThen).toISOString().slice(11, 16) },
-    cutAt: new Date(momentOf(wallThen, timezone)),
+    cutAt: momentOf(wallThen, timezone),
   };
 }

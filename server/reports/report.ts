@@ -2,18 +2,20 @@ import { groups } from '@/drizzle/schema';
 import type { Period } from '@shared/contracts/period';
 import { unansweredReasons, type Report } from '@shared/contracts/reports';
 import { eq } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import type { Queries } from '../database/database';
 import { findCalls } from '../log/find-calls';
-import type { Firm } from '../log/local-time';
+import { endOfDay, startOfDay, type Firm } from '../log/local-time';
 import { figuresOf, ratio, sumOf, totalsOf } from './figures';
 import { periodBefore } from './period-before';
-import { tallyCalls, tallyHours, tallyMembers, type Tally } from './tallies';
+import { talliesOf, type DetailedTally } from './tallies';
 
-/** Each query keeps a core busy. However many reports are asked for, the other cores are left to calls. */
-const inTurn = pLimit(2);
-
-async function groupRows(db: Queries, firm: Firm, period: Period, inbound: Tally[]): Promise<Report['byGroup']> {
+async function groupRows(
+  db: Queries,
+  firm: Firm,
+  period: Period,
+  tallies: DetailedTally[],
+): Promise<Report['byGroup']> {
+  const inbound = tallies.filter(({ direction }) => direction === 'inbound');
   const present = await db.select({ id: groups.id, name: groups.name }).from(groups).where(eq(groups.orgId, firm.id));
   const names = new Map(present.map(({ id, name }) => [id, name]));
   const lastNameOf = async (group: string) => (await findCalls(db, firm, { ...period, group, limit: 1 }))[0]?.groupName;
@@ -27,28 +29,35 @@ async function groupRows(db: Queries, firm: Firm, period: Period, inbound: Tally
 }
 
 export async function reportOf(db: Queries, firm: Firm, period: Period, now: number): Promise<Report> {
-  const { before, cutAt } = periodBefore(period, firm.timezone, now);
-  const [members, tallies, previous, hours] = await Promise.all([
-    inTurn(() => tallyMembers(db, firm, period)),
-    inTurn(() => tallyCalls(db, firm, period, { inDetail: true })),
-    inTurn(() => tallyCalls(db, firm, before, { cutAt })),
-    inTurn(() => tallyHours(db, firm, period)),
+  const { id: orgId, timezone } = firm;
+  const { before, cutAt } = periodBefore(period, timezone, now);
+  const span = { orgId, start: startOfDay(period.from, timezone), end: endOfDay(period.to, timezone) };
+  const tally = await talliesOf(db, firm);
+  const inDetail = tally.inDetail(span);
+  const [tallies, byGroup, members, hours, previous] = await Promise.all([
+    inDetail,
+    inDetail.then((tallies) => groupRows(db, firm, period, tallies)),
+    tally.byMember(span),
+    tally.byHour(span),
+    tally.byKind({ orgId, start: startOfDay(before.from, timezone), end: cutAt ?? span.start }),
   ]);
-  const inbound = tallies.filter(({ direction }) => direction === 'inbound');
   return {
     ...period,
     totals: totalsOf(tallies),
     previous: { ...before, totals: totalsOf(previous) },
-    byHour: Array.from({ length: 24 }, (_, hour) => ({
-      hour,
-      answered: sumOf(hours, 'calls', { hour, outcome: 'answered' }),
-      missed: sumOf(hours, 'calls', { hour, outcome: 'missed' }),
-      voicemail: sumOf(hours, 'calls', { hour, outcome: 'voicemail' }),
-    })),
-    byMember: members.map((member) => ({ ...member, averageTalkSec: ratio(member.talkSec, member.answered) })),
-    byGroup: await groupRows(db, firm, period, inbound),
+    byHour: Array.from(
+      { length: 24 },
+      (_, hour) => hours.find((row) => row.hour === hour) ?? { hour, answered: 0, missed: 0, voicemail: 0 },
+    ),
+    byMember: members.map((member) =>
+      Object.assign(member, { averageTalkSec: ratio(member.talkSec, member.answered) }),
+    ),
+    byGroup,
     unanswered: Object.fromEntries(
-      unansweredReasons.map((missReason) => [missReason, sumOf(inbound, 'calls', { missReason })]),
+      unansweredReasons.map((missReason) => [
+        missReason,
+        sumOf(tallies, 'calls', { direction: 'inbound', missReason }),
+      ]),
     ) as Report['unanswered'],
   };
 }

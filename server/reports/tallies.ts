@@ -1,72 +1,48 @@
-import { callParts, calls, members } from '@/drizzle/schema';
-import type { Period } from '@shared/contracts/period';
-import { and, count, desc, eq, lt, sql, type Column } from 'drizzle-orm';
+import { members, type CallRow } from '@/drizzle/schema';
+import type { Report } from '@shared/contracts/reports';
+import { sql, type SQL } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { Queries } from '../database/database';
-import { during, localHour, loggedCalls, type Firm } from '../log/local-time';
+import { localHour, type Firm } from '../log/local-time';
+import { rowsOf, storedUntil, sums, type Span } from './sums';
 
-// Each query is one pass over an index, and gives a few hundred rows from which many figures are added up.
+export type Tally = Pick<CallRow, 'direction' | 'outcome' | 'waitSec' | 'talkSec'> & { calls: number };
+export type DetailedTally = Tally & Pick<CallRow, 'missReason' | 'groupId'>;
 
-const total = (column: Column) => sql`sum(${column})`.mapWith(Number);
+/** A query keeps a core busy. However many reports are asked for, the other cores are left to calls. */
+const inTurn = pLimit(1);
 
-export function tallyCalls(
-  db: Queries,
-  firm: Firm,
-  period: Period,
-  { inDetail, cutAt }: { inDetail?: boolean; cutAt?: Date },
-) {
-  const kind = { direction: calls.direction, outcome: calls.outcome };
-  const detail = { missReason: calls.missReason, groupId: calls.groupId };
-  return db
-    .select({
-      ...kind,
-      ...(inDetail ? detail : {}),
-      calls: count(),
-      waitSec: total(calls.waitSec),
-      talkSec: total(calls.talkSec),
-    })
-    .from(calls)
-    .where(and(loggedCalls(firm, period), cutAt && lt(calls.startedAt, cutAt)))
-    .groupBy(...Object.values(inDetail ? { ...kind, ...detail } : kind));
-}
+/** As a float, which the driver gives as a number. */
+const totals = sql`sum(calls)::float as calls, sum(wait_sec)::float as "waitSec", sum(talk_sec)::float as "talkSec"`;
 
-export type Tally = Awaited<ReturnType<typeof tallyCalls>>[number];
+/** A few hundred rows of each kind, from which a report's many figures are added up. */
+export async function talliesOf(db: Queries, { id, timezone }: Firm) {
+  const stored = await storedUntil(db, id);
+  const ask = <Row extends Record<string, unknown>>(query: SQL) =>
+    inTurn(async () => (await db.execute<Row>(query)).rows);
 
-/** Counts by the quarter first, since converting a time to a timezone is slow and every zone is whole quarters off UTC. */
-export function tallyHours(db: Queries, firm: Firm, period: Period) {
-  const quarters = db
-    .select({
-      start: sql`date_bin('15 minutes', ${calls.startedAt}, 'epoch')`.as('start'),
-      outcome: calls.outcome,
-      calls: count().as('calls'),
-    })
-    .from(calls)
-    .where(and(loggedCalls(firm, period), eq(calls.direction, 'inbound')))
-    .groupBy(({ start, outcome }) => [start, outcome])
-    .as('quarters');
-  return db
-    .select({
-      hour: localHour(quarters.start, firm.timezone).as('hour'),
-      outcome: quarters.outcome,
-      calls: sql`sum(${quarters.calls})`.mapWith(Number),
-    })
-    .from(quarters)
-    .groupBy(({ hour, outcome }) => [hour, outcome]);
-}
+  return {
+    byKind: (span: Span) =>
+      ask<Tally>(sql`select direction, outcome, ${totals} from ${rowsOf(sums.calls, span, stored)} group by 1, 2`),
 
-export function tallyMembers(db: Queries, firm: Firm, period: Period) {
-  const parts = db
-    .select({
-      memberId: callParts.memberId,
-      answered: count().as('answered'),
-      talkSec: total(callParts.talkSec).as('talk_sec'),
-    })
-    .from(callParts)
-    .where(and(eq(callParts.orgId, firm.id), during(callParts.startedAt, period, firm.timezone)))
-    .groupBy(callParts.memberId)
-    .as('parts');
-  return db
-    .select({ memberId: members.id, name: members.name, answered: parts.answered, talkSec: parts.talkSec })
-    .from(parts)
-    .innerJoin(members, eq(members.id, parts.memberId))
-    .orderBy(desc(parts.answered), members.name);
+    inDetail: (span: Span) =>
+      ask<DetailedTally>(sql`
+        select direction, outcome, miss_reason as "missReason", group_id as "groupId", ${totals}
+        from ${rowsOf(sums.calls, span, stored)} group by 1, 2, 3, 4`),
+
+    byHour: (span: Span) =>
+      ask<Report['byHour'][number]>(sql`
+        select ${localHour(sql`started_at`, timezone)} as hour,
+          sum(answered)::float as answered, sum(missed)::float as missed, sum(voicemail)::float as voicemail
+        from ${rowsOf(sums.quarters, span, stored)} group by 1`),
+
+    byMember: (span: Span) =>
+      ask<Omit<Report['byMember'][number], 'averageTalkSec'>>(sql`
+        select id as "memberId", name, answered, talk_sec as "talkSec"
+        from ${members} join (
+          select member_id, sum(answered)::float as answered, sum(talk_sec)::float as talk_sec
+          from ${rowsOf(sums.members, span, stored)} group by 1
+        ) as shares on member_id = id
+        order by answered desc, name`),
+  };
 }

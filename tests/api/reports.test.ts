@@ -1,3 +1,5 @@
+import { storeSums } from '@/server/reports/store-sums';
+import { storedUntil } from '@/server/reports/sums';
 import { unansweredReasons } from '@shared/contracts/reports';
 import { figureFilters, rowFilters } from '@shared/log/figure-filters';
 import { addDays, localDate } from '@shared/schedule/wall-clock';
@@ -54,6 +56,32 @@ test('a member who was only consulted is counted as the Log lists them, with no 
     { name: c.name, answered: 1, talkSec: 0 },
   ]);
   expect(await readLog(admin, rowFilters.member(c.id))).toHaveLength(1);
+});
+
+test('past days are added up once, and not while one of their calls goes on', async () => {
+  const { admin, a, orgId, talk, hangUp } = await createReception(server);
+  const { x } = await talk(a);
+  const nextWeek = server.clock.now() + 7 * 86_400_000;
+  await logCalls(server, { orgId }, [{ startedAt: server.clock.now() }]);
+  await storeSums(server.db, orgId, nextWeek);
+  await hangUp(x);
+  await Promise.all([1, 2, 3].map(() => storeSums(server.db, orgId, nextWeek)));
+
+  expect(await storedUntil(server.db, orgId)).toBeGreaterThan(0);
+  expect(await reportOf(admin, { from: addDays(lately().to, -3), to: addDays(lately().to, 3) })).toMatchObject({
+    totals: { answered: 1, missed: 1 },
+    byMember: [{ name: a.name, answered: 1 }],
+  });
+});
+
+test('the server adds up past days by itself', async () => {
+  const firm = await createFirm(server, { agents: 0 });
+  const [{ startedAt }] = await logCalls(server, firm, [{}]);
+  const afterAnotherDay = () => {
+    server.clock.advance(86_400_000);
+    return storedUntil(server.db, firm.orgId);
+  };
+  await expect.poll(afterAnotherDay).toBeGreaterThan(startedAt.getTime());
 });
 
 test('a period that is still going on is compared with as much of the one before', async () => {
@@ -204,8 +232,12 @@ test.each(turningDays)('reports equal a plain recount of the log in %s around %s
     [1, 1],
     [-1, 0],
     [0, 1],
+    [-2, 2],
     [9, 9],
+    [1, 3],
   ]) {
+    // The first reports read the log alone, and later ones more and more of the stored sums.
+    await storeSums(server.db, firm.orgId, Date.parse(addDays(day, last)));
     const report = await reportOf(firm.admin, { from: addDays(day, first), to: addDays(day, last) });
     const rows = within(first, last);
     const byName = (entries) => entries.toSorted((a, b) => a.name.localeCompare(b.name));
