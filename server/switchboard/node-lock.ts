@@ -1,8 +1,10 @@
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { nodeLocks } from '@/drizzle/schema';
+import { ne, sql, type SQLWrapper } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { setTimeout as wait } from 'node:timers/promises';
 import { Client } from 'pg';
-import type { Logger } from 'pino';
 import { connectionOptions } from '../database/database';
+import type { Basics } from './parts';
 
 /** Sets these advisory locks apart from any others in the database. */
 const lockClass = 5060;
@@ -18,13 +20,23 @@ export const isUncontrolled = (node: SQLWrapper) =>
 
 interface LockHolder {
   gained(): Promise<void>;
-  /** The connection broke. Either `gained` or `lost` follows when the database is back. */
+  /** The connection broke. When the database is back, `lost` follows if another process has had the lock since. */
   interrupted(): void;
   lost(): Promise<void>;
 }
 
+/** Resolves to whether the lock has changed hands. */
+async function signAsHolder(client: Client, node: string, holder: string) {
+  const { rowCount } = await drizzle(client)
+    .insert(nodeLocks)
+    .values({ node, holder })
+    .onConflictDoUpdate({ target: nodeLocks.node, set: { holder }, setWhere: ne(nodeLocks.holder, holder) });
+  return rowCount === 1;
+}
+
 /** Seeks the right to control a phone system, and keeps it. Resolves after the first try, to a way to give it up. */
-export function seekNodeLock(databaseUrl: string, node: string, log: Logger, holder: LockHolder) {
+export function seekNodeLock(databaseUrl: string, { telephony, processId, log }: Basics, holder: LockHolder) {
+  const { node } = telephony;
   const released = new AbortController();
   let isHolder = false;
 
@@ -44,6 +56,8 @@ export function seekNodeLock(databaseUrl: string, node: string, log: Logger, hol
         isHolder = false;
         tried();
       }
+      // A standby that came and went has moved the calls on, so what this process remembers of them is stale.
+      if ((await signAsHolder(client, node, processId)) && isHolder) await holder.lost();
       over.signal.throwIfAborted();
       isHolder = true;
       holder

@@ -97,7 +97,7 @@ export function createSwitchboard(databaseUrl: string, given: Pick<Parts, 'bus' 
 
     /** Takes the phone system's calls if no other process has them, and otherwise stands by until it can. */
     async seekControl() {
-      releaseLock = await seekNodeLock(databaseUrl, telephony.node, log, {
+      releaseLock = await seekNodeLock(databaseUrl, parts, {
         gained: () => controller?.resume() ?? (controller = createController(parts)).start(),
         interrupted: () => controller?.suspend(),
         lost: stopController,

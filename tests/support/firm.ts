@@ -19,7 +19,12 @@ export function signedIn(server, email: string, url = server.url) {
   async function accessToken() {
     const now = server.clock.now();
     if (!current || Math.abs(now - current.at) > freshTokenMs) current = { at: now, tokens: signIn() };
-    return (await current.tokens).accessToken;
+    try {
+      return (await current.tokens).accessToken;
+    } catch (error) {
+      current = undefined;
+      throw error;
+    }
   }
   return { ...apiClient(url, accessToken), accessToken, signIn };
 }

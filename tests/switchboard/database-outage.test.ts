@@ -1,5 +1,6 @@
 import { startServer } from '@/server/start-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { apiClient } from '../support/api-client';
 import { startProxy } from '../support/proxy';
 import { createReception } from '../support/reception';
 import { createTestDatabase } from '../support/test-database';
@@ -165,6 +166,26 @@ describe('while PostgreSQL is down', () => {
     await expect.poll(() => b.post(`/calls/${staying.id}/hold`)).toMatchObject({ status: 'on_hold' });
     network.hangUp(staying.x);
     await expect.poll(network.liveLines).toEqual([]);
+  });
+
+  it('for one server only, whose standby comes and goes, it carries on from where the standby left off', async () => {
+    const { server, network, database, proxy, a, b, talk, phoneOf, voicesHeardBy } = await start();
+    const standby = await startServer({ ...server.settings, databaseUrl: database.url }, server.adapters);
+    const { x, id } = await talk(a);
+    const onStandby = apiClient(standby.url, a.accessToken);
+    await onStandby.get('/me');
+    proxy.cut();
+    const transfer = () => onStandby.post(`/calls/${id}/transfer`, { targetType: 'member', targetId: b.id });
+    await expect.poll(transfer).toMatchObject({ rings: [{ member: { id: b.id } }] });
+    network.pickUp(phoneOf(b));
+    network.press(phoneOf(b), '1');
+    await expect.poll(() => voicesHeardBy(x)).toEqual([b.mobileNumber]);
+    await standby.stop();
+
+    proxy.restore();
+    await expect.poll(() => b.post(`/calls/${id}/hold`)).toMatchObject({ status: 'on_hold' });
+    await b.post(`/calls/${id}/resume`);
+    expect(voicesHeardBy(x)).toEqual([b.mobileNumber]);
   });
 
   it('the server still stops promptly', async () => {
