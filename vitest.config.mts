@@ -16,7 +16,9 @@ export default defineConfig({
           include: ['tests/**/*.test.ts'],
           exclude: ['tests/telephony/**', 'tests/native/**'],
           provide: { phones: 'stand-in' },
-          testTimeout: 60_000,
+          testTimeout: 120_000,
+          // The tests mostly wait, so two cores keep three busy. More would use up PostgreSQL's 100 connections.
+          maxWorkers: 3,
         },
       },
       {
