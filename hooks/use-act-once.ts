@@ -3,8 +3,8 @@ import { getRandomBytes } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useToast } from './use-feedback';
 
-/** A second tap this soon is part of a double tap, and would land on whatever the first one put in its place. */
-const doubleTapMs = 350;
+/** Most answers come sooner, and a spinner for those would only flicker. */
+const slowAfterMs = 200;
 
 /** Runs one request at a time. One that got no answer keeps its key, so that trying it again cannot act twice. */
 export function useActOnce<Name extends string>() {
@@ -19,7 +19,7 @@ export function useActOnce<Name extends string>() {
     const key = unanswered.current?.request === request ? unanswered.current.key : getRandomBytes(12).join('-');
     unanswered.current = undefined;
     busy.current = true;
-    setActing(name);
+    const slow = setTimeout(() => setActing(name), slowAfterMs);
     try {
       await send(key);
       return true;
@@ -29,19 +29,10 @@ export function useActOnce<Name extends string>() {
       return false;
     } finally {
       busy.current = false;
+      clearTimeout(slow);
       setActing(null);
     }
   }
 
   return { actOnce, acting };
-}
-
-/** Wraps a toggle, whose double tap would otherwise undo itself. */
-export function useSingleTap(onPress: () => unknown) {
-  const lastTap = useRef(0);
-  return () => {
-    const now = Date.now();
-    if (now - lastTap.current > doubleTapMs) onPress();
-    lastTap.current = now;
-  };
 }

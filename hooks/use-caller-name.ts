@@ -1,6 +1,7 @@
 import { outsideNumberOf } from '@shared/log/call-facts';
 import { callTexts } from '@/locales/calls';
 import type { CallRecord } from '@shared/contracts/call-records';
+import { useCallback } from 'react';
 import { useDeviceContacts } from './use-device-contacts';
 import { useFormat } from './use-format';
 import { useTexts } from './use-texts';
@@ -10,18 +11,21 @@ export function useCallerName() {
   const t = useTexts(callTexts);
   const f = useFormat();
   const deviceContacts = useDeviceContacts();
-  return (call: CallRecord) => {
-    const e164 = outsideNumberOf(call);
-    // Formatting a number is slow, and a row with a name does not show it.
-    const number = () => e164 && f.phone(e164);
-    const name = call.callerName ?? deviceContacts?.byNumber.get(e164 ?? '')?.name;
-    return {
-      name: name ?? number() ?? t('withheld'),
-      get number() {
-        return number();
-      },
-      e164,
-      known: Boolean(name),
-    };
-  };
+  return useCallback(
+    (call: CallRecord) => {
+      const e164 = outsideNumberOf(call);
+      // Formatting a number is slow, and a row with a name does not show it.
+      const number = () => e164 && f.phone(e164);
+      const name = call.callerName ?? deviceContacts?.byNumber.get(e164 ?? '')?.name;
+      return {
+        name: name ?? number() ?? t('withheld'),
+        get number() {
+          return number();
+        },
+        e164,
+        known: Boolean(name),
+      };
+    },
+    [deviceContacts, f, t],
+  );
 }

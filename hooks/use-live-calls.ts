@@ -18,6 +18,17 @@ export function useLiveCalls<Picked>(select: (calls: LiveCall[]) => Picked): Pic
 
 export const useLiveCall = (id: string) => useStore(useLiveCallService().store, ({ calls }) => calls?.get(id));
 
+/** Redraws only when that part of the call has changed. Undefined once the call is over. */
+export function useLiveCallPart<Part>(id: string, select: (call: LiveCall) => Part) {
+  return useStore(
+    useLiveCallService().store,
+    useShallow(({ calls }) => {
+      const call = calls?.get(id);
+      return call && select(call);
+    }),
+  );
+}
+
 export const useCallOf = (memberId: string) => useLiveCalls((calls) => calls.find((call) => isOwnCall(call, memberId)));
 
 export const useOwnCall = () => useCallOf(useMe().member.id);

@@ -9,25 +9,15 @@ import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
 import { callTexts } from '@/locales/calls';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-export function ActiveCallScreen() {
+const CallScreenHeader = memo(function CallScreenHeader() {
   const t = useTexts(callTexts);
   const nav = useNavigate();
-  const call = useOwnCall();
   const { waiting } = useLiveCallCounts();
-  const fetched = useStore(useLiveCallService().store, ({ calls, error }) => Boolean(calls ?? error));
-  const over = useIsFocused() && fetched && !call;
-
-  const leave = useEffectEvent(nav.back);
-  useEffect(() => {
-    if (over) leave();
-  }, [over]);
-
-  if (!call) return <AlwaysDark>{!fetched && <Loading />}</AlwaysDark>;
-  const header = (
+  return (
     <View className="flex-row items-center gap-1 p-2">
       <IconButton icon="expand-more" tone="muted" label={t('minimise')} onPress={nav.back} />
       <Text variant="label" tone="muted" level={1} className="flex-1">
@@ -45,5 +35,19 @@ export function ActiveCallScreen() {
       )}
     </View>
   );
-  return <ActiveCall key={call.id} call={call} header={header} />;
+});
+
+export function ActiveCallScreen() {
+  const nav = useNavigate();
+  const call = useOwnCall();
+  const fetched = useStore(useLiveCallService().store, ({ calls, error }) => Boolean(calls ?? error));
+  const over = useIsFocused() && fetched && !call;
+
+  const leave = useEffectEvent(nav.back);
+  useEffect(() => {
+    if (over) leave();
+  }, [over]);
+
+  if (!call) return <AlwaysDark>{!fetched && <Loading />}</AlwaysDark>;
+  return <ActiveCall key={call.id} call={call} header={<CallScreenHeader />} />;
 }

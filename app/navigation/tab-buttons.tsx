@@ -1,7 +1,7 @@
 import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { WaitingBadge } from '@/components/calls/waiting-badge';
-import { CallBackBadge } from '@/components/log/log-sync';
+import { CallBackBadge } from '@/components/log/call-back-badge';
 import { cn } from '@/components/ui/cn';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

@@ -1,4 +1,5 @@
 import { lookOf } from '@/components/log/call-look';
+import { Afterwards } from '@/components/ui/afterwards';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
@@ -50,12 +51,14 @@ export function CallDetail({ id, onOpen, onClose }: Props) {
           <>
             <CallerCard call={call} />
             <WhyUnanswered call={call} />
-            {call.recordings.map((recording) => (
-              <RecordingCard key={recording.id} call={call} recording={recording} />
-            ))}
-            <SharedNote call={call} />
-            <Timeline call={call} />
-            {number ? <OtherCalls call={call} number={number} onOpen={onOpen} /> : null}
+            <Afterwards>
+              {call.recordings.map((recording) => (
+                <RecordingCard key={recording.id} call={call} recording={recording} />
+              ))}
+              <SharedNote call={call} />
+              <Timeline call={call} />
+              {number ? <OtherCalls call={call} number={number} onOpen={onOpen} /> : null}
+            </Afterwards>
           </>
         )}
       </QueryView>

@@ -1,12 +1,10 @@
 import { Elapsed } from '@/components/calls/elapsed';
 import { Badge } from '@/components/ui/badge';
-import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { AlwaysDark } from '@/components/ui/theme-scope';
 import { useCallControl } from '@/hooks/use-call-control';
 import { useMe } from '@/hooks/use-me';
-import { useOnline } from '@/hooks/use-online';
 import { useTexts } from '@/hooks/use-texts';
 import { consultationOf, ringOf } from '@/lib/calls/roles';
 import { callTexts, noticeTexts } from '@/locales/calls';
@@ -17,6 +15,7 @@ import { CallControls } from './call-controls';
 import { CallLayout, useLowWindow } from './call-layout';
 import { CallerHeading } from './caller-heading';
 import { ConsultationControls, ConsultationParties } from './consultation';
+import { HangUpButton } from './hang-up-button';
 
 function Progress({ call }: { call: LiveCall }) {
   const t = useTexts(callTexts);
@@ -49,8 +48,7 @@ export function ActiveCall({ call, header }: { call: LiveCall; header?: ReactNod
   const notices = useTexts(noticeTexts);
   const { id } = useMe().member;
   const low = useLowWindow();
-  const online = useOnline();
-  const { control, acting } = useCallControl(call.id);
+  const { control } = useCallControl(call.id);
   const ring = ringOf(call, id);
   const announced = consultationOf(call);
   const transfer = announced && [announced.from.id, announced.consultingWith?.id].includes(id) ? announced : null;
@@ -74,19 +72,7 @@ export function ActiveCall({ call, header }: { call: LiveCall; header?: ReactNod
       ) : (
         <CallControls call={call} />
       )}
-      {canHangUp && (
-        <IconButton
-          variant="solid"
-          tone="danger"
-          size={low ? 60 : 72}
-          icon="call-end"
-          label={t('hangUp')}
-          busy={acting === 'hangUp'}
-          disabled={!online}
-          onPress={() => control('hangUp')}
-          className="self-center"
-        />
-      )}
+      {canHangUp && <HangUpButton callId={call.id} />}
     </>
   );
 

@@ -1,10 +1,11 @@
+import { Afterwards } from '@/components/ui/afterwards';
 import { useCallControl } from '@/hooks/use-call-control';
 import { useMe } from '@/hooks/use-me';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
 import { callTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ControlButton, ControlGrid } from './control-button';
 import { ToneSheet } from './tone-sheet';
 import { TransferSheet } from './transfer-sheet';
@@ -14,7 +15,7 @@ export function CallControls({ call }: { call: LiveCall }) {
   const nav = useNavigate();
   const { control, acting } = useCallControl(call.id);
   const [sheet, setSheet] = useState<'keypad' | 'transfer' | null>(null);
-  const close = () => setSheet(null);
+  const close = useCallback(() => setSheet(null), []);
   const muted = call.mutedMemberIds.includes(useMe().member.id);
   const held = call.heldSince !== null;
   const recording = call.recording === 'on';
@@ -61,7 +62,9 @@ export function CallControls({ call }: { call: LiveCall }) {
       )}
       <ControlButton icon="edit-note" label={t('notes')} onPress={() => nav.open('CallDetail', { id: call.id })} />
       {sheet === 'keypad' && <ToneSheet callId={call.id} onClose={close} />}
-      {sheet === 'transfer' && <TransferSheet callId={call.id} onClose={close} />}
+      <Afterwards>
+        <TransferSheet callId={call.id} open={sheet === 'transfer'} onClose={close} />
+      </Afterwards>
     </ControlGrid>
   );
 }

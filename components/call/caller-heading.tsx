@@ -7,7 +7,7 @@ import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
 import { callTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 interface Props {
@@ -20,13 +20,11 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Who is on the line, and which way they came. */
-export function CallerHeading({ call, avatarSize, halo, children }: Props) {
-  const t = useTexts(callTexts);
-  const { name, number, known, line } = useCallWords(call, useMe().member.id);
-  const { menuChoice, groupName } = call;
+type IdentityProps = Pick<Props, 'avatarSize' | 'halo'> & { name: string; number: string | null; known: boolean };
+
+const Identity = memo(function Identity({ name, number, known, avatarSize, halo }: IdentityProps) {
   return (
-    <View className="w-full items-center gap-3">
+    <>
       {avatarSize > 0 && (
         <View className={cn(halo && 'rounded-full border border-primary/15 p-4')}>
           <View className={cn(halo && 'rounded-full border border-primary/30 p-4')}>
@@ -51,6 +49,18 @@ export function CallerHeading({ call, avatarSize, halo, children }: Props) {
           </Text>
         ) : null}
       </View>
+    </>
+  );
+});
+
+/** Who is on the line, and which way they came. */
+export function CallerHeading({ call, avatarSize, halo, children }: Props) {
+  const t = useTexts(callTexts);
+  const { name, number, known, line } = useCallWords(call, useMe().member.id);
+  const { menuChoice, groupName } = call;
+  return (
+    <View className="w-full items-center gap-3">
+      <Identity name={name} number={number} known={known} avatarSize={avatarSize} halo={halo} />
       {children}
       <View className="max-w-full flex-row flex-wrap justify-center gap-1.5">
         <Badge tone="primary" icon={call.direction === 'inbound' ? 'call-received' : 'call-made'} label={line} />

@@ -4,9 +4,8 @@ import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { tones, type Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
-import { useSingleTap } from '@/hooks/use-act-once';
 import { useOnline } from '@/hooks/use-online';
-import { useStableCallback } from '@/hooks/use-stable-callback';
+import { useSingleTap } from '@/hooks/use-single-tap';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLowWindow } from './call-layout';
@@ -47,7 +46,7 @@ const RoundButton = memo(function RoundButton({ icon, label, onPress, tone, busy
 });
 
 export function ControlButton({ onPress, ...look }: Props) {
-  return <RoundButton {...look} onPress={useStableCallback(useSingleTap(onPress))} />;
+  return <RoundButton {...look} onPress={useSingleTap(onPress)} />;
 }
 
 export function ControlGrid({ children }: { children: ReactNode }) {

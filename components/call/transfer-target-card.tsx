@@ -14,23 +14,35 @@ import { View } from 'react-native';
 
 interface Props extends TransferTarget {
   busy: boolean;
+  /** The one that Enter chooses. */
+  marked: boolean;
   /** Left out for one that cannot be chosen. */
   onChoose?: (target: TransferTarget) => unknown;
 }
 
-export const TransferTargetCard = memo(function TransferTargetCard({ busy, onChoose, ...target }: Props) {
+export const TransferTargetCard = memo(function TransferTargetCard({ busy, marked, onChoose, ...target }: Props) {
   const t = useTexts(transferTexts);
   const { name, member, available, timesUsed } = target;
   const onPress = onChoose && (() => onChoose(target));
   const trailing = onPress && (
     <View className="flex-row items-center gap-1">
       {timesUsed > 0 && <Text variant="caption">{t('used', { count: timesUsed })}</Text>}
-      {busy ? <Spinner /> : <Icon name="chevron-right" tone="muted" />}
+      {busy ? (
+        <Spinner />
+      ) : (
+        <Icon name={marked ? 'keyboard-return' : 'chevron-right'} tone={marked ? 'primary' : 'muted'} />
+      )}
     </View>
   );
   const row = { onPress, trailing, className: 'px-3.5' };
   return (
-    <View className={cn('overflow-hidden rounded-[14px] border border-border', onPress && 'bg-surface')}>
+    <View
+      className={cn(
+        'overflow-hidden rounded-[14px] border',
+        marked ? 'border-primary' : 'border-border',
+        onPress && 'bg-surface',
+      )}
+    >
       {member ? (
         <MemberRow member={member} {...row} />
       ) : (

@@ -6,6 +6,7 @@ import { useColors } from '@/components/ui/theme-scope';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
 import { usePermission } from '@/hooks/use-permission';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useLanguage, useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
 import { editEntry, formatEntry } from '@/lib/calls/pad-entry';
@@ -13,6 +14,7 @@ import { dialerTexts } from '@/locales/dialer';
 import { isShortNumber, numberProblems, readPhoneNumber } from '@shared/phone/phone-number';
 import { getStringAsync } from 'expo-clipboard';
 import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 
 export interface PadEntry {
   digits: string;
@@ -22,8 +24,8 @@ export interface PadEntry {
 }
 
 interface Props {
-  entry: PadEntry;
-  onChange: (entry: PadEntry) => void;
+  /** A store, so that a key redraws the pad and not the whole Dialer. */
+  entry: StoreApi<PadEntry>;
   busy: boolean;
   onCall: (to: string) => unknown;
 }
@@ -32,7 +34,8 @@ interface Props {
 const heightBesideKeys = 380;
 const smallestKey = 44;
 
-export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCall }: Props) {
+export function DialPad({ entry, busy, onCall }: Props) {
+  const { digits, name, problem } = useStore(entry);
   const t = useTexts(dialerTexts);
   const language = useLanguage();
   const { country } = useMe().organisation;
@@ -45,17 +48,20 @@ export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCa
   const text = formatEntry(digits, country);
   const short = isShortNumber(digits);
   const canCall = short || (digits !== '' && online && microphone.state !== 'denied');
-  const edit = (edited: string) => onChange({ digits: editEntry(digits, edited, country) });
+  const enter = (changed: PadEntry) => entry.setState(changed, true);
+  const edit = (edited: string) => enter({ digits: editEntry(digits, edited, country) });
+  const press = useStableCallback((key: string) => edit(text + key));
+  const pressLong = useStableCallback((key: string) => press(key === '0' ? '+' : key));
 
   async function paste() {
     const copied = await getStringAsync().catch(() => '');
-    if (/\d/.test(copied)) onChange({ digits: editEntry('', copied, country) });
-    else onChange({ digits, problem: t('nothingToPaste') });
+    if (/\d/.test(copied)) enter({ digits: editEntry('', copied, country) });
+    else enter({ digits, problem: t('nothingToPaste') });
   }
 
   function call() {
     const reading = readPhoneNumber(digits, country);
-    if (!short && reading.problem) onChange({ digits, problem: numberProblems[reading.problem][language] });
+    if (!short && reading.problem) enter({ digits, problem: numberProblems[reading.problem][language] });
     else if (canCall) onCall(digits);
   }
 
@@ -85,12 +91,7 @@ export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCa
           {problem ?? name ?? (short ? t('shortNumber') : '')}
         </Text>
       </View>
-      <Keypad
-        letters={keySize > 56}
-        size={keySize}
-        onPress={(key) => edit(text + key)}
-        onLongPress={(key) => edit(text + (key === '0' ? '+' : key))}
-      />
+      <Keypad letters={keySize > 56} size={keySize} onPress={press} onLongPress={pressLong} />
       <View className="flex-row items-center justify-between self-center" style={{ width: keySize * 3 + 24 }}>
         <IconButton icon="content-paste" tone="muted" label={t('paste')} onPress={paste} className="flex-1" />
         <IconButton
@@ -109,8 +110,8 @@ export function DialPad({ entry: { digits, name, problem }, onChange, busy, onCa
           tone="muted"
           label={t('erase')}
           disabled={!digits}
-          onPress={() => onChange({ digits: digits.slice(0, -1) })}
-          onLongPress={() => onChange({ digits: '' })}
+          onPress={() => enter({ digits: digits.slice(0, -1) })}
+          onLongPress={() => enter({ digits: '' })}
           className="flex-1"
         />
       </View>

@@ -14,6 +14,7 @@ import { displayNumberOf } from '@shared/phone/display-number';
 import { dialledDigits } from '@shared/phone/phone-number';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { createStore } from 'zustand';
 import { ContactPicker } from './contact-picker';
 import { DialPad, type PadEntry } from './dial-pad';
 import type { NumberActions } from './number-row';
@@ -30,7 +31,7 @@ export function Dialer({ onBack }: { onBack?: () => void }) {
   const numbers = useResourceList('numbers').data;
   const { placeCall, placing } = usePlaceCall();
   const [source, setSource] = useState<(typeof sources)[number]>('keypad');
-  const [entry, setEntry] = useState<PadEntry>({ digits: '' });
+  const [entry] = useState(() => createStore<PadEntry>(() => ({ digits: '' })));
   const [chosenId, setChosenId] = useState<string>();
   const shown = displayNumberOf(numbers ?? [], chosenId ?? member.displayNumberId);
 
@@ -38,7 +39,7 @@ export function Dialer({ onBack }: { onBack?: () => void }) {
   const actions: NumberActions = {
     onCall: call,
     onPick(e164, name) {
-      setEntry({ digits: dialledDigits(f.phone(e164)), name });
+      entry.setState({ digits: dialledDigits(f.phone(e164)), name }, true);
       setSource('keypad');
     },
   };
@@ -65,9 +66,7 @@ export function Dialer({ onBack }: { onBack?: () => void }) {
             <DisplayNumberField chosenId={shown?.id ?? null} onChange={setChosenId} />
           )}
         </View>
-        {source === 'keypad' && (
-          <DialPad entry={entry} onChange={setEntry} busy={placing} onCall={(to) => call({ to })} />
-        )}
+        {source === 'keypad' && <DialPad entry={entry} busy={placing} onCall={(to) => call({ to })} />}
         {source === 'contacts' && <ContactPicker {...actions} />}
         {source === 'recent' && <RecentPicker {...actions} />}
       </View>

@@ -1,7 +1,10 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { morePages, type ScrollEvent } from '@/components/ui/more-pages';
 import { SectionLabel } from '@/components/ui/section-label';
+import { withKeyboard } from '@/components/ui/with-keyboard';
+import { useCallerName } from '@/hooks/use-caller-name';
 import { useFormat } from '@/hooks/use-format';
 import type { useLog } from '@/hooks/use-log';
 import { useTexts } from '@/hooks/use-texts';
@@ -10,7 +13,6 @@ import { layOutDays, type LogLine } from '@/lib/log/day-groups';
 import { logTexts } from '@/locales/log';
 import type { CallRecord } from '@shared/contracts/call-records';
 import { CallRow } from './call-row';
-import { morePages, type ScrollEvent } from '@/components/ui/more-pages';
 
 interface Props {
   calls: CallRecord[];
@@ -35,6 +37,7 @@ function DayHeading({ day, height }: { day: string; height: number }) {
 export function CallList({ calls, query, selectedId, onOpen }: Props) {
   const t = useTexts(logTexts);
   const f = useFormat();
+  const nameOf = useCallerName();
   const list = useRef<FlatList<LogLine>>(null);
   const textScale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   // Set while the reader is away from the top. Calls that end after it wait, so that nothing moves under their eyes.
@@ -53,11 +56,11 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
   const renderItem = useCallback(
     ({ item: { call, day, length } }: { item: LogLine }) =>
       call ? (
-        <CallRow call={call} height={length} selected={call.id === selectedId} onOpen={onOpen} />
+        <CallRow call={call} height={length} selected={call.id === selectedId} nameOf={nameOf} onOpen={onOpen} />
       ) : (
         <DayHeading day={day} height={length} />
       ),
-    [selectedId, onOpen],
+    [selectedId, nameOf, onOpen],
   );
 
   const endless = morePages(query);
@@ -79,13 +82,15 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
         renderItem={renderItem}
         getItemLayout={(data, index) => data?.[index] ?? { index, offset: 0, length: 0 }}
         stickyHeaderIndices={headings}
+        // Android crashes when it clips a list whose sticky headings change.
+        removeClippedSubviews={false}
         initialNumToRender={14}
         maxToRenderPerBatch={3}
         updateCellsBatchingPeriod={10}
         windowSize={5}
         // A browser would follow the spinner at the end past each page that arrives, and so fetch them all.
         contentContainerClassName="web:[overflow-anchor:none]"
-        keyboardShouldPersistTaps="handled"
+        {...withKeyboard}
         {...endless}
         onScroll={onScroll}
       />

@@ -6,7 +6,7 @@ import { cn } from '@/components/ui/cn';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useCallerName } from '@/hooks/use-caller-name';
+import type { useCallerName } from '@/hooks/use-caller-name';
 import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
 import { logTexts } from '@/locales/log';
@@ -18,16 +18,18 @@ interface Props {
   /** Fixed, so that a badge or a name that arrives later moves no row. */
   height: number;
   selected: boolean;
+  /** From the list, since two subscriptions for each row would slow its scrolling. */
+  nameOf: ReturnType<typeof useCallerName>;
   onOpen: (id: string) => unknown;
 }
 
 /** "4 min" is short, and unlike "4:24" is not mistaken for the time of day above it. */
 const roughly = (seconds: number) => (seconds < 60 ? seconds : Math.round(seconds / 60) * 60);
 
-export const CallRow = memo(function CallRow({ call, height, selected, onOpen }: Props) {
+export const CallRow = memo(function CallRow({ call, height, selected, nameOf, onOpen }: Props) {
   const t = useTexts(logTexts);
   const f = useFormat();
-  const { name, known } = useCallerName()(call);
+  const { name, known } = nameOf(call);
   const { icon, tone, status } = lookOf(call);
   const answered = status === 'answered';
   const time = f.time(call.startedAt);

@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
-import { SearchField } from '@/components/ui/search-field';
-import { useDebounced } from '@/hooks/use-debounced';
 import { useLog } from '@/hooks/use-log';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
@@ -11,6 +9,7 @@ import { filterOf, isFiltered } from '@/lib/log/queries';
 import { logTexts } from '@/locales/log';
 import { CallList } from './call-list';
 import { FilterChips } from './filter-chips';
+import { LogSearch } from './log-search';
 
 type Params = Record<string, string | undefined>;
 
@@ -24,8 +23,7 @@ interface Props {
 export function FilteredLog({ params, onChange, ...selection }: Props) {
   const t = useTexts(logTexts);
   const nav = useNavigate();
-  const settledSearch = useDebounced(params.search, 200);
-  const filter = filterOf({ ...params, search: params.search && settledSearch });
+  const filter = filterOf(params);
   const query = useLog(filter);
   const calls = useMemo(() => itemsOf(query.data), [query.data]);
   const clearAll = () => onChange(Object.fromEntries(Object.keys(filter).map((name) => [name, undefined])));
@@ -52,12 +50,7 @@ export function FilteredLog({ params, onChange, ...selection }: Props) {
 
   return (
     <>
-      <SearchField
-        label={t('search')}
-        value={params.search ?? ''}
-        onChange={(search) => onChange({ search: search || undefined })}
-        className="mx-4 mb-1 mt-3"
-      />
+      <LogSearch search={params.search} onChange={(search) => onChange({ search })} />
       <FilterChips filter={filter} onChange={onChange} />
       <QueryView query={query} markStale>
         {content}

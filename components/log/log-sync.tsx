@@ -1,6 +1,4 @@
 import { useEffect } from 'react';
-import { CountBadge } from '@/components/ui/badge';
-import { useCallBackCount } from '@/hooks/use-call-backs';
 import { useMe } from '@/hooks/use-me';
 import { useServices } from '@/hooks/use-services';
 import { followLog } from '@/lib/log/follow-log';
@@ -11,5 +9,3 @@ export function LogSync() {
   useEffect(() => followLog(services, { country, timezone }), [services, country, timezone]);
   return null;
 }
-
-export const CallBackBadge = () => <CountBadge count={useCallBackCount()} />;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { cn } from './cn';
 import { Text } from './text';
@@ -33,7 +34,7 @@ interface Props {
   keyState?: (key: Key) => KeyState | undefined;
 }
 
-export function Keypad({ onPress, onLongPress, size = 80, letters, keyState }: Props) {
+export const Keypad = memo(function Keypad({ onPress, onLongPress, size = 80, letters, keyState }: Props) {
   const captioned = rows.flat().some((key) => keyState?.(key)?.caption);
 
   function drawKey(key: Key) {
@@ -88,4 +89,4 @@ export function Keypad({ onPress, onLongPress, size = 80, letters, keyState }: P
       ))}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
@@ -14,14 +14,22 @@ interface Props {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  onEnter?: () => void;
+  /** Takes the focus each time that this turns true. */
   autoFocus?: boolean;
   className?: string;
 }
 
-export function SearchField({ label, value, onChange, autoFocus, className }: Props) {
+export function SearchField({ label, value, onChange, onEnter, autoFocus, className }: Props) {
   const t = useTexts(commonTexts);
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (autoFocus) input.current?.focus();
+  }, [autoFocus]);
+
   return (
     <View
       className={cn(
@@ -33,6 +41,7 @@ export function SearchField({ label, value, onChange, autoFocus, className }: Pr
     >
       <Icon name="search" tone="muted" />
       <TextInput
+        ref={input}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -41,7 +50,8 @@ export function SearchField({ label, value, onChange, autoFocus, className }: Pr
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        autoFocus={autoFocus}
+        onSubmitEditing={onEnter}
+        blurOnSubmit={!onEnter}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

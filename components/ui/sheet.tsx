@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useHeld } from '@/hooks/use-held';
 import { useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
 import { commonTexts } from '@/locales/common';
@@ -7,13 +8,17 @@ import { Backdrop } from './backdrop';
 import { cn } from './cn';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
+import { ReadyOverlay } from './ready-overlay';
 import type { SheetSize } from './sliding-panel';
 import { Text } from './text';
 import { useScheme } from './theme-scope';
 import { useLateParts } from './use-late-parts';
+import { withKeyboard } from './with-keyboard';
 
 interface Props {
   title: string;
+  /** Only for a sheet that must open at once: it stays mounted while closed, and can be built ahead. */
+  open?: boolean;
   onClose: () => unknown;
   /** As high as its content, nearly the whole screen, or all of it without a header. */
   size?: SheetSize;
@@ -24,12 +29,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. It slides up on a phone and stands in the middle of a desk. */
-export function Sheet({ title, onClose, size = 'fit', scroll = size !== 'full', dark, footer, children }: Props) {
+type PanelProps = Omit<Props, 'open' | 'dark'> & Pick<ReturnType<typeof useLateParts>, 'SlidingPanel'>;
+
+const Panel = memo(function Panel(props: PanelProps) {
+  const { title, onClose, size = 'fit', scroll = size !== 'full', footer, children, SlidingPanel } = props;
   const t = useTexts(commonTexts);
-  const scheme = useScheme();
-  // An incoming call cannot wait for a download, so a sheet that opens before the panel has come does without.
-  const [{ SlidingPanel }] = useState(useLateParts());
   const full = size === 'full';
   const centred = (useWide() && !full) || !SlidingPanel;
   const close = () => void onClose();
@@ -46,7 +50,7 @@ export function Sheet({ title, onClose, size = 'fit', scroll = size !== 'full', 
         </View>
       )}
       {scroll ? (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 p-4">
+        <ScrollView tabIndex={0} contentContainerClassName="grow gap-3 p-4" {...withKeyboard}>
           {children}
         </ScrollView>
       ) : (
@@ -56,26 +60,36 @@ export function Sheet({ title, onClose, size = 'fit', scroll = size !== 'full', 
     </>
   );
 
-  return (
-    <Overlay label={title} scheme={dark ? 'call' : scheme} onRequestClose={close}>
-      {centred ? (
-        <View className={cn('flex-1 items-center justify-center', !full && 'px-3 py-8')}>
-          {backdrop}
-          <View
-            className={cn(
-              'max-h-full w-full overflow-hidden bg-background',
-              full ? 'flex-1' : 'max-w-[520px] rounded-3xl border border-border',
-              size === 'tall' && 'h-[720px]',
-            )}
-          >
-            {content}
-          </View>
-        </View>
-      ) : (
-        <SlidingPanel size={size} backdrop={backdrop} onClose={close}>
-          {content}
-        </SlidingPanel>
-      )}
-    </Overlay>
+  return centred ? (
+    <View className={cn('flex-1 items-center justify-center', !full && 'px-3 py-8')}>
+      {backdrop}
+      <View
+        className={cn(
+          'max-h-full w-full overflow-hidden bg-background',
+          full ? 'flex-1' : 'max-w-[520px] rounded-3xl border border-border',
+          size === 'tall' && 'h-[720px]',
+        )}
+      >
+        {content}
+      </View>
+    </View>
+  ) : (
+    <SlidingPanel size={size} backdrop={backdrop} onClose={close}>
+      {content}
+    </SlidingPanel>
   );
+});
+
+/** Open for as long as it is mounted. It slides up on a phone and stands in the middle of a desk. */
+export function Sheet({ open, dark, ...panel }: Props) {
+  const scheme = useScheme();
+  // An incoming call cannot wait for a download, so a sheet that opens before the panel has come does without.
+  const { SlidingPanel } = useHeld(useLateParts(), open ?? true);
+  const layer = {
+    label: panel.title,
+    scheme: dark ? 'call' : scheme,
+    onRequestClose: () => void panel.onClose(),
+    children: <Panel {...panel} SlidingPanel={SlidingPanel} />,
+  } as const;
+  return open === undefined ? <Overlay {...layer} /> : <ReadyOverlay open={open} {...layer} />;
 }

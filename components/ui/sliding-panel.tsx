@@ -2,13 +2,16 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
 
 export type SheetSize = 'fit' | 'tall' | 'full';
 
 const handleHeight = 20;
 const gapAbove = 24;
-const motion = { duration: 200 };
+/** Fastest at first, so that the frame after a tap already answers it. */
+const motion = { duration: 240, easing: Easing.out(Easing.exp) };
 
 function Handle() {
   return (
@@ -33,6 +36,7 @@ export function SlidingPanel({ size, backdrop, onClose, children }: Props) {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState(useWindowDimensions().height);
+  const typing = useKeyboardShown();
   const full = size === 'full';
   const most = full ? room : room - insets.top - gapAbove - handleHeight;
 
@@ -71,7 +75,7 @@ export function SlidingPanel({ size, backdrop, onClose, children }: Props) {
             style={{
               [size === 'fit' ? 'maxHeight' : 'height']: most,
               paddingTop: full ? insets.top : 0,
-              paddingBottom: insets.bottom,
+              paddingBottom: typing ? 0 : insets.bottom,
               paddingLeft: insets.left,
               paddingRight: insets.right,
             }}

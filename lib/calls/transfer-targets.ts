@@ -1,6 +1,8 @@
 import { canBeRung } from '@shared/availability/can-be-rung';
 import type { Group } from '@shared/contracts/groups';
+import type { TransferMode } from '@shared/contracts/live-calls';
 import type { Member } from '@shared/contracts/members';
+import { matchesSearch } from '@shared/search-text';
 
 export interface TransferTarget {
   type: 'member' | 'group';
@@ -21,7 +23,8 @@ interface Choices {
 }
 
 /** Whom a call can go to: the available first, and among them the most used. Otherwise in the order given. */
-export function transferTargets({ members, groups, uses, exceptIds }: Choices): TransferTarget[] {
+export function transferTargets(choices: Partial<Choices>): TransferTarget[] {
+  const { members = [], groups = [], uses = [], exceptIds = [] } = choices;
   const others = members.filter(({ id, licensed }) => licensed && !exceptIds.includes(id));
   const free = new Set(others.filter(canBeRung).map(({ id }) => id));
   const counts = new Map(uses.map(({ targetId, count }) => [targetId, count]));
@@ -35,4 +38,25 @@ export function transferTargets({ members, groups, uses, exceptIds }: Choices): 
     ...others.map((member) => ({ type: 'member' as const, member, ...target(member, [member.id]) })),
     ...groups.map((group) => ({ type: 'group' as const, ...target(group, group.memberIds) })),
   ].sort((a, b) => Math.sign(b.available) - Math.sign(a.available) || b.timesUsed - a.timesUsed);
+}
+
+/** The targets in the order of an earlier list, with newcomers last. */
+export function inSameOrder(targets: TransferTarget[], earlier: TransferTarget[]) {
+  if (targets === earlier) return targets;
+  const places = new Map(earlier.map(({ id }, place) => [id, place]));
+  const placeOf = ({ id }: TransferTarget) => places.get(id) ?? earlier.length;
+  return [...targets].sort((a, b) => placeOf(a) - placeOf(b));
+}
+
+/** A group with nobody free still has its queue and its overflow, but nobody to consult. */
+export const canTake = ({ type, available }: TransferTarget, mode: TransferMode) =>
+  available > 0 || (type === 'group' && mode === 'blind');
+
+export const matching = (targets: TransferTarget[], search: string) =>
+  search ? targets.filter(({ name }) => matchesSearch(name, search)) : targets;
+
+/** The first that the search finds, if they can take the call. Never the next one instead, who was not asked for. */
+export function bestMatch(targets: TransferTarget[], search: string, mode: TransferMode) {
+  const first = search.trim() ? targets.find(({ name }) => matchesSearch(name, search)) : undefined;
+  return first && canTake(first, mode) ? first : undefined;
 }

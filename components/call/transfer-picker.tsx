@@ -1,0 +1,132 @@
+import { Afterwards } from '@/components/ui/afterwards';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryView } from '@/components/ui/query-view';
+import { SearchField } from '@/components/ui/search-field';
+import { Segmented } from '@/components/ui/segmented';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useCallControl } from '@/hooks/use-call-control';
+import { useToast } from '@/hooks/use-feedback';
+import { useLiveCallPart } from '@/hooks/use-live-calls';
+import { useMe } from '@/hooks/use-me';
+import { useStableCallback } from '@/hooks/use-stable-callback';
+import { useTexts } from '@/hooks/use-texts';
+import { useTransferTargets } from '@/hooks/use-transfer-targets';
+import { useTransferUses } from '@/hooks/use-transfer-uses';
+import { useWide } from '@/hooks/use-wide';
+import { bestMatch, type TransferTarget } from '@/lib/calls/transfer-targets';
+import { transferTexts } from '@/locales/transfer';
+import type { TransferMode } from '@shared/contracts/live-calls';
+import { limits } from '@shared/limits';
+import { memo, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
+import { TransferTargetList } from './transfer-target-list';
+
+const modes = [
+  { value: 'blind', icon: 'phone-forwarded' },
+  { value: 'announced', icon: 'record-voice-over' },
+] as const;
+
+const ModeSwitch = memo(function ModeSwitch(choice: { value: TransferMode; onChange: (mode: TransferMode) => void }) {
+  const t = useTexts(transferTexts);
+  return (
+    <>
+      <Segmented label={t('mode')} options={modes.map((mode) => ({ ...mode, label: t(mode.value) }))} {...choice} />
+      <Text variant="detail" className="text-center">
+        {t(`${choice.value}Hint`)}
+      </Text>
+    </>
+  );
+});
+
+interface Props {
+  callId: string;
+  /** False while it waits in a closed sheet. */
+  inUse: boolean;
+  onSent: () => void;
+}
+
+export const TransferPicker = memo(function TransferPicker({ callId, inUse, onSent }: Props) {
+  const t = useTexts(transferTexts);
+  const toast = useToast();
+  const atDesk = useWide();
+  const { id: myId } = useMe().member;
+  const { control, acting } = useCallControl(callId);
+  const connectedIds = useLiveCallPart(callId, (call) => call.connectedMemberIds);
+  const { query, targets } = useTransferTargets(connectedIds, inUse);
+  const uses = useTransferUses();
+  const [mode, setMode] = useState<TransferMode>('blind');
+  const [search, setSearch] = useState('');
+  const [note, setNote] = useState<string | null>(null);
+  const [chosenId, setChosenId] = useState<string>();
+  if (!inUse && search) setSearch('');
+  // The list follows the typing as fast as it can, and never holds up a key.
+  const listedSearch = useDeferredValue(search);
+
+  const send = useStableCallback(async ({ type, id, name }: TransferTarget) => {
+    setChosenId(id);
+    if (!(await control('transfer', { targetType: type, targetId: id, mode, note }))) return;
+    if (mode === 'blind') toast(t('sent', { name }));
+    void uses.refetch();
+    onSent();
+  });
+
+  function sendToBestMatch() {
+    const target = bestMatch(targets, search, mode);
+    if (target) send(target);
+  }
+  // A phone's Search key is pressed just to put the keyboard away.
+  const onEnter = atDesk ? sendToBestMatch : undefined;
+
+  return (
+    <>
+      <View className="gap-2.5 px-4 pb-2 pt-3">
+        {connectedIds?.includes(myId) && <ModeSwitch value={mode} onChange={setMode} />}
+        <View className="flex-row items-center gap-2">
+          <SearchField
+            label={t('search')}
+            value={search}
+            onChange={setSearch}
+            onEnter={onEnter}
+            autoFocus={atDesk && inUse}
+            className="flex-1"
+          />
+          {note === null && (
+            <IconButton
+              variant="tinted"
+              size={44}
+              icon="add-comment"
+              label={t('addNote')}
+              onPress={() => setNote('')}
+            />
+          )}
+        </View>
+        {note !== null && (
+          <TextField
+            autoFocus
+            label={t('note')}
+            maxLength={limits.transferNoteLength}
+            value={note}
+            onChange={setNote}
+            onSubmitEditing={onEnter}
+          />
+        )}
+      </View>
+      <Afterwards>
+        <QueryView query={query}>
+          {() => (
+            <TransferTargetList
+              targets={targets}
+              search={listedSearch}
+              mode={mode}
+              marksBestMatch={atDesk}
+              inUse={inUse}
+              busyId={acting ? chosenId : undefined}
+              onChoose={send}
+            />
+          )}
+        </QueryView>
+      </Afterwards>
+    </>
+  );
+});
