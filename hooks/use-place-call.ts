@@ -4,9 +4,9 @@ import type { InputOf } from '@shared/contracts/endpoint';
 import { callEndpoints } from '@shared/contracts/live-calls';
 import { dialledDigits, isShortNumber } from '@shared/phone/phone-number';
 import { useActOnce } from './use-act-once';
-import { useConfirm } from './use-feedback';
+import { useConfirm, useToast } from './use-feedback';
 import { useLiveCallService } from './use-live-calls';
-import { useOwnCallScreen } from './use-own-call-screen';
+import { useOpenOwnCall } from './use-own-call-screen';
 import { usePermission } from './use-permission';
 import { useServices } from './use-services';
 import { useTexts } from './use-texts';
@@ -18,13 +18,17 @@ export function usePlaceCall() {
   const t = useTexts(dialerTexts);
   const common = useTexts(commonTexts);
   const confirm = useConfirm();
+  const toast = useToast();
   const microphone = usePermission('microphone');
   const liveCalls = useLiveCallService();
-  const ownCallScreen = useOwnCallScreen();
+  const openOwnCall = useOpenOwnCall();
   const { actOnce, acting } = useActOnce();
 
   async function placeCall(body: Callee) {
-    if (body.to && isShortNumber(body.to)) return device.dial(dialledDigits(body.to));
+    if (body.to && isShortNumber(body.to)) {
+      const number = dialledDigits(body.to);
+      return device.dial(number).catch(() => toast(t('cannotDial', { number }), 'danger'));
+    }
     if (microphone.state === 'denied') {
       const question = {
         title: t('microphoneDenied'),
@@ -37,7 +41,7 @@ export function usePlaceCall() {
     await actOnce('dial', body, async (idempotencyKey) => {
       const call = await api.call(callEndpoints.dial, { body, idempotencyKey });
       liveCalls.receive(call);
-      if (liveCalls.store.getState().calls?.has(call.id)) ownCallScreen.open();
+      if (liveCalls.store.getState().calls?.has(call.id)) openOwnCall();
     });
   }
 

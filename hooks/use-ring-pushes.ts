@@ -5,7 +5,7 @@ import { useLiveCallService } from './use-live-calls';
 import { useMe } from './use-me';
 import { useNavigate } from './use-navigate';
 import { useOnline } from './use-online';
-import { useOwnCallScreen } from './use-own-call-screen';
+import { useOpenOwnCall } from './use-own-call-screen';
 import { usePermission } from './use-permission';
 import { useServices } from './use-services';
 
@@ -16,7 +16,7 @@ export function useRingPushes() {
   const nav = useNavigate();
   const online = useOnline();
   const liveCalls = useLiveCallService();
-  const ownCallScreen = useOwnCallScreen();
+  const openOwnCall = useOpenOwnCall();
   const { state, request } = usePermission('push');
 
   useEffect(() => {
@@ -37,7 +37,7 @@ export function useRingPushes() {
     await liveCalls.refresh();
     const call = liveCalls.store.getState().calls?.get(callId);
     if (!call) nav.open('CallDetail', { id: callId });
-    else if (isOwnCall(call, id)) ownCallScreen.open();
+    else if (isOwnCall(call, id)) openOwnCall();
     else if (!isIncoming(call, id)) nav.open('Calls');
   });
 

@@ -37,7 +37,7 @@ export const callDetailTexts = defineTexts({
     sv: 'Ingen svarade på samtalet.',
   },
   busy: { en: 'The number was busy.', fi: 'Numero oli varattu.', sv: 'Numret var upptaget.' },
-  invalid_number: { en: 'The number is not in use.', fi: 'Numero ei ole käytössä.', sv: 'Numret används inte.' },
+  invalid_number: { en: 'The number is not in use.', fi: 'Numero ei ole käytössä.', sv: 'Numret är inte i bruk.' },
   cancelled: {
     en: 'The call was ended before it was answered.',
     fi: 'Puhelu lopetettiin ennen kuin siihen vastattiin.',
@@ -52,11 +52,20 @@ export const callDetailTexts = defineTexts({
 
   conversation: { en: 'Recording', fi: 'Tallenne', sv: 'Inspelning' },
   voicemail: { en: 'Voicemail', fi: 'Vastaajaviesti', sv: 'Röstmeddelande' },
-  export: { en: 'Export', fi: 'Vie', sv: 'Exportera' },
-  deleteTitle: { en: 'Delete the audio?', fi: 'Poistetaanko äänite?', sv: 'Radera ljudet?' },
+  export: { en: 'Export', fi: 'Lataa', sv: 'Exportera' },
+  delete_conversation: {
+    en: 'Delete the recording?',
+    fi: 'Poistetaanko tallenne?',
+    sv: 'Vill du radera inspelningen?',
+  },
+  delete_voicemail: {
+    en: 'Delete the voicemail?',
+    fi: 'Poistetaanko vastaajaviesti?',
+    sv: 'Vill du radera röstmeddelandet?',
+  },
   deleteMessage: {
     en: '%{name}, %{when}. The audio is deleted for everyone, for good. The call stays in the log.',
-    fi: '%{name}, %{when}. Äänite poistuu pysyvästi kaikilta. Puhelu jää lokiin.',
+    fi: '%{name}, %{when}. Poisto on pysyvä ja koskee kaikkia. Puhelu jää lokiin.',
     sv: '%{name}, %{when}. Ljudet raderas permanent för alla. Samtalet finns kvar i loggen.',
   },
 

@@ -2,7 +2,7 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const dialerTexts = defineTexts({
   title: { en: 'Dialer', fi: 'Soita', sv: 'Ring' },
-  source: { en: 'Call from', fi: 'Valitse numero', sv: 'Välj nummer' },
+  source: { en: 'Choose a number', fi: 'Valitse numero', sv: 'Välj nummer' },
   keypad: { en: 'Keypad', fi: 'Näppäimet', sv: 'Knappsats' },
   contacts: { en: 'Contacts', fi: 'Nimet', sv: 'Kontakter' },
   recent: { en: 'Recent', fi: 'Viimeisimmät', sv: 'Senaste' },
@@ -20,6 +20,11 @@ export const dialerTexts = defineTexts({
     en: 'Opens your phone’s own dialer',
     fi: 'Avaa puhelimen oman soittosovelluksen',
     sv: 'Öppnar mobilens egen telefonapp',
+  },
+  cannotDial: {
+    en: "This device can't dial %{number}. Use a phone.",
+    fi: 'Tällä laitteella ei voi soittaa numeroon %{number}. Käytä puhelinta.',
+    sv: 'Den här enheten kan inte ringa %{number}. Använd en telefon.',
   },
   displayNumber: { en: 'Display number', fi: 'Näkyvä numero', sv: 'Visningsnummer' },
   displayNumberHint: {
@@ -57,8 +62,8 @@ export const dialerTexts = defineTexts({
     sv: 'Kollegor och gemensamma kontakter visas här när de har lagts till.',
   },
   noRecent: {
-    en: 'The numbers that you have talked with show here.',
-    fi: 'Numerot, joiden kanssa olet puhunut, näkyvät tässä.',
-    sv: 'Här visas de nummer som du har talat med.',
+    en: 'The numbers from your recent calls show here.',
+    fi: 'Viimeisimpien puheluidesi numerot näkyvät tässä.',
+    sv: 'Här visas numren från dina senaste samtal.',
   },
 });

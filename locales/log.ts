@@ -10,9 +10,9 @@ export const logTexts = defineTexts({
     fi: 'Valitse puhelu, niin näet sen kulun.',
     sv: 'Välj ett samtal för att se vad som hände.',
   },
-  empty: { en: 'No calls yet', fi: 'Ei vielä puheluita', sv: 'Inga samtal än' },
+  empty: { en: 'No calls yet', fi: 'Ei vielä puheluita', sv: 'Inga samtal ännu' },
   emptyHint: {
-    en: 'Every call of the company appears here as soon as it ends.',
+    en: 'Every company call appears here as soon as it ends.',
     fi: 'Jokainen yrityksen puhelu tulee tänne heti päätyttyään.',
     sv: 'Företagets alla samtal visas här så fort de har avslutats.',
   },
@@ -30,7 +30,7 @@ export const logTexts = defineTexts({
     sv: { one: '1 nytt samtal', other: '%{count} nya samtal' },
   },
   recordedBadge: { en: 'REC', fi: 'REC', sv: 'REC' },
-  recorded: { en: 'Recorded', fi: 'Tallennettu', sv: 'Inspelat' },
+  recorded: { en: 'Recorded', fi: 'Tallenne', sv: 'Inspelat' },
   messageLeft: { en: 'Message', fi: 'Viesti', sv: 'Meddelande' },
   note: { en: 'Note', fi: 'Muistiinpano', sv: 'Anteckning' },
 
@@ -56,7 +56,7 @@ export const logTexts = defineTexts({
 
   ...unansweredWording,
   busy: { en: 'Busy', fi: 'Varattu', sv: 'Upptaget' },
-  invalid_number: { en: 'Number not in use', fi: 'Numero ei käytössä', sv: 'Numret används inte' },
+  invalid_number: { en: 'Number not in use', fi: 'Numero ei käytössä', sv: 'Numret är inte i bruk' },
   cancelled: { en: 'Cancelled', fi: 'Peruttu', sv: 'Avbrutet' },
   lines_down: { en: 'Lines down', fi: 'Linjavika', sv: 'Linjefel' },
 });
@@ -67,8 +67,8 @@ export const periodTexts = defineTexts({
   week: { en: '7 days', fi: '7 päivää', sv: '7 dagar' },
   month: { en: '30 days', fi: '30 päivää', sv: '30 dagar' },
   custom: { en: 'Custom', fi: 'Muu', sv: 'Annan' },
-  from: { en: 'First day', fi: 'Ensimmäinen päivä', sv: 'Första dag' },
-  to: { en: 'Last day', fi: 'Viimeinen päivä', sv: 'Sista dag' },
+  from: { en: 'First day', fi: 'Ensimmäinen päivä', sv: 'Första dagen' },
+  to: { en: 'Last day', fi: 'Viimeinen päivä', sv: 'Sista dagen' },
   show: { en: 'Show', fi: 'Näytä', sv: 'Visa' },
 });
 

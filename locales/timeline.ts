@@ -28,7 +28,7 @@ export const timelineTexts = defineTexts({
     fi: 'Liian monta väärää valintaa',
     sv: 'Efter för många felaktiga val',
   },
-  why_overflow: { en: 'Overflow from the group', fi: 'Ylivuoto ryhmästä', sv: 'Överflöd från gruppen' },
+  why_overflow: { en: 'Overflow from the group', fi: 'Ylivuoto ryhmästä', sv: 'Vidare från gruppen' },
   why_fallback: {
     en: 'The member could not be reached',
     fi: 'Jäsentä ei tavoitettu',
@@ -70,7 +70,7 @@ export const timelineTexts = defineTexts({
     fi: 'Soittaja jäi jonoon: %{name}.',
     sv: 'Uppringaren köade till %{name}.',
   },
-  ring: { en: 'It rang for %{name}.', fi: 'Puhelin soi: %{name}.', sv: 'Det ringde hos %{name}.' },
+  ring: { en: 'The call rang for %{name}.', fi: 'Puhelin soi: %{name}.', sv: 'Det ringde hos %{name}.' },
   others: { en: '%{count} others', fi: '%{count} muuta', sv: '%{count} andra' },
   declined: { en: '%{name} declined.', fi: '%{name} hylkäsi puhelun.', sv: '%{name} avvisade samtalet.' },
   busy: { en: '%{name} was busy.', fi: '%{name} oli varattu.', sv: '%{name} var upptagen.' },
@@ -100,7 +100,7 @@ export const timelineTexts = defineTexts({
     sv: 'Telefonnätet avvisade samtalet till %{name}.',
   },
   cancelled: {
-    en: 'It stopped ringing for %{name}.',
+    en: 'The call stopped ringing for %{name}.',
     fi: 'Puhelin lakkasi soimasta: %{name}.',
     sv: 'Det slutade ringa hos %{name}.',
   },
@@ -118,7 +118,7 @@ export const timelineTexts = defineTexts({
   forwarded: {
     en: '%{name} forwarded the waiting call %{to}.',
     fi: '%{name} ohjasi odottavan puhelun %{to}.',
-    sv: '%{name} kopplade det väntande samtalet %{to}.',
+    sv: '%{name} styrde det väntande samtalet vidare %{to}.',
   },
   blind: {
     en: '%{name} transferred the call %{to}.',

@@ -31,16 +31,26 @@ export const transferTexts = defineTexts({
     fi: 'Puhelua ei voi vielä siirtää kenellekään. Pääkäyttäjä voi lisätä jäseniä.',
     sv: 'Det finns ingen att koppla till ännu. En administratör kan lägga till medlemmar.',
   },
-  sent: { en: 'Sent to %{name}', fi: 'Siirretty: %{name}', sv: 'Kopplat till %{name}' },
+  sent: { en: 'Call sent to %{name}', fi: 'Siirretty: %{name}', sv: 'Kopplat till %{name}' },
 
   consultation: { en: 'Announced transfer', fi: 'Siirto välipuhelulla', sv: 'Koppling med förfrågan' },
+  agentHint: {
+    en: 'Complete hands the caller over. Cancel takes you back to them.',
+    fi: 'Yhdistä siirtää soittajan kollegalle. Peruuta palauttaa soittajan sinulle.',
+    sv: 'Slutför lämnar över samtalet. Avbryt tar det tillbaka till dig.',
+  },
+  targetHint: {
+    en: 'Accept to take the call over. If you decline, it stays with your colleague.',
+    fi: 'Hyväksy, niin puhelu siirtyy sinulle. Jos hylkäät, se jää kollegallesi.',
+    sv: 'Ta emot för att ta över samtalet. Om du avvisar stannar det hos kollegan.',
+  },
   talking: { en: 'Talking with you', fi: 'Puhuu kanssasi', sv: 'Talar med dig' },
   held: { en: 'On hold', fi: 'Pidossa', sv: 'Parkerad' },
   ringing: { en: 'Ringing…', fi: 'Hälyttää…', sv: 'Ringer…' },
   withCaller: {
     en: 'With the caller; you are on hold',
     fi: 'Puhuu soittajalle, olet pidossa',
-    sv: 'Talar med uppringaren, du väntar',
+    sv: 'Talar med den som ringde, du väntar',
   },
   withColleague: { en: 'With your colleague', fi: 'Puhuu kollegasi kanssa', sv: 'Talar med din kollega' },
   left: { en: 'Hung up', fi: 'Lopetti puhelun', sv: 'Har lagt på' },

@@ -38,7 +38,7 @@ export function OtherCalls({ call: { startedAt }, number, onOpen }: Props) {
         key={other.id}
         icon={icon}
         tone={tone}
-        title={f.when(other.startedAt)}
+        title={`${f.dayHeading(f.dayOf(other.startedAt))} ${f.time(other.startedAt)}`}
         detail={[summary, other.note?.replace(/^(.{120}).+/su, '$1…')].filter(Boolean).join('\n')}
         onPress={() => onOpen(other.id)}
       />

@@ -39,7 +39,7 @@ export function RecordingCard({
 
   async function askAndDelete() {
     const message = t('deleteMessage', { name, when: f.dateTime(call.startedAt) });
-    if (await confirm({ title: t('deleteTitle'), message, confirmLabel: common('delete'), destructive: true }))
+    if (await confirm({ title: t(`delete_${kind}`), message, confirmLabel: common('delete'), destructive: true }))
       deleting.mutate();
   }
 

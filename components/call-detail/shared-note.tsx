@@ -42,6 +42,9 @@ export function SharedNote({ call: { id, note } }: { call: CallDetail }) {
     form.set('note', text);
   }
 
+  // Most notes are a line or two, and the timeline under them should stay in view.
+  const isLong = /\n|.{70}/.test(form.values.note ?? '');
+
   return (
     <Card className="gap-2.5">
       <TextField
@@ -50,7 +53,7 @@ export function SharedNote({ call: { id, note } }: { call: CallDetail }) {
         placeholder={t('notePlaceholder')}
         {...form.field('note')}
         onChange={type}
-        inputClassName={form.values.note ? undefined : 'h-12 min-h-12'}
+        inputClassName={isLong ? undefined : 'h-[68px] min-h-[68px]'}
       />
       {form.dirty && !form.saving && note !== replaces && (
         <Notice tone="warning" title={t('noteChanged')} message={note} />

@@ -1,3 +1,4 @@
+import { targetLooks } from '@/components/routing/target-looks';
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/components/ui/tones';
 import type { Format } from '@/lib/format/format';
@@ -15,7 +16,6 @@ interface Line {
 type Entry<Type extends TimelineEntry['type']> = Extract<TimelineEntry, { type: Type }>;
 type T = (typeof timelineTexts)['en'];
 
-const targetIcons = { member: 'person', group: 'groups', menu: 'dialpad', message: 'campaign' } as const;
 const mostNames = 4;
 
 function routeLine({ target, reason }: Entry<'route'>, t: T): Line {
@@ -23,7 +23,7 @@ function routeLine({ target, reason }: Entry<'route'>, t: T): Line {
   return {
     text: t(`route_${target.type}`, target),
     remark: evident ? null : t(`why_${reason}`),
-    icon: targetIcons[target.type],
+    icon: targetLooks[target.type].icon,
   };
 }
 

@@ -5,8 +5,9 @@ import { Text } from '@/components/ui/text';
 import { AlwaysDark } from '@/components/ui/theme-scope';
 import { useCallControl } from '@/hooks/use-call-control';
 import { useMe } from '@/hooks/use-me';
+import { useOnline } from '@/hooks/use-online';
 import { useTexts } from '@/hooks/use-texts';
-import { consultationOf, ringOf } from '@/lib/calls/roles';
+import { consultationOf, isBeingRecorded, ringOf } from '@/lib/calls/roles';
 import { callTexts, noticeTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import type { ReactNode } from 'react';
@@ -17,7 +18,7 @@ import { CallerHeading } from './caller-heading';
 import { ConsultationControls, ConsultationParties } from './consultation';
 import { HangUpButton } from './hang-up-button';
 
-function Progress({ call }: { call: LiveCall }) {
+function Progress({ call, muted }: { call: LiveCall; muted: boolean }) {
   const t = useTexts(callTexts);
   if (!call.answeredAt)
     return (
@@ -26,7 +27,7 @@ function Progress({ call }: { call: LiveCall }) {
       </Text>
     );
   const tone = call.heldSince ? 'warning' : 'success';
-  const recording = call.recording === 'on' && !call.heldSince;
+  const recording = isBeingRecorded(call);
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-2">
       {call.heldSince && (
@@ -35,6 +36,7 @@ function Progress({ call }: { call: LiveCall }) {
         </Text>
       )}
       <Elapsed since={call.heldSince ?? call.answeredAt} variant="heading" tone={tone} />
+      {muted && <Badge icon="mic-off" tone="warning" label={t('muted')} />}
       {call.recording !== 'not_allowed' && (
         <Badge dot tone={recording ? 'danger' : 'muted'} label={t(recording ? 'recording' : 'recordingPaused')} />
       )}
@@ -48,31 +50,33 @@ export function ActiveCall({ call, header }: { call: LiveCall; header?: ReactNod
   const notices = useTexts(noticeTexts);
   const { id } = useMe().member;
   const low = useLowWindow();
+  const online = useOnline();
   const { control } = useCallControl(call.id);
   const ring = ringOf(call, id);
   const announced = consultationOf(call);
   const transfer = announced && [announced.from.id, announced.consultingWith?.id].includes(id) ? announced : null;
   const notice = !transfer && call.notice?.memberIds.includes(id) ? call.notice : null;
-  // The target's Decline already is their way out.
-  const canHangUp = transfer?.consultingWith?.id !== id || transfer.stage === 'caller_left';
 
   const controls = (
     <>
-      {notice && <Notice tone="warning" message={notices(notice.kind, { name: notice.name ?? '' })} />}
+      {!online && <Notice icon="phone-in-talk" message={t('goesOnOffline')} />}
+      {notice && online && <Notice tone="warning" message={notices(notice.kind, { name: notice.name ?? '' })} />}
       {ring ? (
-        <Notice
-          tone="success"
-          icon="phonelink-ring"
-          title={t(ring.pickedUp ? 'confirmHandset' : 'pickUpPhone')}
-          message={t(ring.pickedUp ? 'confirmHandsetHint' : 'ringsYouFirst')}
-          action={ring.pickedUp ? { label: t('connect'), onPress: () => control('answer') } : undefined}
-        />
+        <>
+          <Notice
+            tone="success"
+            icon="phonelink-ring"
+            title={t(ring.pickedUp ? 'confirmHandset' : 'pickUpPhone')}
+            message={t(ring.pickedUp ? 'confirmHandsetHint' : 'ringsYouFirst')}
+            action={ring.pickedUp ? { label: t('connect'), onPress: () => control('answer') } : undefined}
+          />
+          <HangUpButton callId={call.id} />
+        </>
       ) : transfer ? (
         <ConsultationControls call={call} transfer={transfer} />
       ) : (
         <CallControls call={call} />
       )}
-      {canHangUp && <HangUpButton callId={call.id} />}
     </>
   );
 
@@ -84,7 +88,7 @@ export function ActiveCall({ call, header }: { call: LiveCall; header?: ReactNod
           <ConsultationParties call={call} transfer={transfer} />
         ) : (
           <CallerHeading call={call} avatarSize={low ? 0 : 96}>
-            <Progress call={call} />
+            <Progress call={call} muted={call.mutedMemberIds.includes(id)} />
           </CallerHeading>
         )}
       </CallLayout>

@@ -1,7 +1,7 @@
 import { useCallWords } from '@/components/calls/use-call-words';
 import { Avatar } from '@/components/ui/avatar';
-import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useCallControl } from '@/hooks/use-call-control';
@@ -11,7 +11,9 @@ import { useTexts } from '@/hooks/use-texts';
 import { transferTexts } from '@/locales/transfer';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import { View } from 'react-native';
+import { useLowWindow } from './call-layout';
 import { ControlButton, ControlGrid } from './control-button';
+import { HangUpButton } from './hang-up-button';
 
 interface Props {
   call: LiveCall;
@@ -35,15 +37,22 @@ const views = {
 
 function Party({ name, known, standing }: { name: string; known: boolean; standing: keyof typeof standings }) {
   const t = useTexts(transferTexts);
+  const low = useLowWindow();
+  const { icon, tone } = standings[standing];
   return (
     <View role="group" aria-label={name}>
       <Card selected={standing === 'talking'} className="flex-row items-center gap-3.5">
-        <Avatar name={known ? name : null} size={56} tone={standings[standing].tone} />
-        <View className="flex-1 gap-1.5">
-          <Text variant="heading" numberOfLines={1}>
+        <Avatar name={known ? name : null} size={low ? 44 : 56} tone={tone} />
+        <View className="flex-1 gap-1">
+          <Text variant="heading" numberOfLines={low ? 1 : 2}>
             {name}
           </Text>
-          <Badge {...standings[standing]} label={t(standing)} />
+          <View className="flex-row gap-1.5">
+            <Icon name={icon} tone={tone} size={18} />
+            <Text variant="label" tone={tone} className="flex-1">
+              {t(standing)}
+            </Text>
+          </View>
         </View>
       </Card>
     </View>
@@ -53,6 +62,7 @@ function Party({ name, known, standing }: { name: string; known: boolean; standi
 export function ConsultationParties({ call, transfer }: Props) {
   const t = useTexts(transferTexts);
   const { id } = useMe().member;
+  const low = useLowWindow();
   const caller = useCallWords(call, transfer.from.id);
   const side = transfer.from.id === id ? 'agent' : 'target';
   const colleague = side === 'agent' ? (transfer.consultingWith ?? transfer.to) : transfer.from;
@@ -64,6 +74,11 @@ export function ConsultationParties({ call, transfer }: Props) {
       <Text variant="title" level={2} className="text-center">
         {t('consultation')}
       </Text>
+      {!low && callerStanding !== 'left' && (
+        <Text variant="detail" className="-mt-1.5 mb-1 text-center">
+          {t(`${side}Hint`)}
+        </Text>
+      )}
       <Party name={caller.name} known={caller.known} standing={callerStanding} />
       <Party known name={colleague.name} standing={colleagueStanding} />
       <Notice tone="accent" icon="sticky-note-2" message={transfer.note} />
@@ -76,7 +91,7 @@ export function ConsultationControls({ call, transfer }: Props) {
   const { control, acting } = useCallControl(call.id);
   const isAgent = transfer.from.id === useMe().member.id;
   const toast = useToast();
-  if (transfer.stage === 'caller_left') return null;
+  if (transfer.stage === 'caller_left') return <HangUpButton callId={call.id} />;
 
   async function complete() {
     const done = await control('completeTransfer');
@@ -84,30 +99,34 @@ export function ConsultationControls({ call, transfer }: Props) {
   }
 
   return (
-    <ControlGrid>
-      <ControlButton
-        icon={isAgent ? 'undo' : 'close'}
-        label={t(isAgent ? 'cancel' : 'decline')}
-        tone={!isAgent && 'danger'}
-        busy={acting === 'cancelTransfer'}
-        onPress={() => control('cancelTransfer')}
-      />
-      {isAgent && (
+    <>
+      <ControlGrid>
         <ControlButton
-          icon="swap-calls"
-          label={t('swap')}
-          busy={acting === 'swapTransfer'}
-          disabled={transfer.stage === 'ringing'}
-          onPress={() => control('swapTransfer')}
+          icon={isAgent ? 'undo' : 'close'}
+          label={t(isAgent ? 'cancel' : 'decline')}
+          tone={!isAgent && 'danger'}
+          busy={acting === 'cancelTransfer'}
+          onPress={() => control('cancelTransfer')}
         />
-      )}
-      <ControlButton
-        icon="check"
-        label={t(isAgent ? 'complete' : 'accept')}
-        tone="success"
-        busy={acting === 'completeTransfer'}
-        onPress={complete}
-      />
-    </ControlGrid>
+        {isAgent && (
+          <ControlButton
+            icon="swap-calls"
+            label={t('swap')}
+            busy={acting === 'swapTransfer'}
+            disabled={transfer.stage === 'ringing'}
+            onPress={() => control('swapTransfer')}
+          />
+        )}
+        <ControlButton
+          icon="check"
+          label={t(isAgent ? 'complete' : 'accept')}
+          tone="success"
+          busy={acting === 'completeTransfer'}
+          onPress={complete}
+        />
+      </ControlGrid>
+      {/* The target's Decline already is their way out. */}
+      {isAgent && <HangUpButton callId={call.id} />}
+    </>
   );
 }

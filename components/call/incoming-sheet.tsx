@@ -1,3 +1,4 @@
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
@@ -5,7 +6,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useCallControl } from '@/hooks/use-call-control';
 import { useFormat } from '@/hooks/use-format';
-import { useIncomingCall, useLiveCallService } from '@/hooks/use-live-calls';
+import { useIncomingCall, useLiveCalls, useLiveCallService } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
 import { startRinging } from '@/lib/calls/ringer';
@@ -17,6 +18,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { CallLayout, useLowWindow } from './call-layout';
 import { CallerHeading } from './caller-heading';
+import { Shortcuts } from './shortcuts';
 import { TransferSheet } from './transfer-sheet';
 
 function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
@@ -27,6 +29,10 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
   const [forwarding, setForwarding] = useState(false);
   const { claimed, pickedUp } = ringOf(call, useMe().member.id) ?? {};
   const { transfer, lastHandled } = call;
+  const othersWaiting = useLiveCalls(
+    (calls) => calls.filter((other) => other.waitingSince && other.id !== call.id).length,
+  );
+  const answer = { label: t('answer'), onPress: () => control('answer') };
   const awaitsHandset = claimed && !pickedUp;
   const sounding = !claimed && !pickedUp && !forwarding;
 
@@ -55,12 +61,12 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
           tone="success"
           size={72}
           icon="call"
-          label={t('answer')}
           busy={acting === 'answer'}
           disabled={awaitsHandset}
-          onPress={() => control('answer')}
+          {...answer}
         />
       </View>
+      <Shortcuts actions={{ A: answer }} disabled={awaitsHandset || forwarding} />
     </>
   );
 
@@ -86,7 +92,11 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
       <View tabIndex={-1} className="flex-1 web:!shadow-none web:!outline-none">
         <CallLayout controls={controls} panelHeader={header}>
           <Text tone="muted">{t('incoming')}</Text>
-          <CallerHeading halo={!low && !transfer} call={call} avatarSize={low ? (transfer ? 0 : 72) : 110} />
+          <CallerHeading
+            halo={!low && !transfer}
+            call={call}
+            avatarSize={low ? (transfer || claimed || pickedUp ? 0 : 72) : 110}
+          />
           {transfer && (
             <Notice
               className="self-stretch"
@@ -102,6 +112,9 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
             <Text variant="detail" className="text-center">
               {t('lastHandled', { name: lastHandled.name, when: f.when(lastHandled.at) })}
             </Text>
+          )}
+          {othersWaiting > 0 && (
+            <Badge tone="warning" icon="hourglass-top" label={t('moreWaiting', { count: othersWaiting })} />
           )}
         </CallLayout>
       </View>

@@ -1,6 +1,7 @@
 import { Keypad } from '@/components/ui/keypad';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { useKeyPresses } from '@/hooks/use-key-presses';
 import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
 import { callTexts } from '@/locales/calls';
@@ -20,6 +21,7 @@ export function ToneSheet({ callId, onClose }: { callId: string; onClose: () => 
     mutationFn: (digits: string) => api.call(callEndpoints.sendDigits, { id: callId, body: { digits } }),
     onSuccess: (_call, digit) => setSent((before) => (before + digit).slice(-14)),
   });
+  useKeyPresses(({ key }) => /^[\d*#]$/.test(key) && send(key));
 
   return (
     <Sheet dark title={t('keypad')} onClose={onClose}>

@@ -2,7 +2,7 @@ import { useToast } from '@/hooks/use-feedback';
 import { useLiveCallService } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
-import { useOwnCallScreen } from '@/hooks/use-own-call-screen';
+import { useOpenOwnCall } from '@/hooks/use-own-call-screen';
 import { useRingPushes } from '@/hooks/use-ring-pushes';
 import { useTexts } from '@/hooks/use-texts';
 import { useTransferUses } from '@/hooks/use-transfer-uses';
@@ -19,7 +19,7 @@ export function CallSync() {
   const toast = useToast();
   const online = useOnline();
   const liveCalls = useLiveCallService();
-  const ownCallScreen = useOwnCallScreen();
+  const openOwnCall = useOpenOwnCall();
   useRingPushes();
   // The transfer picker then opens complete, and in its final order.
   useTransferUses();
@@ -41,7 +41,7 @@ export function CallSync() {
   const react = useEffectEvent((call: LiveCall, before: LiveCall | undefined) => {
     const { notice } = call;
     if (isOwnCall(call, id)) {
-      if (before && isIncoming(before, id)) ownCallScreen.open();
+      if (before && isIncoming(before, id)) openOwnCall();
     } else if (before && notice?.memberIds.includes(id) && notice.at !== before.notice?.at) {
       toast(t(notice.kind, { name: notice.name ?? '' }), 'warning');
     }

@@ -4,8 +4,9 @@ import { useConfirm } from '@/hooks/use-feedback';
 import { useLiveCalls } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
-import { useOwnCallScreen } from '@/hooks/use-own-call-screen';
+import { useOpenOwnCall } from '@/hooks/use-own-call-screen';
 import { useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
 import { isOwnCall } from '@/lib/calls/roles';
 import { callTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
@@ -24,7 +25,8 @@ export function LiveCallActions({ call, name, onTransfer }: Props) {
   const me = useMe().member;
   const online = useOnline();
   const confirm = useConfirm();
-  const ownCallScreen = useOwnCallScreen();
+  const openOwnCall = useOpenOwnCall();
+  const wide = useWide();
   const { control, acting } = useCallControl(call.id);
   const inACall = useLiveCalls((calls) => calls.some((other) => isOwnCall(other, me.id)));
   const own = isOwnCall(call, me.id);
@@ -36,8 +38,7 @@ export function LiveCallActions({ call, name, onTransfer }: Props) {
   }
 
   const actions: ComponentProps<typeof Button>[] = [];
-  if (own && !ownCallScreen.shown)
-    actions.push({ label: t('openCall'), icon: 'open-in-full', onPress: ownCallScreen.open });
+  if (own && !wide) actions.push({ label: t('openCall'), icon: 'open-in-full', onPress: openOwnCall });
   if (call.waitingSince && !inACall) {
     const onPress = () => control('answer');
     actions.push({ label: t('pickUp'), icon: 'call', tone: 'success', busy: acting === 'answer', onPress });

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useLiveCall } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
-import { isOwnCall } from '@/lib/calls/roles';
+import { isBeingRecorded, isOwnCall } from '@/lib/calls/roles';
 import { callTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import { memo } from 'react';
@@ -39,7 +39,7 @@ function CallCard({ call, onTransfer }: { call: LiveCall } & Pick<Props, 'onTran
           </View>
           <View className="items-end gap-1">
             <Elapsed since={call.startedAt} variant="name" />
-            {call.recording === 'on' && call.answeredAt && <Badge dot tone="danger" label={t('recordingShort')} />}
+            {isBeingRecorded(call) && <Badge dot tone="danger" label={t('recordingShort')} />}
           </View>
         </View>
         <View className="flex-row gap-1.5">

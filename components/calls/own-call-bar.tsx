@@ -5,7 +5,7 @@ import { tones, type Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
 import { useIncomingCall, useLiveCallService, useOwnCall } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
-import { useOwnCallScreen } from '@/hooks/use-own-call-screen';
+import { useOpenOwnCall, useOwnCallShown } from '@/hooks/use-own-call-screen';
 import { useTexts } from '@/hooks/use-texts';
 import { ringKey } from '@/lib/calls/roles';
 import { callTexts } from '@/locales/calls';
@@ -44,7 +44,8 @@ export function OwnCallBar() {
   const incoming = useIncomingCall();
   const { store, silence } = useLiveCallService();
   const silencedRing = useStore(store, (state) => state.silencedRing);
-  const { shown, open } = useOwnCallScreen();
+  const shown = useOwnCallShown();
+  const open = useOpenOwnCall();
 
   if (incoming && silencedRing === ringKey(incoming, id)) {
     return (

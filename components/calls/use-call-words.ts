@@ -30,9 +30,11 @@ export function useCallWords(call: LiveCall, viewerId: string) {
       return { label: t(wording, names), tone: 'accent', icon: 'phone-forwarded' };
     }
     const name = at?.name ?? '';
+    const handler = { name: handlerName ?? '' };
+    const own = call.handlerMemberId === viewerId;
     if (call.status === 'in_menu') return { label: t('inMenu', { name }), tone: 'accent', icon: 'dialpad' };
     if (call.status === 'voicemail') return { label: t('atMessage', { name }), tone: 'muted', icon: 'voicemail' };
-    if (call.heldSince) return { label: t('heldBy', { name: handlerName ?? '' }), tone: 'warning', icon: 'pause' };
+    if (call.heldSince) return { label: t(own ? 'heldByYou' : 'heldBy', handler), tone: 'warning', icon: 'pause' };
     if (rings.length > 0) {
       const rung =
         rings.length > 3 ? t('people', { count: rings.length }) : f.list(rings.map((ring) => ring.member.name));
@@ -42,7 +44,7 @@ export function useCallWords(call: LiveCall, viewerId: string) {
     if (call.waitingSince)
       return { label: at ? t('waitingFor', { name }) : t('arriving'), tone: 'warning', icon: 'hourglass-top' };
     return call.answeredAt
-      ? { label: t('with', { name: handlerName ?? '' }), tone: 'primary', icon: 'phone-in-talk' }
+      ? { label: t(own ? 'withYou' : 'with', handler), tone: 'primary', icon: 'phone-in-talk' }
       : { label: t('placedBy', { name: handlerName ?? caller.name }), tone: 'primary', icon: 'call-made' };
   }
 

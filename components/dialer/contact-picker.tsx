@@ -7,12 +7,14 @@ import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionLabel } from '@/components/ui/section-label';
+import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useDeviceContacts } from '@/hooks/use-device-contacts';
 import { useMe } from '@/hooks/use-me';
 import { usePermission } from '@/hooks/use-permission';
 import { useResourceList } from '@/hooks/use-resource';
 import { useSharedContacts } from '@/hooks/use-shared-contacts';
 import { useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
 import type { DeviceContact } from '@/lib/device/device';
 import { contactTexts } from '@/locales/contacts';
 import { dialerTexts } from '@/locales/dialer';
@@ -92,13 +94,19 @@ export function ContactPicker(actions: NumberActions) {
 
   return (
     <>
-      <SearchField label={contactWords('search')} value={search} onChange={setSearch} className="mx-4 mt-3" />
+      <SearchField
+        label={contactWords('search')}
+        value={search}
+        onChange={setSearch}
+        autoFocus={useWide()}
+        className="mx-4 mt-3"
+      />
       <FlatList
         data={rows}
         renderItem={draw}
         tabIndex={0}
         windowSize={5}
-        keyboardShouldPersistTaps="handled"
+        {...withKeyboard}
         contentContainerClassName="grow pb-4 pt-1"
         {...morePages(shared.query)}
         ListHeaderComponent={

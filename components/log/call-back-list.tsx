@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { morePages } from '@/components/ui/more-pages';
 import { QueryView } from '@/components/ui/query-view';
 import { Text } from '@/components/ui/text';
 import { useCallBacks } from '@/hooks/use-call-backs';
@@ -17,7 +18,6 @@ import { callBackTexts, logTexts } from '@/locales/log';
 import type { CallBack } from '@shared/contracts/call-backs';
 import { CallBackActions } from './call-back-actions';
 import { lookOf } from './call-look';
-import { morePages } from '@/components/ui/more-pages';
 
 type OnOpen = (callId: string) => unknown;
 
@@ -42,12 +42,6 @@ const CallBackCard = memo(function CallBackCard({
     <Card selected={selected} className="overflow-hidden p-0">
       <ListRow
         title={name}
-        badge={
-          <>
-            {missedCount > 1 && <Badge tone="danger" label={t('times', { count: missedCount })} />}
-            {voicemailCallId && <Badge tone="warning" icon="play-arrow" label={log('messageLeft')} />}
-          </>
-        }
         detail={[f.when(call.startedAt), call.missReason && log(call.missReason), call.groupName]
           .filter(Boolean)
           .join(' · ')}
@@ -57,6 +51,12 @@ const CallBackCard = memo(function CallBackCard({
         className="px-3.5"
       />
       <View className="gap-2.5 px-3.5 pb-3.5">
+        {(missedCount > 1 || voicemailCallId) && (
+          <View className="flex-row flex-wrap gap-1.5">
+            {missedCount > 1 && <Badge tone="danger" icon="call-missed" label={t('times', { count: missedCount })} />}
+            {voicemailCallId && <Badge tone="warning" icon="play-arrow" label={log('messageLeft')} />}
+          </View>
+        )}
         {call.note ? (
           <Text variant="detail" tone="foreground" numberOfLines={2}>
             {call.note}

@@ -8,7 +8,9 @@ import { RowGroup } from '@/components/ui/row-group';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import type { Tone } from '@/components/ui/tones';
+import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
 import { commonTexts } from '@/locales/common';
 import { matchesSearch } from '@shared/search-text';
 
@@ -32,6 +34,7 @@ const mostWithoutSearch = 8;
 
 export function ChoiceSheet({ title, choices, value, onChoose, onClose }: Props) {
   const common = useTexts(commonTexts);
+  const wide = useWide();
   const [search, setSearch] = useState('');
   const nothing = <EmptyState icon="search-off" tone="muted" message={common('noMatches')} />;
 
@@ -60,13 +63,20 @@ export function ChoiceSheet({ title, choices, value, onChoose, onClose }: Props)
   }
   return (
     <Sheet title={title} onClose={onClose} size="tall" scroll={false}>
-      <SearchField label={common('search')} value={search} onChange={setSearch} className="mx-4 my-2" />
+      <SearchField
+        label={common('search')}
+        value={search}
+        onChange={setSearch}
+        autoFocus={wide}
+        className="mx-4 my-2"
+      />
       <FlatList
         data={choices.filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, search))}
         keyExtractor={(choice) => choice.value}
         renderItem={({ item }) => row(item)}
         ListEmptyComponent={nothing}
-        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        {...withKeyboard}
       />
     </Sheet>
   );

@@ -4,7 +4,8 @@ import type { IconName } from '@/components/ui/icon';
 import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
 import { useToday } from '@/hooks/use-today';
-import { periodText, presetPeriod, presets } from '@/lib/log/periods';
+import { useWide } from '@/hooks/use-wide';
+import { periodText, presetOf } from '@/lib/log/periods';
 import { logTexts, periodTexts } from '@/locales/log';
 import type { LogFilter } from '@shared/contracts/call-records';
 import { ChoiceSheet } from './choice-sheet';
@@ -35,13 +36,15 @@ export function FilterChips({ filter, onChange }: Props) {
   const periods = useTexts(periodTexts);
   const f = useFormat();
   const today = useToday();
+  // Without icons the five fit on one line beside the detail.
+  const wide = useWide();
   const { choices, labelOf } = useFilterChoices();
   const [open, setOpen] = useState<Name | null>(null);
   const close = () => setOpen(null);
 
   function settingOf(name: Name) {
     if (name !== 'dates') return filter[name] === undefined ? '' : labelOf(name, `${filter[name]}`);
-    const preset = filter.to === today && presets.find((each) => presetPeriod(each, today).from === filter.from);
+    const preset = presetOf(filter, today);
     return preset ? periods(preset) : periodText(filter, f);
   }
 
@@ -54,7 +57,7 @@ export function FilterChips({ filter, onChange }: Props) {
     <>
       <ChipRow scroll className="px-4">
         {unset.map(({ name, icon }) => (
-          <Chip key={name} label={t(name)} icon={icon} onPress={() => setOpen(name)} />
+          <Chip key={name} label={t(name)} icon={wide ? undefined : icon} onPress={() => setOpen(name)} />
         ))}
       </ChipRow>
       {/* These wrap, since a filter that is out of sight would make the log look incomplete. */}

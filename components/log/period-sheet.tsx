@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useForm } from '@/hooks/use-form';
 import { useTexts } from '@/hooks/use-texts';
 import { useToday } from '@/hooks/use-today';
-import { presetPeriod, presets } from '@/lib/log/periods';
+import { presetOf, presetPeriod, presets } from '@/lib/log/periods';
 import { periodTexts } from '@/locales/log';
 import { anyPeriod, reportPeriod, type Period } from '@shared/contracts/period';
 
@@ -37,7 +37,12 @@ export function PeriodSheet({ purpose, period, onChoose, onClose }: Props) {
       {purpose === 'log' && (
         <ChipRow>
           {presets.map((preset) => (
-            <Chip key={preset} label={t(preset)} onPress={() => choose(presetPeriod(preset, today))} />
+            <Chip
+              key={preset}
+              label={t(preset)}
+              selected={preset === presetOf(period, today)}
+              onPress={() => choose(presetPeriod(preset, today))}
+            />
           ))}
         </ChipRow>
       )}

@@ -19,6 +19,9 @@ export const ringKey = (call: LiveCall, memberId: string) => `${call.id} ${ringO
 export const consultationOf = ({ transfer }: LiveCall) =>
   transfer?.mode === 'announced' && transfer.stage !== 'returned' ? transfer : null;
 
+export const isBeingRecorded = (call: LiveCall) =>
+  call.recording === 'on' && call.answeredAt !== null && !call.heldSince;
+
 /** Waiting calls first, the longest wait at the top, and then the others from the oldest. */
 export const byUrgency = (a: LiveCall, b: LiveCall) =>
   Number(!a.waitingSince) - Number(!b.waitingSince) || Date.parse(a.startedAt) - Date.parse(b.startedAt);

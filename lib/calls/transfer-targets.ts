@@ -2,7 +2,7 @@ import { canBeRung } from '@shared/availability/can-be-rung';
 import type { Group } from '@shared/contracts/groups';
 import type { TransferMode } from '@shared/contracts/live-calls';
 import type { Member } from '@shared/contracts/members';
-import { matchesSearch } from '@shared/search-text';
+import { matchesSearch, searchText } from '@shared/search-text';
 
 export interface TransferTarget {
   type: 'member' | 'group';
@@ -52,11 +52,16 @@ export function inSameOrder(targets: TransferTarget[], earlier: TransferTarget[]
 export const canTake = ({ type, available }: TransferTarget, mode: TransferMode) =>
   available > 0 || (type === 'group' && mode === 'blind');
 
-export const matching = (targets: TransferTarget[], search: string) =>
-  search ? targets.filter(({ name }) => matchesSearch(name, search)) : targets;
+/** Those with a name that starts as the search does come first: "anna" means Anna before Johanna. */
+export function matching(targets: TransferTarget[], search: string) {
+  const start = ` ${searchText(search)}`;
+  if (!start.trim()) return targets;
+  const found = targets.filter(({ name }) => matchesSearch(name, search));
+  return [...new Set([...found.filter(({ name }) => ` ${searchText(name)}`.includes(start)), ...found])];
+}
 
 /** The first that the search finds, if they can take the call. Never the next one instead, who was not asked for. */
 export function bestMatch(targets: TransferTarget[], search: string, mode: TransferMode) {
-  const first = search.trim() ? targets.find(({ name }) => matchesSearch(name, search)) : undefined;
-  return first && canTake(first, mode) ? first : undefined;
+  const [first] = matching(targets, search);
+  return search.trim() && first && canTake(first, mode) ? first : undefined;
 }

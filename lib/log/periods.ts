@@ -12,6 +12,9 @@ export const presetPeriod = (preset: Preset, today: string): Period => ({
   to: today,
 });
 
+export const presetOf = ({ from, to }: Partial<Period>, today: string) =>
+  presets.find((preset) => to === today && presetPeriod(preset, today).from === from);
+
 export const periodText = ({ from, to }: Partial<Period>, f: Format) =>
   [...new Set([from, to])]
     .map((day) => (day ? f.day(day) : ''))

@@ -1,6 +1,6 @@
 import { createLiveCalls } from '@/lib/calls/live-calls';
 import { editEntry, formatEntry } from '@/lib/calls/pad-entry';
-import { transferTargets } from '@/lib/calls/transfer-targets';
+import { bestMatch, transferTargets } from '@/lib/calls/transfer-targets';
 import { expect, test } from 'vitest';
 
 function withHeldFetches() {
@@ -59,4 +59,14 @@ test('transfer targets put the available first, and among them the most used', (
     ['away', 0],
     ['alone', 0],
   ]);
+});
+
+test('Enter chooses the name that was typed, and nobody when that person is not available', () => {
+  const targets = [
+    { type: 'member', name: 'Johanna Laine', available: 1 },
+    { type: 'member', name: 'Hanna Öhman', available: 1 },
+    { type: 'member', name: 'Anna Virta', available: 0 },
+  ];
+  const chosenBy = (search) => bestMatch(targets, search, 'blind')?.name;
+  expect(['hanna', 'OHM', 'anna', ' '].map(chosenBy)).toEqual(['Hanna Öhman', 'Hanna Öhman', undefined, undefined]);
 });

@@ -66,7 +66,7 @@ test('on a desk the detail tells the call in sentences, and takes a note and a n
   await page.getByRole('button', { name: /^040 1234567, Incoming, Answered/ }).click();
   await expect(page.getByRole('list', { name: 'Timeline' }).getByRole('listitem')).toContainText([
     'The call went to the group Sales.',
-    'It rang for Aino Aalto and Benjamin Berg.',
+    'The call rang for Aino Aalto and Benjamin Berg.',
     'Aino Aalto answered.',
     'Aino Aalto put the call on hold.',
     'Aino Aalto transferred the call to Cecilia Castrén.“About the invoice”',
@@ -87,6 +87,7 @@ test('on a desk the detail tells the call in sentences, and takes a note and a n
 
   await page.getByRole('button', { name: 'Add to shared contacts' }).click();
   await page.getByRole('dialog').getByLabel('Name').fill('Test Oy');
+  await expectAccessible(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('button', { name: /^Test Oy, Incoming/ })).toHaveCount(2);
   await expectAccessible(page);

@@ -23,7 +23,7 @@ test('the Incoming sheet shows a shared contact’s name, and closes when a coll
   const page = await openAs(a);
   await ring(testOy);
   await expect(incomingSheet(page).getByRole('heading', { name: 'Test Oy' })).toBeVisible();
-  await expect(incomingSheet(page)).toContainText(/040 1234567.*to Main line.*Sales/);
+  await expect(incomingSheet(page)).toContainText(/040 1234567.*To Main line.*Sales/);
   await expectAccessible(page);
 
   await page.keyboard.type('still typing\n');
@@ -83,7 +83,8 @@ test('hold, mute and the keypad move real audio, from any of the member’s devi
   await expect(page.getByRole('button', { name: /record/i })).toHaveCount(0);
 
   await button(page, 'Keypad').click();
-  for (const key of '42#') await button(page, key).click();
+  for (const key of '42') await button(page, key).click();
+  await page.keyboard.press('#');
   await expect.poll(() => x.receivedDigits).toBe('42#');
   await expectAccessible(page);
 });
@@ -149,4 +150,33 @@ test('a receptionist at a desk picks up, forwards and ends three callers', async
   await button(page.getByRole('group', { name: 'Withheld number' }), 'End').click();
   await button(page, 'End call').click();
   await expect.poll(() => callers[2].status).toBe('ended');
+});
+
+test('a receptionist answers, holds and transfers by keyboard, and no row moves meanwhile', async ({
+  server,
+  openAs,
+}) => {
+  const { a, b, c, ring, act, phoneOf } = await openReception(server);
+  const page = await openAs(a, { path: 'calls', width: 1280 });
+  const picker = page.getByRole('dialog', { name: 'Transfer call' });
+  await ring(testOy);
+  await expect(incomingSheet(page).locator(':focus')).toBeVisible();
+  await page.keyboard.press('Alt+A');
+  await expect(incomingSheet(page)).toContainText('Pick up your phone');
+  await act(() => server.network.pickUp(phoneOf(a)));
+  await expect(button(page, 'Hold')).toBeEnabled();
+  await page.keyboard.press('Alt+H');
+  await expect(page.getByRole('group', { name: 'Test Oy' })).toContainText('On hold with you');
+
+  await button(page, 'Transfer').press('Enter');
+  await expect(picker.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Transfer')).toBeFocused();
+  await page.keyboard.press('Alt+T');
+  await expect(picker.getByRole('searchbox')).toBeFocused();
+  await b.put('/members/me/state', { state: 'busy' });
+  await expect(picker).toContainText(new RegExp(`${b.name}.*Busy.*${c.name}`));
+  await page.keyboard.type('ceci\n');
+  await expect.poll(() => phoneOf(c)?.status).toBe('ringing');
+  await expect(page.getByText(`Call sent to ${c.name}`)).toBeVisible();
 });

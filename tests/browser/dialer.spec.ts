@@ -65,7 +65,9 @@ test('colleagues, shared contacts and recent callers can be picked', async ({ se
   const page = await openAs(a, { path: 'dialer' });
 
   await page.getByRole('radio', { name: 'Recent' }).click();
-  await page.getByRole('button', { name: /^050 7654321/ }).click();
+  await expect(button(page, 'Call 050 7654321')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^050 7654321/).click();
   await expect(page.getByLabel('Phone number')).toHaveValue('050 7654321');
   await page.getByRole('radio', { name: 'Contacts' }).click();
   await expect(button(page, 'Call Test Oy')).toBeVisible();

@@ -1,10 +1,10 @@
 import { logCalls } from '@/tests/support/logged-calls';
 import { createReception } from '@/tests/support/reception';
+import { button } from './support/call-helpers';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/page-helpers';
 
 const rowsOf = (page) => page.getByRole('button', { name: /, (Incoming|Outgoing), / });
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
 test('a call that ends on one device shows as a completed row on another, which fetches no list for it', async ({
   server,
@@ -43,7 +43,10 @@ test('filters combine, apply to live rows, and a search finds a number in any sp
   const page = await openAs(c, { path: 'log' });
   async function filter(chip, choice, rowsLeft) {
     await button(page, chip).click();
-    await page.getByRole('dialog').getByRole('button', { name: choice }).click();
+    const option = page.getByRole('dialog').getByRole('button', { name: choice });
+    await expect(option).toBeInViewport();
+    if (chip === 'Member' || chip === 'Dates') await expectAccessible(page);
+    await option.click();
     await expect(rowsOf(page)).toHaveCount(rowsLeft);
   }
 

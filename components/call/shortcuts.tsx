@@ -1,0 +1,37 @@
+import { Text } from '@/components/ui/text';
+import { useKeyPresses } from '@/hooks/use-key-presses';
+import { useWide } from '@/hooks/use-wide';
+import { Platform, View } from 'react-native';
+
+interface Props {
+  /** By the letter that is pressed with Alt. */
+  actions: Record<string, { label: string; onPress: () => unknown }>;
+  disabled?: boolean;
+}
+
+/** Keyboard shortcuts, and at a desk the line that teaches them. */
+export function Shortcuts({ actions, disabled }: Props) {
+  const wide = useWide();
+
+  useKeyPresses((event) => {
+    const action = actions[event.code.replace('Key', '')];
+    // Windows reports AltGr as Ctrl and Alt.
+    if (!action || disabled || !event.altKey || event.ctrlKey) return;
+    event.preventDefault();
+    action.onPress();
+  });
+
+  if (!wide || Platform.OS !== 'web') return null;
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
+      {Object.entries(actions).map(([letter, { label }]) => (
+        <View key={letter} className="flex-row items-center gap-1.5">
+          <Text variant="caption" className="rounded-md border border-outline/60 px-1.5 font-semibold text-[11px]">
+            Alt+{letter}
+          </Text>
+          <Text variant="caption">{label}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
