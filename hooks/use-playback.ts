@@ -1,5 +1,6 @@
+import { startPlaying } from '@/lib/device/audio-session';
 import { NavigationContext } from '@react-navigation/native';
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 export interface PlaybackOptions {
@@ -17,6 +18,7 @@ export function usePlayback({ uri, durationSec: statedSec, autoPlay, onPlay }: P
   const player = useAudioPlayer(null, { updateInterval: 200 });
   const status = useAudioPlayerStatus(player);
   const screen = useContext(NavigationContext);
+  const [refused, setRefused] = useState(false);
   const [speed, setSpeed] = useState(1);
   /** Where to go once the audio has loaded. */
   const [startSec, setStartSec] = useState<number | null>(null);
@@ -32,9 +34,8 @@ export function usePlayback({ uri, durationSec: statedSec, autoPlay, onPlay }: P
       player.replace({ uri });
       setStartSec(from || null);
     } else if (from === 0) void player.seekTo(0);
-    void setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
     player.setPlaybackRate(speed, 'high');
-    player.play();
+    void startPlaying(player, 'listening').then((started) => setRefused(!started));
     onPlay?.();
   }
 
@@ -59,7 +60,7 @@ export function usePlayback({ uri, durationSec: statedSec, autoPlay, onPlay }: P
   const playing = status.playing && !status.error;
   return {
     playing,
-    failed: Boolean(status.error),
+    failed: refused || Boolean(status.error),
     positionSec,
     durationSec,
     speed,

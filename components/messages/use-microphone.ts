@@ -1,12 +1,10 @@
-import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { RecordingPresets, useAudioRecorder } from 'expo-audio';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { usePermission } from '@/hooks/use-permission';
+import { prepareAudioFor } from '@/lib/device/audio-session';
 
 const speech = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, isMeteringEnabled: true };
-
-/** While recording is allowed, an iPhone plays through its earpiece. */
-const allowRecording = (allowsRecording: boolean) => setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 
 export function useMicrophone() {
   const recorder = useAudioRecorder(speech);
@@ -17,7 +15,7 @@ export function useMicrophone() {
     () => () => {
       // A phone releases the recorder by itself. A browser would keep the microphone open.
       if (Platform.OS === 'web' && recorder.isRecording) void recorder.stop();
-      void allowRecording(false);
+      void prepareAudioFor('listening');
     },
     [recorder],
   );
@@ -27,7 +25,7 @@ export function useMicrophone() {
     try {
       const answer = await permission.request();
       if (answer !== 'granted') return setStage(answer === 'unavailable' ? 'failed' : 'idle');
-      await allowRecording(true);
+      await prepareAudioFor('recording');
       await recorder.prepareToRecordAsync();
       recorder.record();
       setStage('recording');
@@ -41,7 +39,7 @@ export function useMicrophone() {
     setStage('switching');
     try {
       await recorder.stop();
-      await allowRecording(false);
+      await prepareAudioFor('listening');
       setStage('idle');
       return recorder.uri;
     } catch {

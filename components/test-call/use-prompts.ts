@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
+import { useAudioPlayer } from 'expo-audio';
 import { useCallback, useEffect, useRef } from 'react';
+import { startPlaying } from '@/lib/device/audio-session';
 
 /** Plays sounds one after another. New ones cut off the old, as a key cuts off a greeting. */
 export function usePrompts() {
@@ -16,9 +17,8 @@ export function usePrompts() {
       queue.current = { uris: rest, loading: Boolean(uri), cutOff: false };
       player.pause();
       if (!uri) return;
-      void setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
       player.replace({ uri });
-      player.play();
+      void startPlaying(player, 'listening');
     },
     [player],
   );

@@ -1,4 +1,5 @@
 import ringSound from '@/assets/sounds/ring.wav';
+import { startPlaying } from '@/lib/device/audio-session';
 import { Asset } from 'expo-asset';
 import { createAudioPlayer } from 'expo-audio';
 import { Platform, Vibration } from 'react-native';
@@ -8,12 +9,12 @@ const pattern = [0, 700, 1800];
 function ringPhone() {
   const player = createAudioPlayer(ringSound);
   player.loop = true;
-  player.play();
+  void startPlaying(player, 'ringing');
   Vibration.vibrate(pattern, true);
   return () => {
     Vibration.cancel();
     player.pause();
-    player.remove();
+    player.release();
   };
 }
 
