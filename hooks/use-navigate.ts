@@ -15,13 +15,17 @@ type Destination<Name extends RouteName> = undefined extends RouteParams[Name]
 /** A tab that is given no parameters keeps the ones it has. */
 const toTab = (screen: RouteName, params?: object) => StackActions.popTo('Tabs', { screen, params, merge: !params });
 
+/** A record that is open further down is gone back to. Moving its page to the top would freeze a phone's stack. */
+const toPage = (page: RouteName, params?: object) =>
+  CommonActions.navigate(page, params, { pop: params !== undefined && 'id' in params });
+
 /** Reaches tabs and pages alike by name, from anywhere in the signed-in app. */
 export function useNavigate() {
   const root = useContext(NavigationContainerRefContext);
   return useMemo(
     () => ({
       open<Name extends RouteName>(...[name, params]: Destination<Name>) {
-        root?.dispatch(isTab(name) ? toTab(name, params) : CommonActions.navigate(name, params));
+        root?.dispatch(isTab(name) ? toTab(name, params) : toPage(name, params));
       },
       replace<Name extends RouteName>(...[name, params]: Destination<Name>) {
         root?.dispatch(isTab(name) ? toTab(name, params) : StackActions.replace(name, params));
