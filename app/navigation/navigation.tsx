@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
@@ -14,6 +13,8 @@ import { useScreens } from './use-screens';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const documentTitle = { enabled: false };
+// Since iOS 26 a swipe anywhere goes back, also one along a seek bar.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** Another record of the same kind is another page, with its own way back. */
 const recordOf = ({ params }: { params?: object }) => (params as { id?: string } | undefined)?.id;
@@ -25,18 +26,16 @@ export function Navigation() {
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={documentTitle} onReady={() => setReady(true)}>
-      <PortalProvider shouldAddRootHost={false}>
-        <Frame>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            {pages.map((page) => (
-              <Stack.Screen key={page.name} {...page} getId={recordOf} layout={screenLayout} />
-            ))}
-          </Stack.Navigator>
-        </Frame>
-        {ready && <LiveParts />}
-        <ConfirmDialog />
-      </PortalProvider>
+      <Frame>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {pages.map((page) => (
+            <Stack.Screen key={page.name} {...page} getId={recordOf} layout={screenLayout} />
+          ))}
+        </Stack.Navigator>
+      </Frame>
+      {ready && <LiveParts />}
+      <ConfirmDialog />
     </NavigationContainer>
   );
 }

@@ -1,12 +1,12 @@
-import { Portal, PortalHost } from '@gorhom/portal';
-import { createContext, useContext, useId, useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { useServices } from '@/hooks/use-services';
 import { ThemeScope, type Scheme } from './theme-scope';
 import { Toast } from './toast';
-
-const EnclosingLayer = createContext<string | undefined>(undefined);
 
 interface Props {
   label: string;
@@ -20,12 +20,29 @@ interface Props {
 export function Overlay({ label, scheme, onRequestClose, children }: Props) {
   const { feedback } = useServices();
   const id = useId();
-  const enclosing = useContext(EnclosingLayer);
   const layers = useStore(feedback.store, (state) => state.layers);
-  useLayoutEffect(() => feedback.addLayer(id), [feedback, id]);
+  // iOS drops a modal while another one or the share sheet is open. What belongs to no screen, as an incoming call,
+  // can come at any moment, so it is laid over the window instead.
+  const overWindow = !useContext(NavigationRouteContext) && Platform.OS === 'ios';
+  useLayoutEffect(() => {
+    if (overWindow) Keyboard.dismiss();
+    return feedback.addLayer(id);
+  }, [feedback, id, overWindow]);
   if (!layers.includes(id)) return null;
 
-  const modal = (
+  const content = (
+    <ThemeScope scheme={scheme}>
+      <StatusBar style="light" />
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View className="flex-1" onAccessibilityEscape={onRequestClose}>
+          {children}
+          <Toast layer={id} />
+        </View>
+      </KeyboardAvoidingView>
+    </ThemeScope>
+  );
+  if (overWindow) return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
     <Modal
       transparent
       statusBarTranslucent
@@ -35,21 +52,7 @@ export function Overlay({ label, scheme, onRequestClose, children }: Props) {
       aria-hidden={Platform.OS === 'web' && layers.at(-1) !== id}
       onRequestClose={onRequestClose}
     >
-      <EnclosingLayer value={id}>
-        <ThemeScope scheme={scheme}>
-          <KeyboardAvoidingView behavior="padding" className="flex-1">
-            <View className="flex-1">
-              {children}
-              <Toast layer={id} />
-            </View>
-          </KeyboardAvoidingView>
-          <PortalHost name={id} />
-        </ThemeScope>
-      </EnclosingLayer>
+      {content}
     </Modal>
   );
-
-  // iOS shows a second modal only from inside the first, and an incoming call must cover whatever is open.
-  const below = layers[layers.indexOf(id) - 1];
-  return Platform.OS === 'ios' && below && below !== enclosing ? <Portal hostName={below}>{modal}</Portal> : modal;
 }
