@@ -36,24 +36,30 @@ export function OptionContent({ label, detail, icon, tone }: OptionLook) {
   );
 }
 
+export function OptionButton({ chosen, choose, ...look }: OptionRow) {
+  return (
+    <Touchable
+      role="option"
+      aria-selected={chosen}
+      disabled={look.disabled}
+      onPress={choose}
+      className={cn(
+        'min-h-12 flex-row items-center gap-2.5 px-3.5 py-1.5',
+        chosen ? 'bg-primary/10' : 'web:hover:bg-muted/10',
+      )}
+    >
+      <OptionContent {...look} />
+      {chosen && <Icon name="check" tone="primary" />}
+    </Touchable>
+  );
+}
+
 /** Stands in the place of the library's row, which has no role. In a browser the list lies outside the app's theme. */
 export function OptionCell({ item, onLayout }: CellRendererProps<OptionRow>) {
   return (
     <View onLayout={onLayout}>
       <ThemeScope scheme={useScheme()} className="flex-none">
-        <Touchable
-          role="option"
-          aria-selected={item.chosen}
-          disabled={item.disabled}
-          onPress={item.choose}
-          className={cn(
-            'min-h-12 flex-row items-center gap-2.5 px-3.5 py-1.5',
-            item.chosen ? 'bg-primary/10' : 'web:hover:bg-muted/10',
-          )}
-        >
-          <OptionContent {...item} />
-          {item.chosen && <Icon name="check" tone="primary" />}
-        </Touchable>
+        <OptionButton {...item} />
       </ThemeScope>
     </View>
   );

@@ -1,5 +1,14 @@
 import { useEffect, useId, useRef, useState } from 'react';
-import { Keyboard, Platform, StyleSheet, useWindowDimensions, View, type Role } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type Role,
+} from 'react-native';
 import type { IDropdownRef } from 'react-native-element-dropdown';
 import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
 import { useServices } from '@/hooks/use-services';
@@ -9,6 +18,7 @@ import { commonTexts } from '@/locales/common';
 import { matchesSearch } from '@shared/search-text';
 import { cn } from './cn';
 import { OptionCell, OptionContent, type OptionLook, type OptionRow } from './dropdown-option';
+import { DropdownSheet } from './dropdown-sheet';
 import { Field, inputFrame, type FieldProps } from './field';
 import { Icon } from './icon';
 import { SearchField } from './search-field';
@@ -43,8 +53,10 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
   const button = useRef<View>(null);
   const list = useRef<IDropdownRef>(null);
   const [open, setOpen] = useState(false);
+  const [inSheet, setInSheet] = useState(false);
   const [upwards, setUpwards] = useState(false);
   const [search, setSearch] = useState('');
+  const searchable = options.length >= searchableFrom;
 
   useListboxKeys(listId, open);
   useEffect(() => list.current?.[open ? 'open' : 'close'](), [open, ElementDropdown]);
@@ -54,8 +66,10 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
     [feedback],
   );
 
-  function show() {
+  async function show() {
     Keyboard.dismiss();
+    if (Platform.OS !== 'web' && (searchable || (await AccessibilityInfo.isScreenReaderEnabled())))
+      return setInSheet(true);
     button.current?.measureInWindow((_, top) => setUpwards(top > window.height * 0.55));
     setSearch('');
     setOpen(true);
@@ -63,22 +77,25 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
 
   function hide() {
     setOpen(false);
+    setInSheet(false);
     // The search field takes the focus before the list can note where it came from.
     if (open && Platform.OS === 'web')
       requestAnimationFrame(() => document.activeElement === document.body && button.current?.focus());
   }
 
   const chosen = options.find((option) => option.value === value);
-  const rows = (open ? options : [])
-    .filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, search))
-    .map((option): OptionRow => ({
-      ...option,
-      chosen: option === chosen,
-      choose() {
-        hide();
-        onChange(option.value);
-      },
-    }));
+  const rowsFor = (wanted: string) =>
+    options
+      .filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, wanted))
+      .map((option): OptionRow => ({
+        ...option,
+        chosen: option === chosen,
+        choose() {
+          hide();
+          onChange(option.value);
+        },
+      }));
+  const rows = open ? rowsFor(search) : [];
 
   return (
     <Field {...field}>
@@ -97,7 +114,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
               dropdownPosition={upwards && !typing ? 'top' : 'auto'}
               inverted={false}
               autoScroll={false}
-              search={options.length >= searchableFrom}
+              search={searchable}
               renderRightIcon={() => null}
               renderInputSearch={() => (
                 <ThemeScope scheme={scheme} className="flex-none gap-2 p-2">
@@ -124,6 +141,8 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
                 borderWidth: 1,
                 borderColor: colors.outline,
                 backgroundColor: colors.surface,
+                // The library adds Android's status bar to a place that, edge to edge, already includes it.
+                transform: [{ translateY: -(StatusBar.currentHeight ?? 0) }],
               }}
             />
           )}
@@ -148,6 +167,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
           )}
           <Icon name={open ? 'expand-less' : 'expand-more'} tone="muted" size={22} />
         </Touchable>
+        {inSheet && <DropdownSheet title={field.label} searchable={searchable} rowsFor={rowsFor} onClose={hide} />}
       </View>
     </Field>
   );

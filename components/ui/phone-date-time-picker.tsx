@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useFormat } from '@/hooks/use-format';
@@ -43,7 +43,6 @@ export default function PhoneDateTimePicker({ mode, label, error, value, onChang
   const [draft, setDraft] = useState<string | null>(null);
   const { toDate, toValue } = conversions[mode];
   const isDate = mode === 'date';
-  const onIos = Platform.OS === 'ios';
   const shown = value ? (isDate ? format.day(value) : format.clock(value)) : t('choose');
 
   function finish(chosen: string) {
@@ -51,32 +50,31 @@ export default function PhoneDateTimePicker({ mode, label, error, value, onChang
     onChange(chosen);
   }
 
-  const picker = draft !== null && (
-    <DateTimePicker
-      mode={mode}
-      value={toDate(draft)}
-      minimumDate={min ? toDate(min) : undefined}
-      maximumDate={max ? toDate(max) : undefined}
-      timeZoneName="UTC"
-      onValueChange={(_, date) => (onIos ? setDraft : finish)(toValue(date))}
-      onDismiss={() => setDraft(null)}
-      {...(onIos
-        ? {
-            display: isDate ? 'inline' : 'spinner',
-            locale: format.locale,
-            themeVariant: scheme === 'light' ? 'light' : 'dark',
-            style: { alignSelf: 'center' },
-          }
-        : { is24Hour: true })}
-    />
-  );
+  const startingAt = (start: string) => ({
+    mode,
+    value: toDate(start),
+    minimumDate: min ? toDate(min) : undefined,
+    maximumDate: max ? toDate(max) : undefined,
+    timeZoneName: 'UTC',
+  });
+
+  function open() {
+    const start = value || (isDate ? format.today() : '08:00');
+    if (Platform.OS === 'ios') return setDraft(start);
+    // As a component, Android's dialog would jump back to its first value whenever the form is redrawn.
+    DateTimePickerAndroid.open({
+      ...startingAt(start),
+      is24Hour: true,
+      onValueChange: (_, date) => onChange(toValue(date)),
+    });
+  }
 
   return (
     <>
       <Touchable
         label={label}
         accessibilityValue={{ text: shown }}
-        onPress={() => setDraft(value || (isDate ? format.today() : '08:00'))}
+        onPress={open}
         className={cn(inputFrame({ error }), 'flex-row items-center gap-2')}
       >
         <Text tabular tone={value ? 'foreground' : 'muted'} className="flex-1">
@@ -84,16 +82,21 @@ export default function PhoneDateTimePicker({ mode, label, error, value, onChang
         </Text>
         <Icon name={isDate ? 'event' : 'schedule'} tone="muted" />
       </Touchable>
-      {onIos && draft !== null ? (
+      {draft !== null && (
         <Sheet
           title={label}
           onClose={() => setDraft(null)}
           footer={<Button label={t('done')} onPress={() => finish(draft)} />}
         >
-          {picker}
+          <DateTimePicker
+            {...startingAt(draft)}
+            display={isDate ? 'inline' : 'spinner'}
+            locale={format.locale}
+            themeVariant={scheme === 'light' ? 'light' : 'dark'}
+            style={{ alignSelf: 'center' }}
+            onValueChange={(_, date) => setDraft(toValue(date))}
+          />
         </Sheet>
-      ) : (
-        picker
       )}
     </>
   );

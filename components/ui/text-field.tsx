@@ -21,6 +21,8 @@ export function TextField({ label, hint, error, className, inputClassName, value
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.muted}
         textAlignVertical={input.multiline ? 'top' : 'center'}
+        // An iPhone lifts a field of many lines above the keyboard only if it grows instead of scrolling.
+        scrollEnabled={false}
         {...input}
         value={value ?? ''}
         onChangeText={onChange}
