@@ -28,12 +28,16 @@ const config: ExpoConfig = {
   description: 'The switchboard in your pocket',
   version,
   icon: './assets/images/icon.png',
+  // A phone is lifted to the ear and back throughout a call. Tablets turn all the same.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(Object.entries(permissionTexts).map(([language, ios]) => [language, { ios }])),
   ios: {
     bundleIdentifier: identifier,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Lets the push for a ringing call through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
@@ -49,6 +53,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'WRITE_CONTACTS',
       'SYSTEM_ALERT_WINDOW',
+      'RECEIVE_BOOT_COMPLETED',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
