@@ -1,29 +1,44 @@
 import type { DeviceContact } from '@/lib/device/device';
+import { byName } from '@shared/by-name';
+import type { Organisation } from '@shared/contracts/organisation';
 import { readPhoneNumber } from '@shared/phone/phone-number';
-import { useQuery } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useMe } from './use-me';
 import { usePermission } from './use-permission';
 import { useServices } from './use-services';
 
-function inE164(contacts: DeviceContact[], country: string) {
-  const all = contacts
+const queryKey = ['device-contacts'];
+
+function inE164(asTyped: DeviceContact[], { country, language }: Organisation) {
+  const all = asTyped
     .map((contact) => ({
       ...contact,
       numbers: [...new Set(contact.numbers.flatMap((typed) => readPhoneNumber(typed, country).e164 ?? []))],
     }))
-    .filter(({ name, numbers }) => name && numbers.length > 0)
-    .sort((a, b) => a.name.localeCompare(b.name));
-  return { all, byNumber: new Map(all.flatMap((contact) => contact.numbers.map((e164) => [e164, contact] as const))) };
+    .filter(({ numbers }) => numbers.length > 0)
+    .sort(byName(language));
+  return {
+    asTyped,
+    all,
+    byNumber: new Map(all.flatMap((contact) => contact.numbers.map((e164) => [e164, contact] as const))),
+  };
 }
 
 /** The phone's own contacts, if the member has allowed it. They are kept in memory only, and never sent anywhere. */
 export function useDeviceContacts() {
-  const { device } = useServices();
-  const { country } = useMe().organisation;
+  const { device, queryClient } = useServices();
+  const { organisation } = useMe();
   const allowed = usePermission('contacts').state === 'granted';
   const { data } = useQuery({
-    queryKey: ['device-contacts'],
-    queryFn: async () => inE164(await device.contacts.list(), country),
+    queryKey,
+    async queryFn() {
+      const asTyped = await device.contacts.list();
+      // They are listed each time the app comes to the front, often for a ringing call, and reading numbers is slow.
+      const known = queryClient.getQueryData<ReturnType<typeof inE164>>(queryKey);
+      return known && replaceEqualDeep(known.asTyped, asTyped) === known.asTyped
+        ? known
+        : inE164(asTyped, organisation);
+    },
     enabled: allowed,
     staleTime: Infinity,
     meta: { persist: false },

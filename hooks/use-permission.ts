@@ -17,6 +17,8 @@ export function usePermission(kind: 'contacts' | 'push' | 'microphone') {
 
   const request = useCallback(async () => {
     const answer = await device[kind].request();
+    // Coming back from the system's question starts a reading, which may be older than the answer.
+    await queryClient.cancelQueries({ queryKey: ['permission', kind] });
     queryClient.setQueryData(['permission', kind], answer);
     return answer;
   }, [device, kind, queryClient]);

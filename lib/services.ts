@@ -19,6 +19,7 @@ export async function createServices(apiUrl: string, device: Device) {
   const queryClient = createQueryClient((error) => feedback.toast(error.message, 'danger'));
   const send = createTransport(baseUrl, () => preferences.getState().language);
   const session = await restoreSession(send, device.tokens, queryClient);
+  session.store.subscribe(({ account }) => account ?? device.forgetMember());
   const link = createLink(baseUrl, session);
   const api = createApi({ send, session, onUnreachable: link.doubt });
   const licence: LicenceService = {

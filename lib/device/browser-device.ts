@@ -50,6 +50,7 @@ export const browserDevice = (): Device => ({
     },
     shareUrl: async ({ name, url }) => followLink({ href: url, download: name }),
   },
+  forgetMember: async () => {},
   dial: async (number) => followLink({ href: `tel:${encodeURIComponent(number)}` }),
   openSettings: async () => false,
   onNetworkChange(listener) {

@@ -3,7 +3,7 @@ import type { Tokens } from '@shared/contracts/auth';
 /** `denied` only when the person has refused. `unavailable` when this device has no such thing. */
 export type PermissionState = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 
-interface Permission {
+export interface Permission {
   /** Never prompts. */
   permission(): Promise<PermissionState>;
   request(): Promise<PermissionState>;
@@ -59,7 +59,9 @@ export interface Device {
     shareFile(file: SharedFile & { bytes: Uint8Array }): Promise<void>;
     shareUrl(file: SharedFile & { url: string }): Promise<void>;
   };
-  /** Opens the device's own dialler. */
+  /** Stops pushes, and removes the notifications and shared files of whoever was signed in. Never fails. */
+  forgetMember(): Promise<unknown>;
+  /** Opens the device's own dialler. Fails on one that has none. */
   dial(number: string): Promise<void>;
   /** False where an app cannot open them. */
   openSettings(): Promise<boolean>;

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { deviceLanguage } from '@/lib/i18n/device-language';
 import { tabTexts } from '@/locales/tabs';
 import type { Device } from './device';
+import { phonePermission } from './phone-permission';
 
 const dataOf = (notification: Notifications.Notification) => notification.request.content.data ?? {};
 
@@ -18,12 +19,11 @@ async function prepareChannel() {
 }
 
 /** With no notification handler set, a push that arrives while the app is open shows no banner over its own sheet. */
-export const phonePush = (): Device['push'] => ({
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
-  async request() {
+export const phonePush: Device['push'] = {
+  ...phonePermission('push', Notifications.getPermissionsAsync, async () => {
     await prepareChannel();
-    return (await Notifications.requestPermissionsAsync()).status;
-  },
+    return Notifications.requestPermissionsAsync();
+  }),
   async token() {
     const projectId: string | undefined = Constants.expoConfig?.extra?.eas?.projectId ?? Constants.easConfig?.projectId;
     if (!projectId) return null;
@@ -44,4 +44,8 @@ export const phonePush = (): Device['push'] => ({
     const subscription = Notifications.addNotificationResponseReceivedListener(report);
     return () => subscription.remove();
   },
-});
+};
+
+/** The server stops them too, but a sign-out without a connection never reaches it. */
+export const stopPushes = () =>
+  Promise.all([Notifications.dismissAllNotificationsAsync(), Notifications.unregisterForNotificationsAsync()]);

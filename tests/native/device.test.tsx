@@ -48,7 +48,7 @@ test('pushes are reported on arrival and on a tap, and the tap that started the 
 test('a shared file stays in the cache folder whatever its name', async () => {
   const bytes = new Uint8Array([1, 2]);
   await device.files.shareFile({ name: '../Åke/raportti.csv', mimeType: 'text/csv', bytes });
-  const uri = 'file:///cache/..-Åke-raportti.csv';
+  const uri = 'file:///cache/shared/..-Åke-raportti.csv';
   expect(phone.files.get(uri)).toBe(bytes);
   expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType: 'text/csv' });
 });

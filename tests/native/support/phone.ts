@@ -1,4 +1,10 @@
 import { jest } from '@jest/globals';
+import { Platform } from 'react-native';
+
+export const display = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
 
 const newPhone = () => ({
   language: 'en',
@@ -8,6 +14,7 @@ const newPhone = () => ({
   permissions: { contacts: 'granted', microphone: 'granted', push: 'granted' },
   /** What the person says when the system asks. */
   answers: { contacts: 'granted', microphone: 'granted', push: 'granted' },
+  inSimCall: false,
   pushToken: 'ExponentPushToken[test]',
   lastTap: null,
   pushListeners: { arrival: new Set(), tap: new Set() },
@@ -27,7 +34,13 @@ export function tapPush(data) {
   phone.pushListeners.tap.forEach((listener) => listener(tap));
 }
 
-const statusOf = (kind) => ({ status: phone.permissions[kind], granted: phone.permissions[kind] === 'granted' });
+/** Android calls notifications denied until they are allowed, and asks again after one refusal. */
+function statusOf(kind) {
+  const onAndroid = Platform.OS === 'android';
+  const granted = phone.permissions[kind] === 'granted';
+  const status = onAndroid && kind === 'push' && !granted ? 'denied' : phone.permissions[kind];
+  return { status, granted, canAskAgain: onAndroid || status !== 'denied' };
+}
 const read = (kind) => async () => statusOf(kind);
 const ask = (kind) =>
   jest.fn(async () => {
@@ -43,7 +56,10 @@ const listenTo = (kind) => (listener) => {
 const spies = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn(async () => {})]));
 
 export const player = {
-  ...spies('play', 'pause', 'replace', 'seekTo', 'setPlaybackRate', 'remove', 'release'),
+  ...spies('pause', 'replace', 'seekTo', 'setPlaybackRate', 'release'),
+  play: jest.fn(() => {
+    if (phone.inSimCall) throw new Error('Session activation failed');
+  }),
   addListener: () => ({ remove() {} }),
 };
 export const recorder = {
@@ -52,10 +68,22 @@ export const recorder = {
   getStatus: () => ({ isRecording: false, durationMillis: 0, metering: -20 }),
 };
 
-class File {
+class Entry {
   constructor(...parts) {
-    this.uri = parts.join('/');
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
   }
+}
+
+class Directory extends Entry {
+  #contents = () => [...phone.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+  get exists() {
+    return this.#contents().length > 0;
+  }
+  create() {}
+  delete = () => this.#contents().forEach((uri) => phone.files.delete(uri));
+}
+
+class File extends Entry {
   create = () => phone.files.set(this.uri, new Uint8Array());
   write = (bytes) => phone.files.set(this.uri, bytes);
   arrayBuffer = async () => new Uint8Array(phone.files.get(this.uri)).buffer;
@@ -81,11 +109,11 @@ export const nativeModules = {
     Contact: { getAllDetails: jest.fn(async () => phone.contacts) },
   },
   documentPicker: { getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })) },
-  fileSystem: { File, Paths: { cache: 'file:///cache' } },
+  fileSystem: { Directory, File, Paths: { cache: 'file:///cache' } },
   linking: spies('openSettings', 'openURL'),
   localization: { getLocales: () => [{ languageCode: phone.language }] },
   notifications: {
-    ...spies('setNotificationChannelAsync'),
+    ...spies('setNotificationChannelAsync', 'dismissAllNotificationsAsync', 'unregisterForNotificationsAsync'),
     AndroidImportance: { MAX: 7 },
     getPermissionsAsync: read('push'),
     requestPermissionsAsync: ask('push'),
