@@ -1,4 +1,4 @@
-const scripts = '\\.[jt]sx?$';
+const writtenInFlow = ['react-native', '@react-native', '@react-native-community'];
 const publishedAsSource = [
   'react-native',
   '@react-native',
@@ -11,15 +11,18 @@ const publishedAsSource = [
 ];
 
 function project(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, babelOptions] = transform[scripts];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/native'],
     testMatch: ['**/*.test.tsx'],
-    // Metro understands import(), and Jest's module system does not.
-    transform: { [scripts]: [transformer, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }] },
+    // Babel would take a minute over all of it, so it gets only what esbuild cannot read.
+    transform: {
+      [`^(?!.*/node_modules/(${writtenInFlow.join('|')})/).*\\.[jt]sx?$`]: [
+        '<rootDir>/tests/native/support/esbuild-transformer.js',
+        { platform },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${publishedAsSource.join('|')})`],
     moduleNameMapper: {
       '^@shared/(.*)$': '<rootDir>/shared/$1',

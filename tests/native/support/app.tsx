@@ -7,7 +7,8 @@ import { loadDevice } from '@/lib/device/load-device';
 import { createServices } from '@/lib/services';
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { resetPhone } from './phone';
 
 /** The in-memory server of the running test. */
@@ -38,9 +39,6 @@ export async function startServices({ signedIn = true } = {}) {
   const { accessToken, refreshToken } = server.auth;
   if (signedIn) await device.tokens.save({ email: server.records.me.email, accessToken, refreshToken });
   const services = await createServices(server.url, device);
-  // A timer that waits to drop unused data would keep Jest from ending.
-  const defaults = services.queryClient.getDefaultOptions();
-  services.queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });
   running.push({ services });
   return services;
 }
@@ -50,6 +48,25 @@ export async function openApp({ signedIn, ...replaced } = {}) {
   const services = await startServices({ signedIn });
   running.at(-1).view = render(<Root services={Promise.resolve({ ...services, ...replaced })} />);
   return services;
+}
+
+/** Starts the app as a link to it would. */
+export function openAt(path) {
+  Linking.getInitialURL.mockResolvedValueOnce(`luuri://${path}`);
+  return openApp();
+}
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+export function ringOfMe() {
+  const { id, name } = server.records.me;
+  return { member: { id, name }, since: new Date().toISOString(), claimed: false, pickedUp: false };
+}
+
+export function ringMe(fields = {}) {
+  const ring = ringOfMe();
+  return server.putCall({ waitingSince: ring.since, rings: [ring], ...fields });
 }
 
 /** Ends the app as the system would, leaving what it stored. */

@@ -1,6 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import { jest } from '@jest/globals';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import timers from 'node:timers';
 import { WebSocket } from 'ws';
 
 jest.mock('expo-audio', () => jest.requireActual('./phone').nativeModules.audio);
@@ -21,13 +23,20 @@ jest.mock('expo-constants', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
+  initialWindowMetrics: jest.requireActual('./phone').display,
+}));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
 
 globalThis.WebSocket = WebSocket;
+// A timer that waits to drop unused data would keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => timers.setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => timers.setInterval(callback, delay).unref(),
+  clearTimeout: timers.clearTimeout,
+  clearInterval: timers.clearInterval,
+});
 configure({ asyncUtilTimeout: 60_000 });
