@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
@@ -10,20 +9,19 @@ import { withKeyboard } from './with-keyboard';
 
 interface Props {
   title: string;
-  searchable: boolean;
-  rowsFor: (search: string) => OptionRow[];
+  rows: OptionRow[];
+  search: { value: string; onChange: (text: string) => void } | false;
   onClose: () => void;
 }
 
 /** On a phone the library's list hides its options from VoiceOver, and the keyboard covers what a search finds. */
-export function DropdownSheet({ title, searchable, rowsFor, onClose }: Props) {
+export function DropdownSheet({ title, rows, search, onClose }: Props) {
   const t = useTexts(commonTexts);
-  const [search, setSearch] = useState('');
   return (
     <Sheet title={title} size="tall" scroll={false} onClose={onClose}>
-      {searchable && <SearchField label={t('search')} value={search} onChange={setSearch} className="mx-4 mt-3" />}
+      {search && <SearchField label={t('search')} {...search} className="mx-4 mt-3" />}
       <FlatList
-        data={rowsFor(search)}
+        data={rows}
         keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => <OptionButton {...item} />}
         ListEmptyComponent={<EmptyState icon="search-off" tone="muted" message={t('noMatches')} />}

@@ -68,34 +68,32 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
 
   async function show() {
     Keyboard.dismiss();
+    setSearch('');
     if (Platform.OS !== 'web' && (searchable || (await AccessibilityInfo.isScreenReaderEnabled())))
       return setInSheet(true);
     button.current?.measureInWindow((_, top) => setUpwards(top > window.height * 0.55));
-    setSearch('');
     setOpen(true);
   }
 
   function hide() {
     setOpen(false);
-    setInSheet(false);
     // The search field takes the focus before the list can note where it came from.
     if (open && Platform.OS === 'web')
       requestAnimationFrame(() => document.activeElement === document.body && button.current?.focus());
   }
 
   const chosen = options.find((option) => option.value === value);
-  const rowsFor = (wanted: string) =>
-    options
-      .filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, wanted))
-      .map((option): OptionRow => ({
-        ...option,
-        chosen: option === chosen,
-        choose() {
-          hide();
-          onChange(option.value);
-        },
-      }));
-  const rows = open ? rowsFor(search) : [];
+  const rows = (open || inSheet ? options : [])
+    .filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, search))
+    .map((option): OptionRow => ({
+      ...option,
+      chosen: option === chosen,
+      choose() {
+        hide();
+        setInSheet(false);
+        onChange(option.value);
+      },
+    }));
 
   return (
     <Field {...field}>
@@ -167,7 +165,14 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
           )}
           <Icon name={open ? 'expand-less' : 'expand-more'} tone="muted" size={22} />
         </Touchable>
-        {inSheet && <DropdownSheet title={field.label} searchable={searchable} rowsFor={rowsFor} onClose={hide} />}
+        {inSheet && (
+          <DropdownSheet
+            title={field.label}
+            rows={rows}
+            search={searchable && { value: search, onChange: setSearch }}
+            onClose={() => setInSheet(false)}
+          />
+        )}
       </View>
     </Field>
   );
