@@ -26,6 +26,7 @@ interface Rules<Type extends RecordType> {
 /** The steps that numbers, groups, schedules, messages and menus share: lock, check, write, audit and announce. */
 export function setupRecords<Type extends RecordType>(services: Services, type: Type, rules: Rules<Type>) {
   type Row = SetupRow<Type>;
+  type EditOf = (stored: Row, change: SetupChange) => Partial<Row> | Promise<Partial<Row>>;
   const { nameOf, check, audited = (row: Row) => row } = rules;
   const table: (typeof tables)[RecordType] = tables[type];
   const one = (orgId: string, id: string) => and(eq(table.orgId, orgId), eq(table.id, id));
@@ -42,41 +43,42 @@ export function setupRecords<Type extends RecordType>(services: Services, type: 
     return row;
   }
 
+  async function createIn(change: SetupChange, fields: Fields<Type>) {
+    const record = { ...fields, id: randomUUID(), orgId: change.organisation.id };
+    await check?.(change, record);
+    const [row] = await change.tx
+      .insert(table)
+      .values(record as unknown as Row)
+      .returning();
+    return report(change, 'created', row as Row);
+  }
+
+  /** A save that changes nothing keeps the version, and leaves no trace. */
+  async function updateIn(change: SetupChange, id: string, editOf: EditOf): Promise<Row> {
+    const stored = await read(change.tx, change.organisation.id, id);
+    const edit = await editOf(stored, change);
+    assertVersion(stored, edit.version);
+    if (changesIn(stored, edit).length === 0) return stored;
+    await check?.(change, { ...stored, ...edit }, stored);
+    const [row] = await change.tx
+      .update(table)
+      .set({ ...edit, version: stored.version + 1 })
+      .where(one(stored.orgId, id))
+      .returning();
+    return report(change, 'changed', row as Row, stored);
+  }
+
   return {
     list: async (db: Queries, orgId: string) => (await db.select().from(table).where(eq(table.orgId, orgId))) as Row[],
 
     get: ({ orgId }: Actor, id: string) => read(services.db, orgId, id),
 
-    create: (actor: Actor, fields: Fields<Type>) =>
-      changeSetup(services, actor, async (change) => {
-        const record = { ...fields, id: randomUUID(), orgId: actor.orgId };
-        await check?.(change, record);
-        const [row] = await change.tx
-          .insert(table)
-          .values(record as unknown as Row)
-          .returning();
-        return report(change, 'created', row as Row);
-      }),
+    createIn,
+    create: (actor: Actor, fields: Fields<Type>) => changeSetup(services, actor, (change) => createIn(change, fields)),
 
-    /** A save that changes nothing keeps the version, and leaves no trace. */
-    update: (
-      actor: Actor,
-      id: string,
-      editOf: (stored: Row, change: SetupChange) => Partial<Row> | Promise<Partial<Row>>,
-    ): Promise<Row> =>
-      changeSetup(services, actor, async (change) => {
-        const stored = await read(change.tx, actor.orgId, id);
-        const edit = await editOf(stored, change);
-        assertVersion(stored, edit.version);
-        if (changesIn(stored, edit).length === 0) return stored;
-        await check?.(change, { ...stored, ...edit }, stored);
-        const [row] = await change.tx
-          .update(table)
-          .set({ ...edit, version: stored.version + 1 })
-          .where(one(actor.orgId, id))
-          .returning();
-        return report(change, 'changed', row as Row, stored);
-      }),
+    updateIn,
+    update: (actor: Actor, id: string, editOf: EditOf) =>
+      changeSetup(services, actor, (change) => updateIn(change, id, editOf)),
 
     remove: (actor: Actor, id: string, tidyUp?: (stored: Row, change: SetupChange) => Promise<void>) =>
       changeSetup(services, actor, async (change) => {

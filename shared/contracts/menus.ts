@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { because } from '../validation/field-errors';
 import { endpoint } from './endpoint';
 import { id, line, listOf, name, version } from './fields';
+import { messageContent } from './messages';
 import { changesTo, resourceEndpoints } from './resource';
 import { targetType } from './targets';
 
@@ -41,6 +42,10 @@ const fields = {
   maxRetries: z.int().min(1).max(3),
 };
 
+/** Saved along with the menu: into the message `messageId`, or else as a message of their own. */
+const greetingWords = messageContent.extend({ messageId: id.optional(), version: version.optional() });
+export type GreetingWords = z.infer<typeof greetingWords>;
+
 const voiceMenu = z.object({ id, orgId: id, ...fields, version });
 export type VoiceMenu = z.infer<typeof voiceMenu>;
 
@@ -64,12 +69,14 @@ export const menuEndpoints = {
     create: z
       .object({
         ...fields,
+        greeting: greetingWords.optional(),
+        greetingMessageId: id.optional(),
         options: fields.options.default([]),
         greetingKeys: fields.greetingKeys.default(menuDefaults.greetingKeys),
         timeoutSec: fields.timeoutSec.default(menuDefaults.timeoutSec),
         maxRetries: fields.maxRetries.default(menuDefaults.maxRetries),
       })
       .partial({ timeoutTargetType: true, timeoutTargetId: true, invalidTargetType: true, invalidTargetId: true }),
-    update: changesTo(fields),
+    update: changesTo({ ...fields, greeting: greetingWords }),
   }),
 };

@@ -29,6 +29,9 @@ export type PreparedAudio = z.infer<typeof preparedAudio>;
 
 const fields = { name, source, text, language, audioToken: line(1000), takesVoicemail: z.boolean() };
 
+/** What a message says: a text to speak, or the token of a recording. */
+export const messageContent = z.object({ language, text: text.optional(), audioToken: fields.audioToken.optional() });
+
 export const messageEndpoints = {
   speak: endpoint({
     method: 'post',

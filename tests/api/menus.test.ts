@@ -34,6 +34,28 @@ test('a menu ends in the standard voicemail by default, and Repeat and Back need
   });
 });
 
+test('a menu and the words of its greeting are saved together or not at all', async () => {
+  const words = (text, more) => ({ greeting: { text, language: 'en', ...more } });
+  const refused = await admin.request('post', '/menus', {
+    name: 'Lost',
+    options: [keyTo({ id: randomUUID() })],
+    ...words('Lost.'),
+  });
+  const main = await admin.post('/menus', { name: 'Main', ...words('Hello.') });
+  const messageId = main.greetingMessageId;
+  const cycle = await edit(main, { options: [keyTo(main)], ...words('Round.', { messageId }) });
+  const saved = await edit(main, { timeoutSec: 9, ...words('Welcome.', { messageId, version: 1 }) });
+  const late = await edit(main, { timeoutSec: 3, ...words('Late.', { messageId, version: 1 }) });
+
+  expect([refused, cycle, saved, late].map(({ status }) => status)).toEqual([400, 400, 200, 409]);
+  expect((await admin.get('/menus')).items).toMatchObject([{ greetingMessageId: messageId, timeoutSec: 9 }]);
+  expect((await admin.get('/messages')).items).toMatchObject([
+    { id: messageId, name: 'Main: greeting', text: 'Welcome.', takesVoicemail: false },
+    { id: firm.voicemailMessageId },
+  ]);
+  expect((await admin.request('post', '/menus', { name: 'Mute' })).body.fields).toHaveProperty('greetingMessageId');
+});
+
 test('a wrong edit is refused at its field', async () => {
   const [main, sales] = [await addMenu('Main'), await addMenu('Sales')];
   for (const [field, changes] of [
