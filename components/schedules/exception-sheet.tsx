@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-time-field';
@@ -28,11 +29,17 @@ export function ExceptionSheet({ days, onDone, onRemove, onClose }: Props) {
     values: days,
     submit: ({ date, endDate = date, name = '', hours }) => onDone({ date, endDate, name, hours }),
   });
+  /** Until one is chosen, the last day follows the first. */
+  const [chosenLastDay, setChosenLastDay] = useState(days.endDate > days.date ? days.endDate : '');
 
   function setFirstDay(first: string) {
-    const { date, endDate = date } = form.values;
-    if (endDate === date || endDate < first) form.set('endDate', first);
     form.set('date', first);
+    form.set('endDate', chosenLastDay > first ? chosenLastDay : first);
+  }
+
+  function setLastDay(last: string) {
+    setChosenLastDay(last);
+    form.set('endDate', last);
   }
 
   return (
@@ -48,7 +55,13 @@ export function ExceptionSheet({ days, onDone, onRemove, onClose }: Props) {
     >
       <View className="flex-row flex-wrap gap-x-2 gap-y-3">
         <DateField label={t('firstDay')} {...form.field('date')} onChange={setFirstDay} className="min-w-40 flex-1" />
-        <DateField label={t('lastDay')} {...form.field('endDate')} min={form.values.date} className="min-w-40 flex-1" />
+        <DateField
+          label={t('lastDay')}
+          {...form.field('endDate')}
+          onChange={setLastDay}
+          min={form.values.date}
+          className="min-w-40 flex-1"
+        />
       </View>
       <TextField label={t('reason')} placeholder={t('reasonPlaceholder')} {...form.field('name')} />
       <HoursFields {...form.field('hours')} errorAt={form.errorAt} />

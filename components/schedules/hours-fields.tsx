@@ -48,7 +48,7 @@ function SpanFields({ span, error, onChange, onRemove }: SpanProps) {
             tone="muted"
             label={common('removeNamed', { name: `${f.clock(open)}–${f.clock(close)}` })}
             onPress={onRemove}
-            className="absolute -right-2.5 -top-4"
+            className="-mx-1.5 mb-0.5"
           />
         )}
       </View>
