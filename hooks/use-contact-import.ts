@@ -1,4 +1,5 @@
 import { importTexts } from '@/locales/contact-import';
+import { editingTexts } from '@/locales/editing';
 import { contactImportEndpoints } from '@shared/contracts/contact-import';
 import { limits } from '@shared/limits';
 import { useMutation } from '@tanstack/react-query';
@@ -16,6 +17,7 @@ const onError = () => {};
 /** A file is first previewed, and saved only when the administrator has seen what it would do. */
 export function useContactImport() {
   const t = useTexts(importTexts);
+  const editing = useTexts(editingTexts);
   const { api, device } = useServices();
   const { id } = useMe().member;
   const [fileName, setFileName] = useState<string>();
@@ -31,12 +33,24 @@ export function useContactImport() {
     return api.call(contactImportEndpoints.run, { file, query: { preview: `${preview}` }, onProgress, timeoutMs });
   }
 
+  const notRead = () => Promise.reject(new Error(editing('fileNotRead')));
   const saving = useMutation({ mutationFn: (file: ArrayBuffer) => send(file, false), onError });
   const previewing = useMutation({
     async mutationFn({ uri, size }: { uri: string; size: number }) {
       if (size > limits.importBytes) throw new Error(t('tooLarge', { megabytes: limits.importBytes / 1024 ** 2 }));
-      const file = await device.files.read(uri);
+      const file = await device.files.read(uri).catch(notRead);
       return { file, result: await send(file, true) };
+    },
+    onError,
+  });
+  const picking = useMutation({
+    // Phones give CSV and vCard files many different types, so none is ruled out here.
+    mutationFn: () => device.files.pick(['*/*']).catch(notRead),
+    onSuccess(picked) {
+      if (!picked) return;
+      setFileName(picked.name);
+      saving.reset();
+      previewing.mutate(picked);
     },
     onError,
   });
@@ -46,15 +60,8 @@ export function useContactImport() {
     progress: previewing.isPending || saving.isPending ? progress : null,
     result: saving.data ?? previewing.data?.result,
     saved: saving.isSuccess,
-    failure: (saving.error ?? previewing.error)?.message,
-    async choose() {
-      // Phones give CSV and vCard files many different types, so none is ruled out here.
-      const picked = await device.files.pick(['*/*']);
-      if (!picked) return;
-      setFileName(picked.name);
-      saving.reset();
-      previewing.mutate(picked);
-    },
+    failure: (picking.error ?? saving.error ?? previewing.error)?.message,
+    choose: () => picking.mutate(),
     save: () => previewing.data && saving.mutate(previewing.data.file),
   };
 }

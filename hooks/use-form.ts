@@ -52,6 +52,8 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
   // What must be known at once, without waiting for a render: a double tap, and leaving right after a save.
   const now = useRef({ saving: false, dirty: false, version: options.version });
 
+  const [inputs] = useState(() => new Map<string, { focus(): void }>());
+
   const { subscribe } = form;
   useEffect(
     () =>
@@ -84,6 +86,12 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
   const errorAt = (name: string): string | undefined =>
     problems.fields[name] ?? Object.entries(problems.fields).find(([path]) => isWithin(path, name))?.[1];
 
+  /** The first text field at fault gets the focus, which also brings it into view. */
+  function refuse(found: Problems) {
+    setProblems(found);
+    [...inputs].find(([name]) => name in found.fields)?.[1].focus();
+  }
+
   async function send(checked: Checked, version: number | undefined): Promise<void> {
     try {
       const saved = await options.submit(version === undefined ? checked : { ...checked, version });
@@ -94,7 +102,7 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
       if (error.code !== 'edit_conflict') {
         const fields = error.fields ?? {};
         const saidAtField = Object.values(fields).includes(error.message);
-        return setProblems({ fields, failure: saidAtField ? t('checkFields') : error.message });
+        return refuse({ fields, failure: saidAtField ? t('checkFields') : error.message });
       }
       const saveOver = await confirm({
         title: t('conflictTitle'),
@@ -110,7 +118,7 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
     if (now.current.saving) return;
     const checked = check(options.schema, form.getValues());
     if (checked.problems) {
-      return setProblems({ fields: fieldErrors(checked.problems, language), failure: t('checkFields') });
+      return refuse({ fields: fieldErrors(checked.problems, language), failure: t('checkFields') });
     }
     setProblems(none);
     setSaving((now.current.saving = true));
@@ -129,6 +137,8 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
     failure: problems.failure,
     /** By dotted path. */
     errors: problems.fields,
+    /** The values at this instant, for a handler that runs long after its render. */
+    current: () => form.getValues(),
     set,
     errorAt,
     save,
@@ -139,6 +149,7 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
       value: get(values, name) as PathValue<Values, Name>,
       onChange: (value: PathValue<Values, Name>) => set(name, value),
       error: errorAt(name),
+      inputRef: (input: { focus(): void } | null) => void (input ? inputs.set(name, input) : inputs.delete(name)),
     }),
     /** Goes on at once, or when the person agrees to drop their changes. */
     async leave(then: () => unknown) {

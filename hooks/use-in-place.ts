@@ -4,6 +4,7 @@ import { useMemberService } from './use-member-service';
 import { useNavigate } from './use-navigate';
 
 export const editorPages = {
+  number: 'Number',
   member: 'Member',
   group: 'Group',
   menu: 'Menu',
@@ -11,19 +12,21 @@ export const editorPages = {
   schedule: 'Schedule',
 } as const;
 
-export type MadeInPlace = Exclude<keyof typeof editorPages, 'member'>;
+export type MadeInPlace = Exclude<keyof typeof editorPages, 'number' | 'member'>;
 
 /** The forms that wait for a new record, by the id of the page on which it is being made. */
-const waitingForms = defineMemberService(() => new Map<string, (id: string) => unknown>());
+const waitingForms = defineMemberService(
+  () => new Map<string, { field: string; onCreated: (id: string) => unknown }>(),
+);
 
 /** Opens a new record's editor over the present form, which keeps its draft and gets the id once it is saved. */
 export function useCreateInPlace() {
   const navigate = useNavigate();
   const waiting = useMemberService(waitingForms);
-  return (type: keyof typeof editorPages, onCreated: (id: string) => unknown) => {
+  return (type: keyof typeof editorPages, field: string, onCreated: (id: string) => unknown) => {
     // An id of its own lets a new menu's page open over another new menu's.
     const pageId = `${newId}-${waiting.size + 1}`;
-    waiting.set(pageId, onCreated);
+    waiting.set(pageId, { field, onCreated });
     navigate.open(editorPages[type], { id: pageId });
   };
 }
@@ -33,6 +36,6 @@ export function useInPlacePage(pageId: string) {
   const waiting = useMemberService(waitingForms);
   return {
     recordId: pageId.startsWith(newId) ? newId : pageId,
-    handBack: (id: string) => waiting.get(pageId)?.(id),
+    waitingForm: waiting.get(pageId),
   };
 }

@@ -4,11 +4,10 @@ import { commonTexts } from '@/locales/common';
 import { editingTexts, usageTexts } from '@/locales/editing';
 import type { Usage } from '@shared/contracts/errors';
 import type { Named } from '@shared/contracts/fields';
+import { editorPages } from './use-in-place';
 import { useNavigate } from './use-navigate';
 import { useServices } from './use-services';
 import { useTexts } from './use-texts';
-
-const editors = { number: 'Number', group: 'Group', menu: 'Menu', member: 'Member' } as const;
 
 /** Asks, deletes, and tells whether the record went. If it is in use, it lists the uses, each opening its editor. */
 export function useRemoveResource(resource: ResourceName) {
@@ -22,7 +21,7 @@ export function useRemoveResource(resource: ResourceName) {
   const linkTo = ({ type, id, name, as, digit = '' }: Usage) => ({
     title: name,
     detail: usage(as, { digit }),
-    open: () => (type === 'organisation' ? navigate.open('Organisation') : navigate.open(editors[type], { id })),
+    open: () => (type === 'organisation' ? navigate.open('Organisation') : navigate.open(editorPages[type], { id })),
   });
 
   return async ({ id, name, message = t('irreversible') }: Named & { message?: string }) => {

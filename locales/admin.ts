@@ -39,16 +39,26 @@ export const adminTexts = defineTexts({
     fi: '%{count} jäsenestä',
     sv: { one: 'av 1 medlem', other: 'av %{count} medlemmar' },
   },
-  callsToday: { en: 'Calls in today', fi: 'Saapuneita tänään', sv: 'Inkommande i dag' },
+  callsToday: { en: 'Incoming today', fi: 'Saapuneita tänään', sv: 'Inkommande i dag' },
   answered: { en: '%{percent} answered', fi: '%{percent} vastattu', sv: '%{percent} besvarade' },
   missedToday: { en: 'Missed today', fi: 'Vastaamatta tänään', sv: 'Missade i dag' },
   voicemails: { en: 'and %{count} to voicemail', fi: 'ja %{count} vastaajaan', sv: 'och %{count} till röstbrevlådan' },
+  testCallHint: {
+    en: 'Hear what your callers hear',
+    fi: 'Kokeile, mitä soittaja kuulee',
+    sv: 'Prova hur det är att ringa er',
+  },
 
   attention: { en: 'Needs attention', fi: 'Vaatii huomiota', sv: 'Behöver åtgärdas' },
   missingAudio: {
     en: 'The audio is missing, so callers do not hear it.',
     fi: 'Ääni puuttuu, joten soittajat eivät kuule tiedotetta.',
     sv: 'Ljudet saknas, så de som ringer hör inte meddelandet.',
+  },
+  outdatedGreeting: {
+    en: 'The keys have changed. Check the greeting.',
+    fi: 'Näppäimet ovat muuttuneet. Tarkista tervehdys.',
+    sv: 'Knapparna har ändrats. Kontrollera hälsningen.',
   },
   emptyGroup: { en: 'The group has no members.', fi: 'Ryhmässä ei ole jäseniä.', sv: 'Gruppen har inga medlemmar.' },
   noMobile: {
@@ -58,22 +68,20 @@ export const adminTexts = defineTexts({
   },
   noLicence: { en: 'No active licence.', fi: 'Ei voimassa olevaa lisenssiä.', sv: 'Ingen giltig licens.' },
   licenceEnding: { en: 'The licence ends on %{day}.', fi: 'Lisenssi päättyy %{day}.', sv: 'Licensen går ut %{day}.' },
-  showMore: { en: 'Show more (%{count})', fi: 'Näytä lisää (%{count})', sv: 'Visa fler (%{count})' },
 
-  firstNumber: { en: 'Add your first number', fi: 'Lisää ensimmäinen numero', sv: 'Lägg till ditt första nummer' },
   firstNumberHint: {
     en: 'Calls start to arrive as soon as a number leads to a person, a group or a menu.',
     fi: 'Puhelut alkavat saapua heti, kun numero on ohjattu henkilölle, ryhmälle tai valikkoon.',
     sv: 'Samtalen börjar komma så snart ett nummer leder till en person, en grupp eller en meny.',
   },
-  checklist: { en: 'So that it rings someone', fi: 'Jotta puhelut hälyttävät', sv: 'Så att det ringer hos någon' },
+  checklist: { en: 'To get phones ringing', fi: 'Näin saat puhelimet soimaan', sv: 'Så får du telefonerna att ringa' },
   ownMobile: { en: 'Give your mobile number', fi: 'Anna matkapuhelinnumerosi', sv: 'Ange ditt mobilnummer' },
   ownMobileHint: {
     en: 'Calls ring on your ordinary SIM.',
     fi: 'Puhelut hälyttävät tavallisessa liittymässäsi.',
-    sv: 'Samtalen ringer på ditt vanliga abonnemang.',
+    sv: 'Samtalen kommer till ditt vanliga abonnemang.',
   },
-  colleagues: { en: 'Add your colleagues', fi: 'Lisää kollegasi', sv: 'Lägg till dina kollegor' },
+  colleagues: { en: 'Invite your colleagues', fi: 'Kutsu kollegasi', sv: 'Bjud in dina kollegor' },
   colleaguesHint: {
     en: 'Each gets an invitation by e-mail.',
     fi: 'Jokainen saa kutsun sähköpostiinsa.',

@@ -2,23 +2,23 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const groupTexts = defineTexts({
   title: { en: 'Groups', fi: 'Ryhmät', sv: 'Grupper' },
-  emptyTitle: { en: 'No groups yet', fi: 'Ei vielä ryhmiä', sv: 'Inga grupper än' },
+  emptyTitle: { en: 'No groups yet', fi: 'Ei vielä ryhmiä', sv: 'Inga grupper ännu' },
   emptyMessage: {
     en: 'A group rings those of its members who are available, all at once or one at a time.',
     fi: 'Ryhmän puhelu hälyttää tavoitettavissa oleville jäsenille joko yhtä aikaa tai yksi kerrallaan.',
-    sv: 'En grupp ringer de medlemmar som är tillgängliga, alla på en gång eller en i taget.',
+    sv: 'Ett samtal till en grupp ringer hos de medlemmar som är tillgängliga, samtidigt eller hos en i taget.',
   },
   hint: {
     en: 'Choose a group to see who rings and how.',
     fi: 'Valitse ryhmä, niin näet, kenelle puhelu hälyttää ja miten.',
     sv: 'Välj en grupp för att se hos vem det ringer och hur.',
   },
-  namePlaceholder: { en: 'Sales', fi: 'Myynti', sv: 'Försäljning' },
+  namePlaceholder: { en: 'For example, Sales', fi: 'Esimerkiksi Myynti', sv: 'Till exempel Försäljning' },
   members: { en: 'Members', fi: 'Jäsenet', sv: 'Medlemmar' },
   noMembers: {
     en: 'Without members, every call goes straight to the overflow target.',
     fi: 'Ilman jäseniä kaikki puhelut ohjautuvat suoraan ylivuotoon.',
-    sv: 'Utan medlemmar går alla samtal direkt till överflödet.',
+    sv: 'Utan medlemmar går alla samtal direkt till överströmningen.',
   },
   addMembers: { en: 'Add members', fi: 'Lisää jäseniä', sv: 'Lägg till medlemmar' },
   changeMembers: { en: 'Add or remove members', fi: 'Lisää tai poista jäseniä', sv: 'Lägg till eller ta bort' },
@@ -26,7 +26,7 @@ export const groupTexts = defineTexts({
   moveDown: { en: 'Move %{name} down', fi: 'Siirrä alemmas: %{name}', sv: 'Flytta ner %{name}' },
   ringing: { en: 'Ringing', fi: 'Soittotapa', sv: 'Ringsätt' },
   simultaneous: { en: 'All at once', fi: 'Yhtä aikaa', sv: 'Samtidigt' },
-  in_order: { en: 'In order', fi: 'Peräkkäin', sv: 'I ordning' },
+  in_order: { en: 'In order', fi: 'Peräkkäin', sv: 'I turordning' },
   round_robin: { en: 'Round robin', fi: 'Kiertävä', sv: 'Roterande' },
   how_simultaneous: {
     en: 'Every available member rings, and the first to answer gets the call.',
@@ -62,8 +62,8 @@ export const groupTexts = defineTexts({
   noWait: { en: 'No waiting', fi: 'Ei jonotusta', sv: 'Ingen kö' },
   waitUpTo: { en: 'Up to %{time}', fi: 'Enintään %{time}', sv: 'Högst %{time}' },
   unanswered: { en: 'If nobody answers', fi: 'Jos kukaan ei vastaa', sv: 'Om ingen svarar' },
-  overflowTarget: { en: 'Overflow target', fi: 'Ylivuodon kohde', sv: 'Överflöd till' },
-  overflow: { en: 'Overflow', fi: 'Ylivuoto', sv: 'Överflöd' },
+  overflowTarget: { en: 'Overflow target', fi: 'Ylivuodon kohde', sv: 'Överströmning till' },
+  overflow: { en: 'Overflow', fi: 'Ylivuoto', sv: 'Överströmning' },
   overflowHint: {
     en: 'The call goes here when nobody is available, or the time runs out.',
     fi: 'Puhelu ohjataan tänne, jos kukaan ei ole tavoitettavissa tai aika loppuu.',

@@ -16,15 +16,15 @@ export const memberTexts = defineTexts({
   mobileHint: {
     en: 'Calls ring on this SIM, from any operator.',
     fi: 'Puhelut hälyttävät tässä liittymässä operaattorista riippumatta.',
-    sv: 'Samtalen ringer på det här numret, oavsett operatör.',
+    sv: 'Samtalen kommer till det här numret, oavsett operatör.',
   },
   role: { en: 'Role', fi: 'Rooli', sv: 'Roll' },
   agent: { en: 'Agent', fi: 'Käyttäjä', sv: 'Användare' },
   admin: { en: 'Administrator', fi: 'Pääkäyttäjä', sv: 'Administratör' },
   agentHint: {
     en: 'Answers and transfers calls, and sees the log.',
-    fi: 'Vastaa puheluihin, siirtää niitä ja näkee lokin.',
-    sv: 'Svarar på och kopplar samtal, och ser loggen.',
+    fi: 'Voi vastata puheluihin, siirtää niitä ja lukea lokia.',
+    sv: 'Kan besvara och koppla samtal och läsa loggen.',
   },
   adminHint: {
     en: 'Also changes the set-up and reads reports.',

@@ -2,15 +2,20 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const messageTexts = defineTexts({
   title: { en: 'Voice messages', fi: 'Tiedotteet', sv: 'Talmeddelanden' },
-  emptyTitle: { en: 'No voice messages yet', fi: 'Ei vielä tiedotteita', sv: 'Inga talmeddelanden än' },
+  emptyTitle: { en: 'No voice messages yet', fi: 'Ei vielä tiedotteita', sv: 'Inga talmeddelanden ännu' },
   emptyMessage: {
     en: 'Record or type what callers should hear.',
     fi: 'Äänitä tai kirjoita, mitä soittajat kuulevat.',
     sv: 'Spela in eller skriv vad de som ringer ska höra.',
   },
-  hint: { en: 'Choose a voice message', fi: 'Valitse tiedote', sv: 'Välj ett talmeddelande' },
+  hint: {
+    en: 'Choose a message to hear or change it.',
+    fi: 'Valitse tiedote, niin voit kuunnella tai muuttaa sitä.',
+    sv: 'Välj ett meddelande för att lyssna på eller ändra det.',
+  },
   namePlaceholder: { en: 'For example, Closed', fi: 'Esimerkiksi Suljettu', sv: 'Till exempel Stängt' },
   content: { en: 'What callers hear', fi: 'Mitä soittaja kuulee', sv: 'Det här hör den som ringer' },
+  source: { en: 'Typed or recorded', fi: 'Teksti vai äänite', sv: 'Text eller inspelning' },
   text: { en: 'Text', fi: 'Teksti', sv: 'Text' },
   recording: { en: 'Recording', fi: 'Äänite', sv: 'Inspelning' },
   words: { en: 'Text to speak', fi: 'Luettava teksti', sv: 'Text som läses upp' },
@@ -43,15 +48,10 @@ export const messageTexts = defineTexts({
     fi: 'Tiedosto on suurempi kuin %{megabytes} Mt. Valitse pienempi.',
     sv: 'Filen är större än %{megabytes} MB. Välj en mindre.',
   },
-  notRead: {
-    en: 'The file could not be read. Choose it again.',
-    fi: 'Tiedostoa ei voitu lukea. Valitse se uudelleen.',
-    sv: 'Filen kunde inte läsas. Välj den på nytt.',
-  },
   micDenied: {
     en: 'Luuri may not use the microphone. Allow it in settings, or choose a file or type the text instead.',
-    fi: 'Luuri ei saa käyttää mikrofonia. Salli se asetuksista, tai valitse tiedosto tai kirjoita teksti.',
-    sv: 'Luuri får inte använda mikrofonen. Tillåt det i inställningarna, eller välj en fil eller skriv texten.',
+    fi: 'Luuri ei saa käyttää mikrofonia. Salli se asetuksista. Voit myös valita tiedoston tai kirjoittaa tekstin.',
+    sv: 'Luuri får inte använda mikrofonen. Tillåt det i inställningarna. Du kan också välja en fil eller skriva en text.',
   },
   micFailed: {
     en: 'The microphone could not be used. Check that one is connected and free.',
@@ -65,8 +65,8 @@ export const messageTexts = defineTexts({
   },
   stopFirst: {
     en: 'Finish the recording first.',
-    fi: 'Tee ensin äänitys loppuun.',
-    sv: 'Gör först klart inspelningen.',
+    fi: 'Lopeta ensin äänitys.',
+    sv: 'Avsluta inspelningen först.',
   },
   afterwards: { en: 'Afterwards', fi: 'Tiedotteen jälkeen', sv: 'Efteråt' },
   takesVoicemail: { en: 'Takes voicemail', fi: 'Voi jättää viestin', sv: 'Tar emot röstmeddelande' },

@@ -3,13 +3,13 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 export const numberTexts = defineTexts({
   title: { en: 'Numbers', fi: 'Numerot', sv: 'Nummer' },
   newNumber: { en: 'New number', fi: 'Uusi numero', sv: 'Nytt nummer' },
-  emptyTitle: { en: 'No numbers yet', fi: 'Ei vielä numeroita', sv: 'Inga nummer än' },
+  emptyTitle: { en: 'No numbers yet', fi: 'Ei vielä numeroita', sv: 'Inga nummer ännu' },
   emptyMessage: {
     en: 'Add a number that your customers call, and choose who answers it.',
     fi: 'Lisää numero, johon asiakkaasi soittavat, ja valitse, kuka siihen vastaa.',
     sv: 'Lägg till ett nummer som kunderna ringer, och välj vem som svarar.',
   },
-  addFirst: { en: 'Add your first number', fi: 'Lisää ensimmäinen numerosi', sv: 'Lägg till ditt första nummer' },
+  addFirst: { en: 'Add your first number', fi: 'Lisää ensimmäinen numero', sv: 'Lägg till ditt första nummer' },
   hint: {
     en: 'Choose a number to see where its calls go.',
     fi: 'Valitse numero, niin näet, minne sen puhelut ohjataan.',
@@ -21,7 +21,7 @@ export const numberTexts = defineTexts({
     fi: 'Numeroidenne alkuosa on %{prefixes}.',
     sv: 'Era nummer börjar med %{prefixes}.',
   },
-  labelPlaceholder: { en: 'Main number', fi: 'Päänumero', sv: 'Huvudnummer' },
+  labelPlaceholder: { en: 'For example, Main number', fi: 'Esimerkiksi Päänumero', sv: 'Till exempel Huvudnummer' },
   kind: { en: 'Kind of number', fi: 'Numeron tyyppi', sv: 'Typ av nummer' },
   local: { en: 'Local', fi: 'Paikallisnumero', sv: 'Lokalnummer' },
   business: { en: 'Business', fi: 'Yritysnumero', sv: 'Företagsnummer' },
@@ -33,7 +33,7 @@ export const numberTexts = defineTexts({
     fi: 'Kohde aukioloajan ulkopuolella',
     sv: 'När det är stängt går samtal till',
   },
-  closedShort: { en: 'When closed', fi: 'Suljettuna', sv: 'Vid stängt' },
+  closedShort: { en: 'When closed', fi: 'Suljettuna', sv: 'Om stängt' },
   recording: { en: 'Recording', fi: 'Tallennus', sv: 'Inspelning' },
   record: { en: 'Record calls', fi: 'Tallenna puhelut', sv: 'Spela in samtal' },
   recordDetail: {

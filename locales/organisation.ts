@@ -30,7 +30,7 @@ export const organisationTexts = defineTexts({
   outageNumber: { en: 'Outage number', fi: 'Varanumero', sv: 'Reservnummer' },
   outageHint: {
     en: 'Calls go straight to this phone if Luuri itself is down. Left empty, your operator’s own diversion applies.',
-    fi: 'Puhelut ohjataan suoraan tähän puhelimeen, jos Luuri ei toimi. Jos jätät kentän tyhjäksi, käytetään operaattorin omaa siirtoa.',
+    fi: 'Puhelut ohjataan suoraan tähän puhelimeen, jos Luuri ei toimi. Jos jätät kentän tyhjäksi, käytetään operaattorin omaa soitonsiirtoa.',
     sv: 'Samtalen går direkt till den här telefonen om Luuri ligger nere. Lämnas fältet tomt gäller operatörens egen vidarekoppling.',
   },
   barred: { en: 'Barred numbers', fi: 'Estetyt numerot', sv: 'Spärrade nummer' },
@@ -47,7 +47,7 @@ export const organisationTexts = defineTexts({
     sv: 'De kan kosta mycket mer än vanliga samtal.',
   },
   recordings: { en: 'Recordings', fi: 'Tallenteet', sv: 'Inspelningar' },
-  retention: { en: 'Keep recordings', fi: 'Säilytysaika', sv: 'Spara inspelningar' },
+  retention: { en: 'Keep recordings', fi: 'Säilytysaika', sv: 'Lagringstid' },
   retentionHint: {
     en: 'Older recordings and voicemails are deleted. The log stays.',
     fi: 'Vanhemmat tallenteet ja vastaajaviestit poistetaan. Loki säilyy.',
@@ -62,7 +62,7 @@ export const organisationTexts = defineTexts({
   retentionTitle: {
     en: 'Delete older recordings?',
     fi: 'Poistetaanko vanhemmat tallenteet?',
-    sv: 'Radera äldre inspelningar?',
+    sv: 'Vill du radera äldre inspelningar?',
   },
   retentionMessage: {
     en: 'Every recording and voicemail older than %{count} days will be deleted for good.',

@@ -13,14 +13,19 @@ export const reportTexts = defineTexts({
   },
   comparedWith: {
     en: 'Compared with %{period}.',
-    fi: 'Muutosten vertailujakso: %{period}.',
-    sv: 'Förändringarna jämförs med %{period}.',
+    fi: 'Vertailujakso on %{period}.',
+    sv: 'Jämfört med %{period}.',
+  },
+  comparedUntil: {
+    en: 'Compared with %{period}, up to %{time}.',
+    fi: 'Vertailujakso on %{period} klo %{time} asti.',
+    sv: 'Jämfört med %{period} fram till kl. %{time}.',
   },
   noChange: { en: 'No change', fi: 'Ei muutosta', sv: 'Oförändrat' },
   points: { en: '%{value} pts', fi: '%{value} %-yks.', sv: '%{value} p.e.' },
   byHour: { en: 'Incoming calls by hour', fi: 'Saapuneet puhelut tunneittain', sv: 'Inkommande samtal per timme' },
   allDay: { en: 'All hours', fi: 'Kaikki tunnit', sv: 'Alla timmar' },
-  chartHint: { en: 'Choose a bar for its hour', fi: 'Valitse tunti pylväästä', sv: 'Välj en stapel' },
+  chartHint: { en: 'Choose a bar for its hour', fi: 'Valitse pylväs', sv: 'Välj en stapel' },
   unanswered: {
     en: 'Why calls went unanswered',
     fi: 'Miksi puheluihin ei vastattu',
@@ -29,9 +34,9 @@ export const reportTexts = defineTexts({
   byMember: { en: 'By member', fi: 'Jäsenittäin', sv: 'Per medlem' },
   byGroup: { en: 'By group', fi: 'Ryhmittäin', sv: 'Per grupp' },
   average: { en: 'Average', fi: 'Keskim.', sv: 'I snitt' },
-  percentColumn: { en: 'Answered', fi: 'Vastattu', sv: 'Besvarat' },
+  percentColumn: { en: 'Answered', fi: 'Vastattu', sv: 'Besvarade' },
   unansweredColumn: { en: 'No answer', fi: 'Ei vast.', sv: 'Inget svar' },
-  waitColumn: { en: 'Wait', fi: 'Odotus', sv: 'Väntan' },
+  waitColumn: { en: 'Wait', fi: 'Odotus', sv: 'Väntetid' },
   sortBy: { en: 'Sort by %{name}', fi: 'Järjestä: %{name}', sv: 'Sortera efter %{name}' },
   sortedRising: {
     en: '%{name}, in ascending order',
@@ -44,5 +49,4 @@ export const reportTexts = defineTexts({
     sv: '%{name}, fallande ordning',
   },
   noRows: { en: 'No calls', fi: 'Ei puheluita', sv: 'Inga samtal' },
-  showMore: { en: 'Show more (%{count})', fi: 'Näytä lisää (%{count})', sv: 'Visa fler (%{count})' },
 });

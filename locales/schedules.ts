@@ -2,7 +2,7 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const scheduleTexts = defineTexts({
   title: { en: 'Schedules', fi: 'Aukioloajat', sv: 'Öppettider' },
-  emptyTitle: { en: 'No schedules yet', fi: 'Ei vielä aukioloaikoja', sv: 'Inga öppettider än' },
+  emptyTitle: { en: 'No schedules yet', fi: 'Ei vielä aukioloaikoja', sv: 'Inga öppettider ännu' },
   emptyMessage: {
     en: 'A schedule says when a number is open. At other times its calls go elsewhere, such as to voicemail.',
     fi: 'Aukioloajat kertovat, milloin numero on avoinna. Muulloin puhelut ohjataan muualle, esimerkiksi vastaajaan.',
@@ -13,7 +13,7 @@ export const scheduleTexts = defineTexts({
     fi: 'Valitse aukioloajat, niin näet viikon ja poikkeukset.',
     sv: 'Välj öppettider för att se veckan och undantagen.',
   },
-  namePlaceholder: { en: 'Office hours', fi: 'Toimistoaika', sv: 'Kontorstid' },
+  namePlaceholder: { en: 'For example, Office hours', fi: 'Esimerkiksi Toimistoaika', sv: 'Till exempel Kontorstid' },
   usedBy: { en: 'Used by %{names}', fi: 'Käytössä: %{names}', sv: 'Används av %{names}' },
   unused: { en: 'No number uses it', fi: 'Ei käytössä missään numerossa', sv: 'Används inte av något nummer' },
   week: { en: 'Weekly hours', fi: 'Viikon aukiolo', sv: 'Veckans tider' },
@@ -44,11 +44,10 @@ export const scheduleTexts = defineTexts({
     sv: { one: '1 stängd dag år %{year}', other: '%{count} stängda dagar till slutet av %{year}' },
   },
   holidaysAdded: { en: 'Public holidays are included', fi: 'Pyhäpäivät ovat mukana', sv: 'Helgdagarna är med' },
-  showAll: { en: 'Show all %{all}', fi: 'Näytä kaikki (%{all})', sv: 'Visa alla %{all}' },
   over: { en: 'Past', fi: 'Mennyt', sv: 'Passerat' },
   firstDay: { en: 'First day', fi: 'Ensimmäinen päivä', sv: 'Första dagen' },
   lastDay: { en: 'Last day', fi: 'Viimeinen päivä', sv: 'Sista dagen' },
   reason: { en: 'Reason (optional)', fi: 'Syy (valinnainen)', sv: 'Orsak (valfritt)' },
-  reasonPlaceholder: { en: 'Summer break', fi: 'Kesätauko', sv: 'Sommarstängt' },
+  reasonPlaceholder: { en: 'For example, Summer break', fi: 'Esimerkiksi Kesätauko', sv: 'Till exempel Sommarstängt' },
   removeException: { en: 'Remove the exception', fi: 'Poista poikkeus', sv: 'Ta bort undantaget' },
 });

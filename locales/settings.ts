@@ -13,7 +13,7 @@ export const settingsTexts = defineTexts({
   mobileHint: {
     en: 'Calls ring on this SIM. Nobody outside the company sees it.',
     fi: 'Puhelut hälyttävät tässä liittymässä. Numero ei näy yrityksen ulkopuolelle.',
-    sv: 'Samtalen ringer på det här numret. Ingen utanför företaget ser det.',
+    sv: 'Samtalen kommer till det här numret. Ingen utanför företaget ser det.',
   },
   noMobile: { en: 'Add your mobile number', fi: 'Lisää matkapuhelinnumerosi', sv: 'Lägg till ditt mobilnummer' },
 
@@ -21,7 +21,7 @@ export const settingsTexts = defineTexts({
   answering: { en: 'Answering', fi: 'Vastaaminen', sv: 'Svarssätt' },
   answeringHint: {
     en: 'How you accept calls, and where missed ones go',
-    fi: 'Miten hyväksyt puhelut ja minne vastaamattomat ohjataan',
+    fi: 'Puhelun hyväksyminen ja vastaamattomien ohjaus',
     sv: 'Hur du tar emot samtal och vart obesvarade går',
   },
   connectOnPickup: {
@@ -31,17 +31,17 @@ export const settingsTexts = defineTexts({
   },
   connectHint: {
     en: 'Otherwise you also tap Answer or press 1.',
-    fi: 'Muuten napautat myös Vastaa tai painat 1.',
-    sv: 'Annars trycker du också på Svara eller på 1.',
+    fi: 'Muuten hyväksyt puhelun Vastaa-painikkeella tai näppäimellä 1.',
+    sv: 'Annars tar du emot samtalet med Svara eller genom att trycka 1.',
   },
   connectWarning: {
     en: 'Use this only if your SIM has no voicemail. When your phone is off, the voicemail would take the call from your colleagues.',
-    fi: 'Käytä tätä vain, jos liittymässäsi ei ole vastaajaa. Kun puhelin on kiinni, vastaaja veisi puhelun kollegoiltasi.',
+    fi: 'Käytä tätä vain, jos liittymässäsi ei ole vastaajaa. Jos puhelin olisi suljettuna, vastaaja veisi puhelun kollegoiltasi.',
     sv: 'Använd det här bara om ditt abonnemang saknar mobilsvar. När telefonen är avstängd skulle mobilsvaret ta samtalet från dina kollegor.',
   },
   fallback: {
     en: 'Unanswered direct calls go to',
-    fi: 'Vastaamattomat suorat puhelut ohjataan',
+    fi: 'Vastaamattomien suorien puheluiden kohde',
     sv: 'Obesvarade direktsamtal går till',
   },
   fallbackHint: {
@@ -54,7 +54,7 @@ export const settingsTexts = defineTexts({
   anyHour: {
     en: 'Calls can ring at any hour',
     fi: 'Puhelut hälyttävät kellon ympäri',
-    sv: 'Samtal kan ringa dygnet runt',
+    sv: 'Samtal kan komma dygnet runt',
   },
   useHours: { en: 'Ring only in my working hours', fi: 'Hälytä vain työaikanani', sv: 'Ring bara under min arbetstid' },
   useHoursHint: {
@@ -73,8 +73,8 @@ export const settingsTexts = defineTexts({
   dark: { en: 'Dark', fi: 'Tumma', sv: 'Mörkt' },
 
   permissions: { en: 'Permissions', fi: 'Käyttöoikeudet', sv: 'Behörigheter' },
-  granted: { en: 'Allowed', fi: 'Sallittu', sv: 'Tillåts' },
-  denied: { en: 'Denied', fi: 'Estetty', sv: 'Nekas' },
+  granted: { en: 'Allowed', fi: 'Sallittu', sv: 'Tillåtet' },
+  denied: { en: 'Denied', fi: 'Estetty', sv: 'Nekat' },
   undetermined: { en: 'Allow', fi: 'Salli', sv: 'Tillåt' },
   contacts: { en: 'Contact access', fi: 'Yhteystiedot', sv: 'Kontakter' },
   contactsUse: {
@@ -128,7 +128,7 @@ export const settingsTexts = defineTexts({
   signOutTitle: {
     en: 'Sign out of this device?',
     fi: 'Kirjaudutaanko ulos tältä laitteelta?',
-    sv: 'Logga ut från den här enheten?',
+    sv: 'Vill du logga ut från den här enheten?',
   },
   signOutMessage: {
     en: 'Your mobile goes on ringing for as long as you are Available.',
@@ -140,5 +140,9 @@ export const settingsTexts = defineTexts({
     fi: 'Viimeisintä tilamuutostasi ei ole lähetetty, ja se menetetään.',
     sv: 'Din senaste statusändring har inte skickats och går förlorad.',
   },
-  licensedUntil: { en: 'Licensed until %{day}', fi: 'Lisenssi voimassa %{day} asti', sv: 'Licens till %{day}' },
+  licensedUntil: {
+    en: 'Licensed until %{day}',
+    fi: 'Lisenssi voimassa %{day} asti',
+    sv: 'Licensen gäller till %{day}',
+  },
 });

@@ -4,18 +4,23 @@ import { Launcher } from '@/components/admin/launcher';
 import { LineStatus } from '@/components/admin/line-status';
 import { LiveFigures } from '@/components/admin/live-figures';
 import { QueryView } from '@/components/ui/query-view';
+import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
+import { SettingsRow } from '@/components/ui/settings-row';
 import { useMe } from '@/hooks/use-me';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
 import { adminTexts } from '@/locales/admin';
+import { numberTexts } from '@/locales/numbers';
 
 export default function AdminScreen() {
   const t = useTexts(adminTexts);
+  const testCall = useTexts(numberTexts)('testCall');
+  const navigate = useNavigate();
   return (
-    <Screen title={t('title')} subtitle={useMe().organisation.name} onBack={useNavigate().back}>
+    <Screen title={t('title')} subtitle={useMe().organisation.name} onBack={navigate.back}>
       <LineStatus />
       <QueryView query={useResourceList('numbers')} markStale>
         {(numbers) =>
@@ -24,6 +29,15 @@ export default function AdminScreen() {
           ) : (
             <>
               <LiveFigures />
+              <RowGroup>
+                <SettingsRow
+                  icon="play-arrow"
+                  tone="success"
+                  title={testCall}
+                  detail={t('testCallHint')}
+                  onPress={() => navigate.open('TestCall')}
+                />
+              </RowGroup>
               <AttentionList />
             </>
           )

@@ -1,17 +1,15 @@
 import { ContactEditor } from '@/components/contacts/contact-editor';
+import { ContactRow } from '@/components/contacts/contact-row';
 import { ShareFromDevice } from '@/components/contacts/share-from-device';
-import { LoadedEditor } from '@/components/routing/editor-page';
-import { Avatar } from '@/components/ui/avatar';
+import { useEditorBeside } from '@/components/routing/use-editor-beside';
 import { Button } from '@/components/ui/button';
 import { morePages } from '@/components/ui/more-pages';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListRow } from '@/components/ui/list-row';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SplitView } from '@/components/ui/split-view';
-import { useFormat } from '@/hooks/use-format';
-import { useListDetail } from '@/hooks/use-list-detail';
+import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useNavigate } from '@/hooks/use-navigate';
 import { usePermission } from '@/hooks/use-permission';
 import { useSharedContacts } from '@/hooks/use-shared-contacts';
@@ -25,10 +23,13 @@ import { FlatList, View } from 'react-native';
 export default function ContactsScreen() {
   const t = useTexts(contactTexts);
   const common = useTexts(commonTexts);
-  const f = useFormat();
   const nav = useNavigate();
   const hasContacts = usePermission('contacts').state !== 'unavailable';
-  const { selectedId, open, close } = useListDetail('Contact');
+  const { selectedId, open, editor } = useEditorBeside({
+    resource: 'contacts',
+    route: 'Contact',
+    Editor: ContactEditor,
+  });
   const [search, setSearch] = useState('');
   const [sharing, setSharing] = useState(false);
   const { query, items } = useSharedContacts(search);
@@ -64,17 +65,11 @@ export default function ContactsScreen() {
           <FlatList
             data={items}
             extraData={selectedId}
-            keyboardShouldPersistTaps="handled"
+            {...withKeyboard}
             contentContainerClassName="grow pb-4"
             {...morePages(query)}
-            renderItem={({ item: { id, name, company, numbers } }) => (
-              <ListRow
-                leading={<Avatar name={name} />}
-                title={name}
-                detail={[company ?? [], numbers.map((number) => f.phone(number))].flat().join(' · ')}
-                selected={id === selectedId}
-                onPress={() => open(id)}
-              />
+            renderItem={({ item }) => (
+              <ContactRow contact={item} selected={item.id === selectedId} onPress={() => open(item.id)} />
             )}
             ListEmptyComponent={
               search ? (
@@ -90,16 +85,5 @@ export default function ContactsScreen() {
     </Screen>
   );
 
-  const detail = selectedId && (
-    <LoadedEditor
-      key={selectedId}
-      resource="contacts"
-      route="Contact"
-      Editor={ContactEditor}
-      id={selectedId}
-      onSaved={({ id }) => open(id)}
-      onClose={close}
-    />
-  );
-  return <SplitView list={list} detail={detail} hint={t('chooseHint')} icon="contacts" />;
+  return <SplitView list={list} detail={editor} hint={t('chooseHint')} icon="contacts" />;
 }

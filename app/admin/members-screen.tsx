@@ -1,13 +1,13 @@
 import { LicenceSummary } from '@/components/members/licence-summary';
 import { MemberEditor } from '@/components/members/member-editor';
 import { MemberRow } from '@/components/presence/member-row';
-import { LoadedEditor } from '@/components/routing/editor-page';
+import { useEditorBeside } from '@/components/routing/use-editor-beside';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { SplitView } from '@/components/ui/split-view';
-import { useListDetail } from '@/hooks/use-list-detail';
+import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
@@ -28,7 +28,7 @@ export default function MembersScreen() {
   const t = useTexts(memberTexts);
   const common = useTexts(commonTexts);
   const members = useResourceList('members');
-  const { selectedId, open, close } = useListDetail('Member');
+  const { selectedId, open, editor } = useEditorBeside({ resource: 'members', route: 'Member', Editor: MemberEditor });
   const [search, setSearch] = useState('');
 
   const list = (
@@ -45,7 +45,7 @@ export default function MembersScreen() {
             data={search ? all.filter(matching(search)) : all}
             extraData={selectedId}
             windowSize={5}
-            keyboardShouldPersistTaps="handled"
+            {...withKeyboard}
             contentContainerClassName="grow pb-4"
             ListHeaderComponent={<View className="px-4 pb-2">{!search && <LicenceSummary />}</View>}
             renderItem={({ item }) => (
@@ -63,16 +63,5 @@ export default function MembersScreen() {
     </Screen>
   );
 
-  const detail = selectedId && (
-    <LoadedEditor
-      key={selectedId}
-      resource="members"
-      route="Member"
-      Editor={MemberEditor}
-      id={selectedId}
-      onSaved={({ id }) => open(id)}
-      onClose={close}
-    />
-  );
-  return <SplitView list={list} detail={detail} hint={t('chooseHint')} icon="person" />;
+  return <SplitView list={list} detail={editor} hint={t('chooseHint')} icon="person" />;
 }

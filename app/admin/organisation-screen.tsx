@@ -1,8 +1,6 @@
-import { Button } from '@/components/ui/button';
+import { EditorFrame } from '@/components/routing/editor-frame';
 import { Dropdown } from '@/components/ui/dropdown';
-import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
-import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
@@ -67,16 +65,7 @@ export default function OrganisationScreen() {
   );
 
   return (
-    <Screen
-      title={t('title')}
-      onBack={nav.back}
-      footer={
-        <>
-          <Notice tone="danger" message={form.failure} />
-          <Button label={common('save')} busy={form.saving} onPress={save} />
-        </>
-      }
-    >
+    <EditorFrame form={{ ...form, save }} title={t('title')} onClose={nav.back}>
       <TextField label={common('name')} {...form.field('name')} />
       <Dropdown
         label={t('timezone')}
@@ -128,6 +117,6 @@ export default function OrganisationScreen() {
         ]}
         {...form.field('recordingRetentionDays')}
       />
-    </Screen>
+    </EditorFrame>
   );
 }

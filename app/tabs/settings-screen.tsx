@@ -27,6 +27,7 @@ import { settingsTexts } from '@/locales/settings';
 import { languageNames, languages, type Language } from '@shared/language';
 import { useMutation } from '@tanstack/react-query';
 import Constants from 'expo-constants';
+import { View } from 'react-native';
 
 function SignOutButton() {
   const t = useTexts(settingsTexts);
@@ -82,8 +83,10 @@ export function SettingsScreen() {
           detail={member.workingHours ? hours.week(member.workingHours) : t('anyHour')}
           onPress={() => nav.open('WorkingHours')}
         />
+        <View className="p-3.5">
+          <OwnDisplayNumber />
+        </View>
       </RowGroup>
-      <OwnDisplayNumber />
 
       <SectionLabel>{t('app')}</SectionLabel>
       <Card className="gap-3">

@@ -1,6 +1,6 @@
-import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/row-group';
 import { SettingsRow } from '@/components/ui/settings-row';
+import { ShowMore } from '@/components/ui/show-more';
 import { useFormat } from '@/hooks/use-format';
 import { useLicences } from '@/hooks/use-licences';
 import { useNavigate } from '@/hooks/use-navigate';
@@ -12,6 +12,7 @@ import { useState } from 'react';
 
 const looks = {
   missingAudio: { icon: 'volume-off', tone: 'danger' },
+  outdatedGreeting: { icon: 'dialpad', tone: 'warning' },
   emptyGroup: { icon: 'group-off', tone: 'warning' },
   noMobile: { icon: 'phonelink-erase', tone: 'warning' },
   noLicence: { icon: 'key-off', tone: 'warning' },
@@ -29,6 +30,7 @@ export function AttentionList() {
     members: useResourceList('members').data ?? [],
     licences: useLicences().all,
     groups: useResourceList('groups').data ?? [],
+    menus: useResourceList('menus').data ?? [],
     messages: useResourceList('messages').data ?? [],
   };
   const concerns = concernsOf(setup, f.today());
@@ -45,13 +47,7 @@ export function AttentionList() {
           onPress={() => nav.open(page, { id })}
         />
       ))}
-      {concerns.length > shown && (
-        <Button
-          variant="plain"
-          label={t('showMore', { count: concerns.length - shown })}
-          onPress={() => setShown(shown * 5)}
-        />
-      )}
+      <ShowMore rest={concerns.length - shown} onPress={() => setShown(shown * 5)} />
     </RowGroup>
   );
 }

@@ -9,11 +9,13 @@ import { useTexts } from '@/hooks/use-texts';
 import { newId } from '@/lib/navigation/routes';
 import { adminTexts } from '@/locales/admin';
 import { commonTexts } from '@/locales/common';
+import { numberTexts } from '@/locales/numbers';
 
 /** What an organisation without numbers sees. */
 export function FirstSteps() {
   const t = useTexts(adminTexts);
   const common = useTexts(commonTexts);
+  const numbers = useTexts(numberTexts);
   const nav = useNavigate();
   const { member } = useMe();
   const members = useResourceList('members').data ?? [];
@@ -30,7 +32,7 @@ export function FirstSteps() {
         <EmptyState
           icon="add-call"
           message={t('firstNumberHint')}
-          action={{ label: t('firstNumber'), icon: 'add', onPress: () => nav.open('Number', { id: newId }) }}
+          action={{ label: numbers('addFirst'), icon: 'add', onPress: () => nav.open('Number', { id: newId }) }}
         />
       </Card>
       <RowGroup label={t('checklist')}>

@@ -1,8 +1,8 @@
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { StatTile } from '@/components/ui/stat-tile';
+import { ShowMore } from '@/components/ui/show-more';
 import { Text } from '@/components/ui/text';
 import { TileGrid } from '@/components/ui/tile-grid';
 import { useFormat } from '@/hooks/use-format';
@@ -11,6 +11,7 @@ import { useWide } from '@/hooks/use-wide';
 import { importTexts } from '@/locales/contact-import';
 import type { ImportResult } from '@shared/contracts/contact-import';
 import { useState } from 'react';
+import { ContactRow } from './contact-row';
 
 const figures = [
   { name: 'added', icon: 'person-add', tone: 'success' },
@@ -44,13 +45,7 @@ export function ImportSummary({ result }: { result: ImportResult }) {
               detail={<Text variant="detail">{reason}</Text>}
             />
           ))}
-          {remarks.length > shown && (
-            <Button
-              variant="plain"
-              label={t('showMore', { rest: f.number(remarks.length - shown) })}
-              onPress={() => setShown(shown * 2)}
-            />
-          )}
+          <ShowMore rest={remarks.length - shown} onPress={() => setShown(shown * 2)} />
         </RowGroup>
       )}
       {sample.length > 0 && (
@@ -59,13 +54,8 @@ export function ImportSummary({ result }: { result: ImportResult }) {
             sample.length < result.added + result.updated ? t('firstContacts', { count: sample.length }) : t('contacts')
           }
         >
-          {sample.map(({ name, company, numbers }, index) => (
-            <ListRow
-              key={index}
-              className="px-3.5"
-              title={name}
-              detail={[company ?? [], numbers.map((number) => f.phone(number))].flat().join(' · ')}
-            />
+          {sample.map((contact, index) => (
+            <ContactRow key={index} contact={contact} className="px-3.5" />
           ))}
         </RowGroup>
       )}

@@ -1,11 +1,9 @@
-import { Avatar } from '@/components/ui/avatar';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListRow } from '@/components/ui/list-row';
 import { Loading } from '@/components/ui/loading';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
+import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useDeviceContacts } from '@/hooks/use-device-contacts';
-import { useFormat } from '@/hooks/use-format';
 import { usePermission } from '@/hooks/use-permission';
 import { useTexts } from '@/hooks/use-texts';
 import type { DeviceContact } from '@/lib/device/device';
@@ -14,13 +12,13 @@ import { contactTexts } from '@/locales/contacts';
 import { matchesContact } from '@shared/contact-search';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
+import { ContactRow } from './contact-row';
 import { ContactSheet } from './contact-sheet';
 
 /** Picks one of the phone's contacts to share. The others never leave the phone. */
 export function ShareFromDevice({ onClose }: { onClose: () => void }) {
   const t = useTexts(contactTexts);
   const common = useTexts(commonTexts);
-  const f = useFormat();
   const { state, request, openSettings } = usePermission('contacts');
   const contacts = useDeviceContacts();
   const [search, setSearch] = useState('');
@@ -40,16 +38,9 @@ export function ShareFromDevice({ onClose }: { onClose: () => void }) {
           <SearchField label={t('search')} value={search} onChange={setSearch} className="m-4 mb-1" />
           <FlatList
             data={contacts?.all.filter((contact) => matchesContact(contact, search))}
-            keyboardShouldPersistTaps="handled"
+            {...withKeyboard}
             contentContainerClassName="grow"
-            renderItem={({ item }) => (
-              <ListRow
-                leading={<Avatar name={item.name} />}
-                title={item.name}
-                detail={item.numbers.map((number) => f.phone(number)).join(' · ')}
-                onPress={() => setPicked(item)}
-              />
-            )}
+            renderItem={({ item }) => <ContactRow contact={item} onPress={() => setPicked(item)} />}
             ListEmptyComponent={
               contacts ? <EmptyState icon="search-off" tone="muted" title={common('noMatches')} /> : <Loading />
             }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useReachability } from '@/components/routing/use-reachability';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { cn } from '@/components/ui/cn';
 import { DragHandle } from '@/components/ui/drag-handle';
@@ -10,11 +9,12 @@ import { FieldError } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
+import { ShowMore } from '@/components/ui/show-more';
 import { Text } from '@/components/ui/text';
 import { useTexts } from '@/hooks/use-texts';
 import { groupTexts } from '@/locales/groups';
 import type { Member } from '@shared/contracts/members';
-import { MemberSheet } from './member-sheet';
+import { MemberChooser } from './member-chooser';
 import { useDragOrder } from './use-drag-order';
 
 interface Props {
@@ -23,11 +23,13 @@ interface Props {
   error?: string;
 }
 
+const shownAtFirst = 15;
+
 /** A group's members in ringing order, which dragging and the arrow buttons both change. */
 export function MemberOrder({ value = [], onChange, error }: Props) {
   const t = useTexts(groupTexts);
   const reach = useReachability();
-  const [choosing, setChoosing] = useState(false);
+  const [shown, setShown] = useState(shownAtFirst);
   // Anyone who was removed from the organisation meanwhile drops out here.
   const { members } = reach.ofGroup({ memberIds: value });
   const memberIds = members.map(({ id }) => id);
@@ -36,8 +38,9 @@ export function MemberOrder({ value = [], onChange, error }: Props) {
     const order = [...memberIds];
     order.splice(to, 0, ...order.splice(from, 1));
     onChange(order);
+    setShown(Math.max(shown, to + 1));
   }
-  const dragOf = useDragOrder(members.length, move);
+  const dragOf = useDragOrder(Math.min(members.length, shown), move);
 
   function row(member: Member, index: number) {
     const { name } = member;
@@ -87,29 +90,21 @@ export function MemberOrder({ value = [], onChange, error }: Props) {
       <Card className="overflow-hidden p-0">
         {members.length > 0 ? (
           <View role="list" aria-label={t('members')}>
-            {members.map(row)}
+            {members.slice(0, shown).map(row)}
           </View>
         ) : (
           <Text variant="detail" className="border-b border-border p-4 text-center">
             {t('noMembers')}
           </Text>
         )}
-        <Button
-          variant="plain"
-          icon="person-add-alt"
-          label={t(members.length > 0 ? 'changeMembers' : 'addMembers')}
-          onPress={() => setChoosing(true)}
+        <ShowMore
+          rest={members.length - shown}
+          onPress={() => setShown(shown * 4)}
+          className="rounded-none border-b border-border"
         />
+        <MemberChooser everyone={reach.members} initialIds={memberIds} onChange={onChange} />
       </Card>
       <FieldError error={error} />
-      {choosing && (
-        <MemberSheet
-          everyone={reach.members}
-          memberIds={memberIds}
-          onChange={onChange}
-          onClose={() => setChoosing(false)}
-        />
-      )}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { CardFacts, CardHeading } from '@/components/routing/card-heading';
 import { targetLooks } from '@/components/routing/target-looks';
-import { useRoutes } from '@/components/routing/use-routes';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -10,18 +9,17 @@ import { menuTexts } from '@/locales/menus';
 import { targetTexts } from '@/locales/targets';
 import type { VoiceMenu } from '@shared/contracts/menus';
 import { inSpokenOrder, isGreetingOutdated } from '@shared/routing/greeting';
-import { reachedIds } from '@shared/routing/route-tree';
 import { KeyCap } from './key-cap';
 import { useKeyLooks } from './use-key-looks';
 import { useMenuUsage } from './use-menu-usage';
 
 const mostLines = 5;
 
-export function MenuCard({ menu }: { menu: VoiceMenu }) {
+/** `reached` tells whether any number leads to it, once that is known. */
+export function MenuCard({ menu, reached }: { menu: VoiceMenu; reached: boolean | undefined }) {
   const t = useTexts(menuTexts);
   const target = useTexts(targetTexts);
   const lookOf = useKeyLooks();
-  const { data: routes } = useRoutes();
   const visits = useMenuUsage(menu.id).data?.visits;
   const { options } = menu;
   const shown = inSpokenOrder(options).slice(0, options.length > mostLines ? mostLines - 1 : mostLines);
@@ -33,12 +31,8 @@ export function MenuCard({ menu }: { menu: VoiceMenu }) {
       <CardHeading {...targetLooks.menu} title={menu.name} detail={detail} />
       <CardFacts>
         <View className="min-h-5 flex-row flex-wrap gap-1.5">
-          {routes &&
-            (reachedIds(routes).has(menu.id) ? (
-              <Badge dot tone="success" label={t('inUse')} />
-            ) : (
-              <Badge icon="link-off" tone="warning" label={t('unreached')} />
-            ))}
+          {reached && <Badge dot tone="success" label={t('inUse')} />}
+          {reached === false && <Badge icon="link-off" tone="warning" label={t('unreached')} />}
           {isGreetingOutdated(menu) && <Badge icon="warning" tone="warning" label={t('checkGreeting')} />}
         </View>
         {shown.map((option) => {

@@ -1,17 +1,22 @@
 import { menuDefaults, type VoiceMenu } from '@shared/contracts/menus';
+import type { PreparedAudio, VoiceMessage } from '@shared/contracts/messages';
 import type { Language } from '@shared/language';
 import { keysOf } from '@shared/routing/greeting';
 
 export interface GreetingDraft {
-  /** Null until the text has been saved as a message. */
+  /** Null until it has been saved as a message. */
   messageId: string | null;
-  /** Null is the message's own text or, without a message, the one that follows the keys. */
+  /** Null is the message's own kind or, without a message, text. */
+  source: VoiceMessage['source'] | null;
+  take: PreparedAudio | null;
+  isRecording: boolean;
+  /** Null is the message's own text or, without one, the one that follows the keys. */
   text: string | null;
   /** Null is the message's own language or, without a message, the organisation's. */
   language: Language | null;
   /** The keys that it was made for. */
   keys: string;
-  /** The message's version when its text was first edited here. */
+  /** The message's version when it was first edited here. */
   basedOn?: number;
 }
 
@@ -19,11 +24,13 @@ export interface MenuDraft extends Omit<VoiceMenu, 'id' | 'orgId' | 'version' | 
   greeting: GreetingDraft;
 }
 
+export const unedited = { source: null, take: null, isRecording: false, text: null, language: null };
+
 export const newMenu = (voicemailMessageId: string): MenuDraft => ({
   ...menuDefaults,
   name: '',
   options: [],
-  greeting: { messageId: null, text: null, language: null, keys: '' },
+  greeting: { ...unedited, messageId: null, keys: '' },
   timeoutTargetType: 'message',
   timeoutTargetId: voicemailMessageId,
   invalidTargetType: 'message',
@@ -33,9 +40,8 @@ export const newMenu = (voicemailMessageId: string): MenuDraft => ({
 export const draftOf = (menu: VoiceMenu): MenuDraft => ({
   ...menu,
   greeting: {
+    ...unedited,
     messageId: menu.greetingMessageId,
-    text: null,
-    language: null,
     keys: menu.greetingKeys ?? keysOf(menu.options),
   },
 });

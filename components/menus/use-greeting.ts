@@ -33,20 +33,21 @@ export function useGreeting(menuId: string | undefined) {
     const language = greeting.language ?? message?.language ?? organisation.language;
     const writtenIn = (wanted: Language) => writeGreeting(options, (option) => lookOf(option).name, wanted);
     const written = writtenIn(language);
-    const followsKeys = greeting.messageId === null && greeting.text === null;
-    /** Null for a recording. */
-    const text = followsKeys ? written : (greeting.text ?? message?.text ?? null);
-    const keys = text === written ? keysOf(options) : greeting.keys;
+    const source = greeting.source ?? message?.source ?? 'text';
+    const isLoading = greeting.messageId !== null && !messages;
+    const ownText = greeting.text ?? message?.text ?? null;
+    const followsKeys = source === 'text' && ownText === null && !isLoading;
+    /** Null for a recording, and until the message is known. */
+    const text = source === 'recording' ? null : followsKeys ? written : ownText;
+    const recording = greeting.take ?? (message?.source === 'recording' ? message : null);
+    const needsTake = source === 'recording' && !recording;
+    const keys = text === written || needsTake ? keysOf(options) : greeting.keys;
+    const isEdited = text === null ? greeting.take !== null : text !== message?.text || language !== message.language;
     return {
-      message,
-      language,
-      text,
-      writtenIn,
-      followsKeys,
-      keys,
+      ...{ message, source, language, text, recording, writtenIn, followsKeys, needsTake, keys, isEdited },
       isOutdated: keys !== keysOf(options),
-      isEdited: text !== message?.text || language !== message.language,
-      isShared: message !== undefined && isUsedElsewhere(message.id, draft),
+      /** The edit would change what callers hear elsewhere, so it is saved as a new message. */
+      needsCopy: isEdited && message !== undefined && isUsedElsewhere(message.id, draft),
     };
   };
 }

@@ -3,7 +3,9 @@ import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/components/ui/tones';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
+import { byId } from '@/lib/admin/by-id';
 import { menuTexts } from '@/locales/menus';
+import type { Named } from '@shared/contracts/fields';
 import type { MenuOption } from '@shared/contracts/menus';
 
 export const actionLooks = {
@@ -23,5 +25,5 @@ export function useKeyLooks() {
   return ({ targetType, targetId }: MenuOption): { name: string; icon: IconName; tone: Tone } =>
     targetType === 'repeat' || targetType === 'back'
       ? { ...actionLooks[targetType], name: t(targetType) }
-      : { ...targetLooks[targetType], name: lists[targetType]?.find(({ id }) => id === targetId)?.name ?? '' };
+      : { ...targetLooks[targetType], name: byId<Named>(lists[targetType]).get(targetId ?? '')?.name ?? '' };
 }

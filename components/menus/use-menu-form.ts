@@ -1,75 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 import type { EditorProps } from '@/components/routing/editor-page';
 import { useMe } from '@/hooks/use-me';
 import { useResourceList, useSaveResource } from '@/hooks/use-resource';
 import { useScreenForm } from '@/hooks/use-screen-form';
 import { useServices } from '@/hooks/use-services';
-import { useTexts } from '@/hooks/use-texts';
+import { useSocketEvent } from '@/hooks/use-socket-event';
 import { menuTexts } from '@/locales/menus';
+import { messageTexts } from '@/locales/messages';
 import { menuEndpoints } from '@shared/contracts/menus';
-import { messageEndpoints } from '@shared/contracts/messages';
-import { limits } from '@shared/limits';
+import { keysOf } from '@shared/routing/greeting';
 import { findMenuCycle } from '@shared/routing/menu-cycle';
 import { because } from '@shared/validation/field-errors';
-import { draftOf, newMenu, type MenuDraft } from './menu-draft';
+import { draftOf, newMenu, type GreetingDraft, type MenuDraft } from './menu-draft';
 import { useGreeting } from './use-greeting';
 
-/** A menu and the new words of its greeting, if any. Without a message to put them in, they get one of their own. */
-const menuWithWords = menuEndpoints.create.body
-  .partial({ greetingMessageId: true })
-  .extend({ greeting: messageEndpoints.speak.body.optional(), basedOn: z.int().optional() });
+const { body } = menuEndpoints.create;
+const needsKey = because(menuTexts.phrases.needsKey, ['options']);
+const atGreeting = (key: 'recordFirst' | 'stopFirst') => because(messageTexts.phrases[key], ['greeting']);
 
-const needsKey = because({ en: menuTexts.en('needsKey'), fi: menuTexts.fi('needsKey'), sv: menuTexts.sv('needsKey') }, [
-  'options',
-]);
-/** Leaves room for the word that a greeting's name adds to its menu's. */
-const longestStem = limits.nameLength - 12;
+export type MenuForm = ReturnType<typeof useMenuForm>;
 
 export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onClose'>) {
-  const t = useTexts(menuTexts);
-  const { api, queryClient } = useServices();
+  const screen = useNavigation();
+  const { queryClient } = useServices();
   const { voicemailMessageId } = useMe().organisation;
   const { data: menus = [] } = useResourceList('menus');
   const greetingOf = useGreeting(record?.id);
-  const saveMenu = useSaveResource('menus', record?.id);
-  const createMessage = useSaveResource('messages');
+  const save = useSaveResource('menus', record?.id);
 
   const schema = z
     .custom<MenuDraft>()
     .refine((draft) => draft.options.length > 0 || !greetingOf(draft).followsKeys, needsKey)
+    .refine((draft) => !draft.greeting.isRecording, atGreeting('stopFirst'))
+    .refine((draft) => !greetingOf(draft).needsTake, atGreeting('recordFirst'))
     .superRefine((draft, context) => {
       const cycle = record && findMenuCycle({ ...record, ...draft }, menus);
       if (cycle) context.addIssue({ code: 'custom', ...because(cycle.wording, [cycle.field]) });
     })
-    .transform((draft): z.input<typeof menuWithWords> => {
-      const { text, language, keys, isEdited, isShared } = greetingOf(draft);
-      const greeting = text !== null && isEdited ? { text, language } : undefined;
-      const greetingMessageId = greeting && isShared ? undefined : (draft.greeting.messageId ?? undefined);
-      return { ...draft, greeting, greetingMessageId, greetingKeys: keys, basedOn: draft.greeting.basedOn };
+    .transform((draft): z.input<typeof body> => {
+      const { message, text, language, keys, isEdited, needsCopy } = greetingOf(draft);
+      const { messageId, take, basedOn } = draft.greeting;
+      const menu = { ...draft, greeting: undefined, greetingKeys: keys };
+      if (!isEdited) return { ...menu, greetingMessageId: messageId ?? undefined };
+      const content = text === null ? { audioToken: take?.audioToken } : { text };
+      const replaced = message && !needsCopy && { messageId: message.id, version: basedOn };
+      return { ...menu, greeting: { language, ...content, ...replaced } };
     })
-    .pipe(menuWithWords);
+    .pipe(body);
 
-  /** In such an order that a refusal of either the words or the menu leaves both as callers know them. */
-  async function submit({
-    greeting,
-    greetingMessageId,
-    basedOn,
-    ...menu
-  }: z.output<typeof menuWithWords> & { version?: number }) {
-    if (!greetingMessageId) {
-      const name = t('greetingName', { name: menu.name.slice(0, longestStem) });
-      const { id } = await createMessage({ name, ...greeting, takesVoicemail: false });
-      return saveMenu({ ...menu, greetingMessageId: id }).catch(async (error: unknown) => {
-        await Promise.allSettled([api.call(messageEndpoints.remove, { id })]);
-        throw error;
-      });
-    }
-    if (!greeting) return saveMenu({ ...menu, greetingMessageId });
-    // New words leave the menu's own version as it was, so an empty save asks whether someone else has changed them.
-    if (menu.version) await api.call(messageEndpoints.update, { id: greetingMessageId, body: { version: basedOn } });
-    const { audioToken } = await api.call(messageEndpoints.speak, { body: greeting });
-    const saved = await saveMenu({ ...menu, greetingMessageId });
-    await api.call(messageEndpoints.update, { id: greetingMessageId, body: { ...greeting, audioToken } });
+  async function submit({ greeting, ...menu }: z.output<typeof body> & { version?: number }) {
+    if (!greeting) return save(menu);
+    // A save without a version replaces a colleague's changes, and so their words too.
+    const saved = await save({ ...menu, greeting: { ...greeting, version: menu.version && greeting.version } });
     await queryClient.invalidateQueries({ queryKey: ['messages'] });
     return saved;
   }
@@ -81,5 +64,29 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
     submit,
     onSaved,
   });
-  return { form, greeting: greetingOf(form.values) };
+
+  // The greeting's own editor opens over this one, and whoever saves it there has the present keys in mind.
+  useSocketEvent('setup', ({ id }) => {
+    const { greeting, options } = form.values;
+    if (!id || id !== greeting.messageId || screen.isFocused()) return;
+    const caughtUp = { ...greeting, keys: keysOf(options) };
+    if (form.dirty) form.set('greeting', caughtUp);
+    else form.reset({ ...form.values, greeting: caughtUp });
+  });
+
+  const greeting = greetingOf(form.values);
+
+  function change(changes: Partial<GreetingDraft>) {
+    const draft = form.current().greeting;
+    form.set('greeting', {
+      ...draft,
+      basedOn: greeting.isEdited ? draft.basedOn : greeting.message?.version,
+      ...changes,
+    });
+  }
+
+  /** Whoever changes what the greeting says has the present keys before them. */
+  const revise = (changes: Partial<GreetingDraft>) => change({ keys: keysOf(form.current().options), ...changes });
+
+  return { form, greeting: { ...greeting, change, revise } };
 }

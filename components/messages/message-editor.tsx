@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { z } from 'zod';
 import { EditorFrame } from '@/components/routing/editor-frame';
 import type { EditorProps } from '@/components/routing/editor-page';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionLabel } from '@/components/ui/section-label';
-import { Segmented } from '@/components/ui/segmented';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 import { useFormat } from '@/hooks/use-format';
@@ -21,22 +19,24 @@ import { messageEndpoints, type PreparedAudio, type VoiceMessage } from '@shared
 import { limits } from '@shared/limits';
 import { because } from '@shared/validation/field-errors';
 import { Recorder } from './recorder';
+import { SourceSwitch } from './source-switch';
 import { SpeechPreview, SpokenLanguage } from './speech-preview';
 
 interface Draft extends Pick<VoiceMessage, 'name' | 'source' | 'language' | 'takesVoicemail'> {
   text: string;
   take: PreparedAudio | null;
+  /** Part of the draft, so that leaving in the middle of a take asks first. */
+  isRecording: boolean;
 }
 
 const { body } = messageEndpoints.create;
-const atTake = (key: 'recordFirst' | 'stopFirst') =>
-  because({ en: messageTexts.en(key), fi: messageTexts.fi(key), sv: messageTexts.sv(key) }, ['take']);
+const atTake = (key: 'recordFirst' | 'stopFirst') => because(messageTexts.phrases[key], ['take']);
 
 /** The draft keeps both the text and the take, and only the chosen one is sent. */
-const draftSchema = ({ hasAudio, isRecording }: { hasAudio: boolean; isRecording: boolean }) =>
+const draftSchema = (hasAudio: boolean) =>
   z
     .custom<Draft>()
-    .refine(({ source }) => source === 'text' || !isRecording, atTake('stopFirst'))
+    .refine(({ isRecording }) => !isRecording, atTake('stopFirst'))
     .refine(({ source, take }) => source === 'text' || take || hasAudio, atTake('recordFirst'))
     .transform(({ text, take, ...rest }): z.input<typeof body> =>
       rest.source === 'text' ? { ...rest, text } : { ...rest, audioToken: take?.audioToken },
@@ -50,10 +50,9 @@ export function MessageEditor({ record, onSaved, onClose }: EditorProps<'message
   const f = useFormat();
   const { organisation } = useMe();
   const remove = useRemoveResource('messages');
-  const [isRecording, setRecording] = useState(false);
   const savedRecording = record?.source === 'recording' && record.audioUrl ? record : null;
   const form = useScreenForm({
-    schema: draftSchema({ hasAudio: savedRecording !== null, isRecording }),
+    schema: draftSchema(savedRecording !== null),
     values: {
       name: record?.name ?? '',
       source: record?.source ?? 'text',
@@ -61,12 +60,13 @@ export function MessageEditor({ record, onSaved, onClose }: EditorProps<'message
       language: record?.language ?? organisation.language,
       takesVoicemail: record?.takesVoicemail ?? true,
       take: null,
+      isRecording: false,
     },
     version: record?.version,
     submit: useSaveResource('messages', record?.id),
     onSaved,
   });
-  const { source, text, language, take, takesVoicemail } = form.values;
+  const { source, text, language, take, takesVoicemail, isRecording } = form.values;
 
   return (
     <EditorFrame
@@ -81,14 +81,7 @@ export function MessageEditor({ record, onSaved, onClose }: EditorProps<'message
       <TextField label={common('name')} placeholder={t('namePlaceholder')} {...form.field('name')} />
 
       <SectionLabel>{t('content')}</SectionLabel>
-      <Segmented
-        label={t('content')}
-        options={[
-          { value: 'text', label: t('text'), icon: 'notes' },
-          { value: 'recording', label: t('recording'), icon: 'mic' },
-        ]}
-        {...form.field('source')}
-      />
+      <SourceSwitch {...form.field('source')} isRecording={isRecording} />
       {source === 'text' ? (
         <>
           <TextField
@@ -106,7 +99,7 @@ export function MessageEditor({ record, onSaved, onClose }: EditorProps<'message
         <Recorder
           audio={take ?? savedRecording}
           onTake={(next) => form.set('take', next)}
-          onBusy={setRecording}
+          onBusy={(busy) => form.set('isRecording', busy)}
           error={form.errorAt('take') ?? form.errorAt('audioToken')}
         />
       )}

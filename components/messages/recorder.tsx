@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,6 +11,7 @@ import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
 import { ApiError } from '@/lib/api/api-error';
 import { commonTexts } from '@/locales/common';
+import { editingTexts } from '@/locales/editing';
 import { messageTexts } from '@/locales/messages';
 import { messageEndpoints, type PreparedAudio, type VoiceMessage } from '@shared/contracts/messages';
 import { limits } from '@shared/limits';
@@ -31,23 +32,31 @@ const bounds = { minutes: limits.messageSec / 60, megabytes: limits.messageBytes
 export function Recorder({ audio, onTake, onBusy, error }: Props) {
   const t = useTexts(messageTexts);
   const common = useTexts(commonTexts);
+  const editing = useTexts(editingTexts);
   const { api, device } = useServices();
   const { recorder, permission, stage, start, stop } = useMicrophone();
 
+  const notRead = () => Promise.reject(new Error(editing('fileNotRead')));
   const upload = useMutation({
     async mutationFn({ uri, size = 0 }: { uri: string; size?: number }) {
       if (size > limits.messageBytes) throw new Error(t('tooLarge', bounds));
-      const file = await device.files.read(uri).catch(() => Promise.reject(new Error(t('notRead'))));
+      const file = await device.files.read(uri).catch(notRead);
       return api.call(messageEndpoints.upload, { file });
     },
     onSuccess: (take) => onTake(take),
     // Shown in place, where it stays longer than a toast.
     onError() {},
   });
+  const pick = useMutation({
+    mutationFn: () => device.files.pick(['audio/*', 'video/webm']).catch(notRead),
+    onSuccess: (file) => file && upload.mutate(file),
+  });
 
   const recording = stage === 'recording';
   const waiting = stage === 'switching' || upload.isPending;
-  useEffect(() => onBusy(recording || waiting), [onBusy, recording, waiting]);
+  const busy = recording || waiting;
+  const tellBusy = useEffectEvent(onBusy);
+  useEffect(() => tellBusy(busy), [busy]);
 
   function begin() {
     upload.reset();
@@ -57,11 +66,6 @@ export function Recorder({ audio, onTake, onBusy, error }: Props) {
   async function finish() {
     const uri = await stop();
     if (uri) upload.mutate({ uri });
-  }
-
-  async function pickFile() {
-    const file = await device.files.pick(['audio/*', 'video/webm']);
-    if (file) upload.mutate(file);
   }
 
   const label = t(recording ? 'stop' : upload.isPending ? 'preparing' : audio ? 'retake' : 'record');
@@ -113,7 +117,7 @@ export function Recorder({ audio, onTake, onBusy, error }: Props) {
             icon="upload-file"
             label={t('pickFile')}
             disabled={recording || waiting}
-            onPress={pickFile}
+            onPress={() => pick.mutate()}
           />
         </View>
       </Card>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FieldError } from '@/components/ui/field';
+import { Field, FieldError } from '@/components/ui/field';
 import { Segmented } from '@/components/ui/segmented';
 import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
@@ -19,7 +19,11 @@ interface Words {
 export function SpokenLanguage(field: { value: Language | undefined; onChange: (language: Language) => unknown }) {
   const t = useTexts(messageTexts);
   const options = languages.map((value) => ({ value, label: languageNames[value] }));
-  return <Segmented label={t('language')} options={options} {...field} />;
+  return (
+    <Field label={t('language')}>
+      <Segmented label={t('language')} options={options} {...field} />
+    </Field>
+  );
 }
 
 /** Has the server speak the words, unless they are still those of the saved message. */

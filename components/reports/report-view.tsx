@@ -31,6 +31,8 @@ export function ReportView({ report }: { report: Report }) {
   const f = useFormat();
   const nav = useNavigate();
   const wide = useWide();
+  const { until } = report.previous;
+  const period = periodText(report.previous, f);
   const openLog = (filter: LogFilter) => nav.open('Log', paramsOf({ from: report.from, to: report.to, ...filter }));
 
   return (
@@ -38,7 +40,7 @@ export function ReportView({ report }: { report: Report }) {
       {report.totals.calls === 0 && <Notice message={t('empty')} />}
       <FigureTiles report={report} onOpen={openLog} />
       <Text variant="caption" className="px-1">
-        {t('comparedWith', { period: periodText(report.previous, f) })}
+        {until ? t('comparedUntil', { period, time: f.clock(until) }) : t('comparedWith', { period })}
       </Text>
       <TileGrid columns={wide ? 2 : 1}>
         <Section label={t('byHour')}>

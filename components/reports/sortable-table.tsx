@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { cn } from '@/components/ui/cn';
 import { Icon } from '@/components/ui/icon';
+import { ShowMore } from '@/components/ui/show-more';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
@@ -103,15 +103,11 @@ export function SortableTable<Key extends string, Row extends Record<Key, number
             {t('noRows')}
           </Text>
         )}
-        {rows.length > count && (
-          <Button
-            compact
-            variant="plain"
-            label={t('showMore', { count: rows.length - count })}
-            onPress={() => setCount(count + moreRows)}
-            className="rounded-none border-t border-border"
-          />
-        )}
+        <ShowMore
+          rest={rows.length - count}
+          onPress={() => setCount(count + moreRows)}
+          className="rounded-none border-t border-border"
+        />
       </Card>
     </View>
   );

@@ -14,7 +14,7 @@ import { routeMapTexts } from '@/locales/route-map';
 import type { RouteStep } from '@shared/routing/route-tree';
 import type { StepLooks } from './use-step-looks';
 
-const pages = { ...editorPages, number: 'Number', repeat: 'Menu', back: 'Menu' } as const;
+const pages = { ...editorPages, repeat: 'Menu', back: 'Menu' } as const;
 const mostPeople = 6;
 
 export function StepCard({ step, looks }: { step: Pick<RouteStep, 'type' | 'id' | 'repeated'>; looks: StepLooks }) {

@@ -7,6 +7,8 @@ import type { Tone } from '@/components/ui/tones';
 import { useFormat } from '@/hooks/use-format';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
+import { byId } from '@/lib/admin/by-id';
+import { numberName } from '@/lib/format/number-name';
 import { menuTexts } from '@/locales/menus';
 import { messageTexts } from '@/locales/messages';
 import { numberTexts } from '@/locales/numbers';
@@ -45,7 +47,7 @@ export function useStepLooks(routes: Routes) {
   const { data: schedules } = useResourceList('schedules');
 
   const warning = (text: string): Mark => ({ text, tone: 'warning', icon: 'warning' });
-  const scheduleOf = (id: string) => schedules?.find((schedule) => schedule.id === id);
+  const scheduleOf = (id: string) => byId(schedules).get(id);
 
   function hasNobody({ id }: Pick<RouteStep, 'id'>) {
     const group = routes.groups.get(id);
@@ -57,7 +59,7 @@ export function useStepLooks(routes: Routes) {
       const number = routes.numbers.get(id);
       return (
         number && {
-          name: number.label || f.phone(number.e164),
+          name: numberName(number, f),
           detail: number.label ? f.phone(number.e164) : t('number'),
           mark: number.recordCalls && { text: numberText('recording'), tone: 'danger', icon: 'mic' },
         }
@@ -99,7 +101,7 @@ export function useStepLooks(routes: Routes) {
       );
     },
     message(id) {
-      const message = messages?.find((each) => each.id === id);
+      const message = byId(messages).get(id);
       return (
         message && {
           name: message.name,
@@ -111,7 +113,7 @@ export function useStepLooks(routes: Routes) {
     repeat: () => ({ name: menuText('repeat') }),
     back: () => ({ name: menuText('back') }),
   };
-  const looks = { ...targetLooks, ...actionLooks, number: { icon: 'call', tone: 'primary' } } as const;
+  const looks = { ...targetLooks, ...actionLooks };
 
   return {
     of: ({ type, id }: Pick<RouteStep, 'type' | 'id'>) => ({ ...looks[type], ...factsOf[type](id) }),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
@@ -6,6 +6,10 @@ import { Screen } from '@/components/ui/screen';
 import type { Form } from '@/hooks/use-form';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
+import { editingTexts } from '@/locales/editing';
+
+/** The label of the field, in another form, that waits for the record being made. */
+export const MadeForContext = createContext<string | undefined>(undefined);
 
 interface Props {
   form: Pick<Form<object>, 'save' | 'saving' | 'failure' | 'leave'> & { reset(): void };
@@ -17,8 +21,10 @@ interface Props {
   children: ReactNode;
 }
 
-export function EditorFrame({ form, onClose, onDelete, children, ...header }: Props) {
+export function EditorFrame({ form, onClose, onDelete, children, title, subtitle }: Props) {
   const t = useTexts(commonTexts);
+  const editing = useTexts(editingTexts);
+  const field = useContext(MadeForContext);
 
   async function remove() {
     if (!(await onDelete?.())) return;
@@ -28,7 +34,8 @@ export function EditorFrame({ form, onClose, onDelete, children, ...header }: Pr
 
   return (
     <Screen
-      {...header}
+      title={title}
+      subtitle={field ? editing('madeFor', { field }) : subtitle}
       onBack={() => form.leave(onClose)}
       actions={onDelete && <IconButton icon="delete-outline" tone="danger" label={t('delete')} onPress={remove} />}
       footer={

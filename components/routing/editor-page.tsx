@@ -2,17 +2,21 @@ import type { ComponentType } from 'react';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useToast } from '@/hooks/use-feedback';
+import { useFormat } from '@/hooks/use-format';
 import { useInPlacePage } from '@/hooks/use-in-place';
 import { useNavigate, useParams } from '@/hooks/use-navigate';
 import { useResource } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
 import type { ItemOf, ResourceName } from '@/lib/api/resources';
+import { numberName } from '@/lib/format/number-name';
 import { commonTexts } from '@/locales/common';
+import { editingTexts } from '@/locales/editing';
+import { MadeForContext } from './editor-frame';
 
 export interface EditorProps<Name extends ResourceName> {
   /** Null for a new one. */
   record: ItemOf<Name> | null;
-  onSaved: (saved: { id: string }) => unknown;
+  onSaved: (saved: ItemOf<ResourceName>) => unknown;
   onClose: () => unknown;
 }
 
@@ -26,11 +30,15 @@ type LoadedProps<Name extends ResourceName> = SetupKind<Name> & Omit<EditorProps
 
 export function LoadedEditor<Name extends ResourceName>({ resource, Editor, id, onSaved, onClose }: LoadedProps<Name>) {
   const t = useTexts(commonTexts);
+  const editing = useTexts(editingTexts);
+  const f = useFormat();
   const toast = useToast();
   const query = useResource(resource, id);
 
-  function saved(record: { id: string }) {
-    toast(t('saved'));
+  /** The record is named, since the toast may show over another form that is still unsaved. */
+  function saved(record: ItemOf<ResourceName>) {
+    if ('email' in record && !query.data) toast(editing('invited', { email: record.email }));
+    else toast(editing('savedNamed', { name: 'name' in record ? record.name : numberName(record, f) }));
     onSaved(record);
   }
 
@@ -45,12 +53,16 @@ export function LoadedEditor<Name extends ResourceName>({ resource, Editor, id, 
 /** An editor as a page of its own. Saving returns to where it was opened, with the record if a form asked for it. */
 export function EditorPage<Name extends ResourceName>(kind: SetupKind<Name>) {
   const navigate = useNavigate();
-  const { recordId, handBack } = useInPlacePage(useParams(kind.route).id);
+  const { recordId, waitingForm } = useInPlacePage(useParams(kind.route).id);
 
   function saved({ id }: { id: string }) {
-    handBack(id);
+    waitingForm?.onCreated(id);
     navigate.back();
   }
 
-  return <LoadedEditor {...kind} id={recordId} onSaved={saved} onClose={navigate.back} />;
+  return (
+    <MadeForContext value={waitingForm?.field}>
+      <LoadedEditor {...kind} id={recordId} onSaved={saved} onClose={navigate.back} />
+    </MadeForContext>
+  );
 }

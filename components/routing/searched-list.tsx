@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
+import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import { matchesSearch } from '@shared/search-text';
@@ -12,12 +13,14 @@ interface Props<Item> {
   row: (item: Item) => ReactElement;
   /** Gives way to the results of a search. */
   header?: ReactElement;
+  /** About how many rows fill a screen. */
+  screenful?: number;
 }
 
 const searchableFrom = 7;
 
 /** A list that gets a search field once it is too long to take in at a glance. */
-export function SearchedList<Item extends { id: string }>({ items, textOf, row, header }: Props<Item>) {
+export function SearchedList<Item extends { id: string }>({ items, textOf, row, header, screenful = 12 }: Props<Item>) {
   const t = useTexts(commonTexts);
   const [search, setSearch] = useState('');
   return (
@@ -26,11 +29,14 @@ export function SearchedList<Item extends { id: string }>({ items, textOf, row, 
         <SearchField label={t('search')} value={search} onChange={setSearch} className="mx-4 mb-1 mt-3" />
       )}
       <FlatList
-        data={items.filter((item) => matchesSearch(textOf(item), search))}
+        data={search ? items.filter((item) => matchesSearch(textOf(item), search)) : items}
         renderItem={({ item }) => row(item)}
+        initialNumToRender={screenful}
+        maxToRenderPerBatch={screenful}
+        windowSize={5}
         ListHeaderComponent={search ? null : header}
         ListEmptyComponent={search ? <EmptyState icon="search-off" tone="muted" title={t('noMatches')} /> : null}
-        keyboardShouldPersistTaps="handled"
+        {...withKeyboard}
         contentContainerClassName="grow py-3"
       />
     </>

@@ -5,13 +5,13 @@ import type { IconName } from '@/components/ui/icon';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SplitView } from '@/components/ui/split-view';
-import { useListDetail } from '@/hooks/use-list-detail';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useResourceList } from '@/hooks/use-resource';
 import type { ItemOf, ResourceName } from '@/lib/api/resources';
 import { newId } from '@/lib/navigation/routes';
-import { LoadedEditor, type SetupKind } from './editor-page';
+import type { SetupKind } from './editor-page';
 import { SearchedList } from './searched-list';
+import { useEditorBeside } from './use-editor-beside';
 
 type SetupName = Exclude<ResourceName, 'contacts'>;
 
@@ -37,7 +37,7 @@ export function SetupList<Name extends SetupName>(props: Props<Name>) {
   const { icon, title, addLabel, empty, hint, card, textOf = nameOf, ...kind } = props;
   const navigate = useNavigate();
   const query = useResourceList(kind.resource);
-  const { selectedId, open, close } = useListDetail(kind.route);
+  const { selectedId, open, editor } = useEditorBeside(kind);
   const add = { label: addLabel, icon: 'add', onPress: () => open(newId) } as const;
 
   const row = (item: Listed<Name>) => (
@@ -52,10 +52,10 @@ export function SetupList<Name extends SetupName>(props: Props<Name>) {
       hint={hint}
       list={
         <Screen title={title} onBack={navigate.back} add={query.data?.length ? add : undefined} scroll={false}>
-          <QueryView query={query}>
+          <QueryView query={query} markStale>
             {(items) =>
               items.length > 0 ? (
-                <SearchedList items={items as Listed<Name>[]} textOf={textOf} row={row} />
+                <SearchedList items={items as Listed<Name>[]} textOf={textOf} row={row} screenful={5} />
               ) : (
                 <EmptyState icon={icon} {...empty} action={{ ...add, label: empty.addLabel ?? addLabel }} />
               )
@@ -63,11 +63,7 @@ export function SetupList<Name extends SetupName>(props: Props<Name>) {
           </QueryView>
         </Screen>
       }
-      detail={
-        selectedId && (
-          <LoadedEditor key={selectedId} {...kind} id={selectedId} onSaved={({ id }) => open(id)} onClose={close} />
-        )
-      }
+      detail={editor}
     />
   );
 }

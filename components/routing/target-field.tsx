@@ -37,7 +37,7 @@ export function TargetField<Type extends ReferenceType = TargetType>(props: Prop
       ...look,
       icon: 'add' as const,
       value: type,
-      onChoose: () => createInPlace(type, (id) => onChange({ type, id })),
+      onChoose: () => createInPlace(type, label, (id) => onChange({ type, id })),
     })),
     ...targets.options
       .filter(({ id }) => id !== exceptId)

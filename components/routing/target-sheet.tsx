@@ -45,7 +45,7 @@ export function TargetSheet({ title, value, onChoose, onClose, header, exceptId 
                   compact
                   variant="tinted"
                   icon="add"
-                  onPress={closeAnd(() => createInPlace(type, (id) => onChoose({ type, id })))}
+                  onPress={closeAnd(() => createInPlace(type, title, (id) => onChoose({ type, id })))}
                   className="grow"
                 />
               ))}

@@ -2,6 +2,7 @@ import { stateLooks } from '@/components/presence/state-looks';
 import type { Tone } from '@/components/ui/tones';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
+import { byId } from '@/lib/admin/by-id';
 import { stateTexts } from '@/locales/states';
 import { targetTexts } from '@/locales/targets';
 import { canBeRung } from '@shared/availability/can-be-rung';
@@ -18,8 +19,6 @@ export function useReachability() {
   const t = useTexts(targetTexts);
   const states = useTexts(stateTexts);
   const query = useResourceList('members');
-  const everyone = query.data ?? [];
-  const byId = new Map(everyone.map((member) => [member.id, member]));
 
   const ofMember = ({ licensed, mobileNumber, state }: Member): Standing =>
     licensed && mobileNumber
@@ -27,12 +26,12 @@ export function useReachability() {
       : { text: states(licensed ? 'noMobile' : 'noLicence'), tone: 'muted' };
 
   function ofGroup({ memberIds }: Pick<Group, 'memberIds'>): Standing & { members: Member[] } {
-    const members = memberIds.flatMap((id) => byId.get(id) ?? []);
+    const members = memberIds.flatMap((id) => byId(query.data).get(id) ?? []);
     const [available, all] = [members.filter(canBeRung).length, memberIds.length];
     if (all === 0) return { members, text: t('noMembers'), tone: 'warning' };
     if (!query.data) return { members, text: t('members', { count: all }), tone: 'muted' };
     return { members, text: t('available', { available, all }), tone: available > 0 ? 'success' : 'warning' };
   }
 
-  return { query, members: everyone, ofMember, ofGroup };
+  return { query, members: query.data ?? [], ofMember, ofGroup };
 }

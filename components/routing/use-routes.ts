@@ -1,7 +1,6 @@
 import { useResourceList } from '@/hooks/use-resource';
+import { byId } from '@/lib/admin/by-id';
 import type { Routes } from '@shared/routing/route-tree';
-
-const byId = <Item extends { id: string }>(items: Item[] = []) => new Map(items.map((item) => [item.id, item]));
 
 /** The four lists that say where calls go, as one query. */
 export function useRoutes() {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
 import { RowGroup } from '@/components/ui/row-group';
 import { SettingsRow } from '@/components/ui/settings-row';
+import { ShowMore } from '@/components/ui/show-more';
 import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
 import { specialDaysOf, withDays, withoutDays, type SpecialDays } from '@/lib/schedules/special-days';
@@ -75,14 +75,7 @@ export function ExceptionList({ value: exceptions = [], onChange, error }: Props
       {all.length > 0 && (
         <RowGroup>
           {shown.map(row)}
-          {shown.length < all.length && (
-            <Button
-              compact
-              variant="plain"
-              label={t('showAll', { all: all.length })}
-              onPress={() => setShowAll(true)}
-            />
-          )}
+          <ShowMore rest={all.length - shown.length} onPress={() => setShowAll(true)} />
         </RowGroup>
       )}
       {edited && (

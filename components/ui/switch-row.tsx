@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { cn } from './cn';
 import { FieldError } from './field';
 import { SettingsRow, type SettingsRowProps } from './settings-row';
@@ -10,7 +10,10 @@ interface Props extends Pick<SettingsRowProps, 'title' | 'detail' | 'icon' | 'to
 }
 
 /** The whole row is the switch, so the knob is only drawn. */
-export function SwitchRow({ value = false, onChange, error, ...row }: Props) {
+export function SwitchRow({ value = false, onChange, error, title, detail, icon, tone, disabled, label }: Props) {
+  const { width, fontScale } = useWindowDimensions();
+  // An icon, a sentence and a knob do not fit side by side on a small phone.
+  const cramped = width < 350 * fontScale;
   const knob = (
     <View className={cn('h-7 w-12 rounded-full p-[3px]', value ? 'bg-primary-solid' : 'bg-muted/70')}>
       <View
@@ -22,7 +25,8 @@ export function SwitchRow({ value = false, onChange, error, ...row }: Props) {
   return (
     <View>
       <SettingsRow
-        {...row}
+        {...{ title, detail, tone, disabled, label }}
+        icon={cramped ? undefined : icon}
         haptic
         role="switch"
         aria-checked={value}

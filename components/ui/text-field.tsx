@@ -8,15 +8,17 @@ interface Props extends FieldProps, Omit<TextInputProps, 'value' | 'onChange' | 
   value: string | null | undefined;
   onChange: (text: string) => void;
   inputClassName?: string;
-  ref?: Ref<TextInput>;
+  inputRef?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, className, inputClassName, value, onChange, ...input }: Props) {
+export function TextField(props: Props) {
+  const { label, hint, error, className, inputClassName, inputRef, value, onChange, ...input } = props;
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error} className={className}>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.muted}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { MemberRow } from '@/components/presence/member-row';
 import { SearchedList } from '@/components/routing/searched-list';
@@ -15,21 +16,27 @@ import type { Member } from '@shared/contracts/members';
 
 interface Props {
   everyone: Member[];
-  memberIds: string[];
+  initialIds: string[];
+  /** Called as the sheet closes, so that a tick does not redraw the form behind it. */
   onChange: (memberIds: string[]) => void;
-  onClose: () => void;
 }
 
 /** Members are ticked in the order in which they will ring, and each tick shows that place. */
-export function MemberSheet({ everyone, memberIds, onChange, onClose }: Props) {
+function MemberSheet({ everyone, initialIds, onChange, onClose }: Props & { onClose: () => void }) {
   const t = useTexts(groupTexts);
   const common = useTexts(commonTexts);
   const newMember = useTexts(memberTexts)('newMember');
   const createInPlace = useCreateInPlace();
+  const [memberIds, setMemberIds] = useState(initialIds);
+
+  function close() {
+    onChange(memberIds);
+    onClose();
+  }
 
   function invite() {
-    onClose();
-    createInPlace('member', (id) => onChange([...memberIds, id]));
+    close();
+    createInPlace('member', t('members'), (id) => onChange([...memberIds, id]));
   }
 
   function row(member: Member) {
@@ -39,7 +46,7 @@ export function MemberSheet({ everyone, memberIds, onChange, onClose }: Props) {
         haptic
         role="checkbox"
         aria-checked={place > 0}
-        onPress={() => onChange(place > 0 ? memberIds.filter((id) => id !== member.id) : [...memberIds, member.id])}
+        onPress={() => setMemberIds(place > 0 ? memberIds.filter((id) => id !== member.id) : [...memberIds, member.id])}
       >
         <MemberRow
           member={member}
@@ -65,8 +72,8 @@ export function MemberSheet({ everyone, memberIds, onChange, onClose }: Props) {
       title={t('members')}
       size="tall"
       scroll={false}
-      onClose={onClose}
-      footer={<Button label={common('done')} onPress={onClose} />}
+      onClose={close}
+      footer={<Button label={common('done')} onPress={close} />}
     >
       <SearchedList
         items={everyone}
@@ -75,5 +82,21 @@ export function MemberSheet({ everyone, memberIds, onChange, onClose }: Props) {
         header={<Button compact variant="tinted" icon="add" label={newMember} onPress={invite} className="mx-4 mb-2" />}
       />
     </Sheet>
+  );
+}
+
+export function MemberChooser(props: Props) {
+  const t = useTexts(groupTexts);
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Button
+        variant="plain"
+        icon="person-add-alt"
+        label={t(props.initialIds.length > 0 ? 'changeMembers' : 'addMembers')}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && <MemberSheet {...props} onClose={() => setChoosing(false)} />}
+    </>
   );
 }
