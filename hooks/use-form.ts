@@ -135,8 +135,6 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
     dirty,
     saving,
     failure: problems.failure,
-    /** By dotted path. */
-    errors: problems.fields,
     /** The values at this instant, for a handler that runs long after its render. */
     current: () => form.getValues(),
     set,

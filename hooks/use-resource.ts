@@ -23,6 +23,8 @@ export function useResourceList<Name extends ListedName>(name: Name, { enabled =
     queryKey: listKey(name),
     queryFn: async ({ signal }) => (await api.call(endpointsOf(name).list, { signal })).items as ItemOf<Name>[],
     enabled,
+    // The socket keeps every list up to date, but a message's link to its audio runs out.
+    ...(name !== 'messages' && { staleTime: Infinity }),
   });
 }
 

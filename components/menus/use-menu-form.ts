@@ -62,7 +62,11 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
     values: record ? draftOf(record) : newMenu(voicemailMessageId),
     version: record?.version,
     submit,
-    onSaved,
+    onSaved(saved): unknown {
+      // A new greeting alone leaves the menu's version as it was, so the form would not start afresh by itself.
+      if (record) form.reset(draftOf(saved));
+      return onSaved(saved);
+    },
   });
 
   // The greeting's own editor opens over this one, and whoever saves it there has the present keys in mind.

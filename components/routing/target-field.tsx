@@ -31,7 +31,7 @@ export function TargetField<Type extends ReferenceType = TargetType>(props: Prop
   const targets = useTargets(types);
   const chosen = targets.find(value);
 
-  const options = [
+  const actions = [
     ...(none ? [{ ...none, value: null }] : []),
     ...targets.creatable.map(({ type, ...look }) => ({
       ...look,
@@ -39,10 +39,13 @@ export function TargetField<Type extends ReferenceType = TargetType>(props: Prop
       value: type,
       onChoose: () => createInPlace(type, label, (id) => onChange({ type, id })),
     })),
-    ...targets.options
-      .filter(({ id }) => id !== exceptId)
-      .map(({ type, id, ...look }) => ({ ...look, value: id, onChoose: () => onChange({ type, id }) })),
   ];
+
+  function choose(picked: string | null) {
+    const target = targets.find(picked);
+    if (target) onChange({ type: target.type, id: target.id });
+    else actions.find((action) => action.value === picked)?.onChoose();
+  }
 
   return (
     <View className="gap-1.5">
@@ -50,9 +53,9 @@ export function TargetField<Type extends ReferenceType = TargetType>(props: Prop
         <Dropdown<string | null>
           label={label}
           error={error}
-          options={options}
+          options={[...actions, ...targets.options.filter(({ id }) => id !== exceptId)]}
           value={value ?? null}
-          onChange={(picked) => options.find((option) => option.value === picked)?.onChoose()}
+          onChange={choose}
           className="flex-1"
         />
         {chosen && (

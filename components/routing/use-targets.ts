@@ -30,8 +30,12 @@ export function useTargets<Type extends ReferenceType = TargetType>(types = ever
         ...targetLooks[type as ReferenceType],
         type,
         id: item.id,
+        value: item.id,
         label: item.name,
-        detail: type === 'schedule' ? factOf(item) : `${t(type as ReferenceType)} · ${factOf(item)}`,
+        // Worded only when it is shown or searched, since a large firm has over a thousand targets.
+        get detail() {
+          return type === 'schedule' ? factOf(item) : `${t(type as ReferenceType)} · ${factOf(item)}`;
+        },
       }));
 
   const optionsOf = {

@@ -20,7 +20,7 @@ export function FallbackField({ memberId, form }: { memberId: string; form: Form
       hint={t('fallbackHint')}
       options={[
         { value: null, label: t('voicemail'), icon: 'voicemail', tone: 'warning' },
-        ...targets.options.filter(({ id }) => id !== memberId).map((option) => ({ ...option, value: option.id })),
+        ...targets.options.filter(({ id }) => id !== memberId),
       ]}
       value={form.values.fallbackTargetId}
       error={form.errorAt('fallbackTargetId')}

@@ -11,6 +11,8 @@ test('Admin home opens the fix for what needs attention, and shows the lines as 
   const newcomer = await addMember({ name: 'Uuno Uusi', licence: null });
   const page = await openAs(admin, { path: 'admin' });
   await expect(page.getByText('The phone lines are up')).toBeVisible();
+  await expect(page.getByText('Needs attention')).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Uuno Uusi No active licence' }).click();
   await page.getByRole('switch', { name: 'Licence' }).click();
   await expectAccessible(page);

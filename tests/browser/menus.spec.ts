@@ -17,13 +17,15 @@ test('in a menu built in the app, a third wrong key leads to the invalid target'
   const { admin, c, number, ring, act, pass, phoneOf, hangUp } = await createReception(server);
   const page = await openAs(admin, { path: 'admin/menus' });
   await button(page, 'New voice menu').click();
-  await textbox(page, 'Name').fill('Main');
   await button(page, 'Save').click();
   await expect(page.getByText('Give at least one key a target.')).toBeVisible();
   await giveKey(page, '1', /^Sales/);
   await expect(greeting(page)).toHaveValue('For Sales, press 1.');
+  await button(page, 'Save').click();
+  await expect(textbox(page, 'Name')).toBeFocused();
+  await textbox(page, 'Name').fill('Main');
   await expect(page.getByRole('group', { name: 'Play the greeting again' })).toContainText('Up to 2 times');
-  await choose(page, 'After the last try', c.name);
+  await choose(page, 'After the last try, calls go to', c.name);
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(button(page, /^Main/)).toContainText('No number leads here');
@@ -62,7 +64,7 @@ test('a nested menu is built from nothing, and its greeting is seen to fall behi
   await expect(button(page, 'Key 1: Sales')).toBeVisible();
 
   await giveKey(page, '2', 'New voice menu');
-  await expect(textbox(page, 'Name')).toHaveValue('');
+  await expect(page.getByText('For “Key 2”')).toBeVisible();
   await textbox(page, 'Name').fill('Svenska');
   await giveKey(page, '1', /^Sales/);
   await giveKey(page, '*', 'Back');
@@ -105,7 +107,9 @@ test('a cycle is named before anything is sent, and a shared greeting is not rew
   const sent = [];
   page.on('request', (request) => request.method() === 'PATCH' && sent.push(request.url()));
 
-  await giveKey(page, '9', /^Main Voice menu/);
+  await button(page, /^Key 9/).click();
+  await expectAccessible(page);
+  await button(page.getByRole('dialog'), /^Main Voice menu/).click();
   await button(page, 'Save').click();
   await expect(page.getByText('These menus would form a cycle: Sales → Main → Sales.')).toBeVisible();
   expect(sent).toEqual([]);
@@ -116,7 +120,7 @@ test('a cycle is named before anything is sent, and a shared greeting is not rew
   await expect(greeting(page)).toHaveValue('This is Main.');
   await button(page, 'Write the greeting for me').click();
   await button(page, 'Save').click();
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await expect(page.getByText('Sales was saved')).toBeVisible();
   const textOf = async ({ id }) =>
     (await firm.admin.get(`/messages/${(await firm.admin.get(`/menus/${id}`)).greetingMessageId}`)).text;
   expect([await textOf(main), await textOf(sales)]).toEqual(['This is Main.', 'To go back, press 9.']);
@@ -135,4 +139,32 @@ test('new words for a greeting do not replace a colleague’s unasked', async ({
   expect(await savedText()).toBe('Theirs.');
   await button(page, 'Save mine').click();
   await expect.poll(savedText).toBe('Mine.');
+});
+
+test('a greeting that has fallen behind is recorded anew in its menu, and a failed save loses nothing', async ({
+  server,
+  openAs,
+}) => {
+  const { admin, group } = await createReception(server);
+  const { id, greetingMessageId } = await addMenu(admin, 'Main', { 1: ['group', group] });
+  await admin.patch(`/menus/${id}`, { greetingKeys: '9=back' });
+  const page = await openAs(admin, { path: `admin/menus?selected=${id}`, width: 1280 });
+  await expect(button(page, /^Main/)).toContainText('Check the greeting');
+  await expect(greeting(page)).toHaveValue('This is Main.');
+
+  await page.getByRole('radio', { name: 'Recording' }).click();
+  await expect(page.getByText('For Sales, press 1.')).toBeVisible();
+  await button(page, 'Record').click();
+  await expect(page.getByText(/^0:(0[2-9]|[1-5]\d)$/)).toBeVisible();
+  await button(page, 'Stop').click();
+  await expect(button(page, 'Record again')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.route(`**/menus/${id}`, (route) => route.abort());
+  await button(page, 'Save').click();
+  await expect(page.getByRole('main').getByRole('alert').first()).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Save').click();
+  await expect(button(page, /^Main/)).not.toContainText('Check the greeting');
+  expect(await admin.get(`/messages/${greetingMessageId}`)).toMatchObject({ source: 'recording', version: 2 });
 });

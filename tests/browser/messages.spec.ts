@@ -30,6 +30,7 @@ test('a message is recorded, survives a refused file, and is saved as it was pre
   await page.getByRole('switch', { name: 'Takes voicemail' }).click();
   await button(page, 'Save').click();
   await expect(button(page, /^Closed/)).toContainText('Ends the call');
+  await expectAccessible(page);
 
   const [saved] = (await firm.admin.get('/messages')).items;
   const bytesAt = async ({ audioUrl }) => Buffer.from(await (await fetch(audioUrl)).arrayBuffer());

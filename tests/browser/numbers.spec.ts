@@ -1,35 +1,33 @@
 import { loadRoutingSetup } from '@/server/records/routing-setup';
 import { createReception } from '../support/reception';
 import { expect, test } from './support/fixtures';
+import { button, textbox } from './support/menu-helpers';
 import { choose, expectAccessible } from './support/page-helpers';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const type = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 test('an empty organisation gets a number with a new group of two, and it rings', async ({ server, firm, openAs }) => {
   const [aino, benjamin, cecilia] = firm.agents;
   const e164 = firm.nextNumber();
   const page = await openAs(firm.admin, { path: 'admin/numbers' });
-  await press(page, 'Add your first number');
-  await type(page, 'Phone number', `0${e164.slice(4)}`);
-  await type(page, 'Name', 'Helsinki office');
+  await button(page, 'Add your first number').click();
+  await textbox(page, 'Phone number').fill(`0${e164.slice(4)}`);
+  await textbox(page, 'Name').fill('Helsinki office');
 
   await choose(page, 'Calls go to', 'New group');
-  await press(page, 'Add members');
+  await button(page, 'Add members').click();
   await page.getByRole('checkbox', { name: benjamin.name }).click();
   await page.getByRole('checkbox', { name: aino.name }).click();
   await expectAccessible(page);
-  await press(page, 'Done');
-  await type(page, 'Name', 'Sales');
-  await press(page, 'Save');
+  await button(page, 'Done').click();
+  await textbox(page, 'Name').fill('Sales');
+  await button(page, 'Save').click();
 
   await expect(page.getByRole('combobox', { name: 'Calls go to' })).toContainText(/Sales.*2 of 2 available/);
   await expectAccessible(page);
-  await press(page, 'Save');
+  await button(page, 'Save').click();
   await expect(page.getByRole('button', { name: /Helsinki office/ })).toContainText(/Local.*Always open.*Sales/);
 
   await page.goto('admin/groups');
-  await press(page, /^Sales/);
+  await button(page, /^Sales/).click();
   await expect(page.getByRole('listitem')).toContainText([`1${benjamin.name}`, `2${aino.name}`]);
 
   const caller = server.network.call({ from: firm.nextOutsider(), to: e164 });
@@ -47,15 +45,16 @@ test('on Saturday a weekday number plays its closed message, and the log says vo
   });
   const message = await admin.post('/messages', { name: 'Weekend', text: 'We open again on Monday.' });
   const page = await openAs(admin, { path: 'admin/numbers' });
-  await press(page, /^Shop/);
+  await button(page, /^Shop/).click();
   await choose(page, 'Schedule', 'New schedule');
   await expect(page.getByRole('button', { name: 'Saturday: Closed' })).toBeVisible();
-  await type(page, 'Name', 'Weekdays');
-  await press(page, 'Save');
+  await textbox(page, 'Name').fill('Weekdays');
+  await button(page, 'Save').click();
   await expect(page.getByRole('combobox', { name: 'Schedule' })).toContainText('Mon–Fri 08:00–16:00');
   await choose(page, 'When closed, calls go to', 'Weekend');
-  await press(page, 'Save');
+  await button(page, 'Save').click();
   await expect(page.getByRole('button', { name: /^Shop/ })).toContainText(/When closed.*Weekend/);
+  await expectAccessible(page);
 
   const caller = server.network.call({
     from: nextOutsider(),
@@ -74,20 +73,20 @@ test('on Saturday a weekday number plays its closed message, and the log says vo
 
 test('a refused number says why at its field, and the draft is dropped only on request', async ({ firm, openAs }) => {
   const page = await openAs(firm.admin, { path: 'admin/numbers', width: 1280, dark: true });
-  await press(page, 'Add your first number');
-  await type(page, 'Phone number', '020 123 4567');
-  await press(page, 'Save');
+  await button(page, 'Add your first number').click();
+  await textbox(page, 'Phone number').fill('020 123 4567');
+  await button(page, 'Save').click();
   await expect(page.getByText('This is required.')).toBeVisible();
   await choose(page, 'Calls go to', firm.agents[0].name);
-  await press(page, 'Save');
+  await button(page, 'Save').click();
   await expect(page.getByText('This number has not been allotted to your organisation.')).toBeVisible();
   await expectAccessible(page);
 
-  await press(page, 'Close');
-  await press(page, 'Keep editing');
-  await type(page, 'Phone number', firm.nextNumber());
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await textbox(page, 'Phone number').fill(firm.nextNumber());
   await page.getByRole('switch', { name: 'Record calls' }).click();
-  await press(page, 'Save');
+  await button(page, 'Save').click();
   await expect(page.getByRole('button', { name: 'Route map' })).toBeVisible();
   expect((await firm.admin.get('/numbers')).items).toMatchObject([
     { entryTargetId: firm.agents[0].id, recordCalls: true },

@@ -20,6 +20,7 @@ test('eight answered, one missed and one voicemail read 80.0, live, and each fig
   const percent = page.getByRole('button', { name: 'Answered %' });
   await expect(page.getByText('No calls in this period.')).toBeVisible();
   await expect(percent).toContainText('0.0%');
+  await expect(page.getByText(/^Compared with .*, up to \d\d:\d\d\.$/)).toBeVisible();
 
   for (const member of [a, a, a, b, b, b, b, b]) await hangUp((await talk(member)).x);
   await hangUp(await ring('+358401234567'));
@@ -70,6 +71,7 @@ test('a reversed period is explained, and offline the report and the log stay, m
   await page.getByLabel('Last day').fill('2020-01-01');
   await page.getByRole('button', { name: 'Show' }).click();
   await expect(page.getByText('The period ends before it starts.')).toBeVisible();
+  await expectAccessible(page);
   await page.getByLabel('Last day').fill(today);
   await page.getByRole('button', { name: 'Show' }).click();
   await expect(page.getByRole('radio', { name: 'Custom' })).toBeChecked();

@@ -52,6 +52,7 @@ test('a test call plays the prompts and says who would ring, and rings and logs 
   const transcript = page.getByRole('log');
   await page.getByRole('radio').last().click();
   await page.getByLabel('Date', { exact: true }).fill('2030-01-05');
+  await expectAccessible(page);
   await button(page, 'Call').click();
   await expect(transcript).toContainText('The number is closed');
   await expect(transcript).toContainText('You could leave a voicemail');

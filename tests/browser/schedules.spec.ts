@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { button } from './support/menu-helpers';
 import { expectAccessible } from './support/page-helpers';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const weekly = [1, 2, 3, 4, 5].map((day) => ({ day, open: '08:00', close: '16:00' }));
 
 test.afterEach(({ server }) => server.clock.set(Date.now()));
@@ -11,31 +11,37 @@ test('a week gets several and overnight spans, a copied day, a closed range and 
   openAs,
 }) => {
   const page = await openAs(firm.admin, { path: 'admin/schedules' });
-  await press(page, 'New schedule');
+  await button(page, 'New schedule').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Service desk');
 
-  await press(page, 'Thursday: 08:00–16:00');
-  await press(page, 'Add more hours');
+  await button(page, 'Thursday: 08:00–16:00').click();
+  await button(page, 'Add more hours').click();
   await page.getByLabel('From', { exact: true }).last().fill('22:00');
   await page.getByLabel('Until').last().fill('22:00');
-  await press(page, 'Done');
+  await button(page, 'Done').click();
   await expect(page.getByText('It opens and closes at the same time.')).toBeVisible();
-  await page.getByLabel('Until').last().fill('06:00');
-  await press(page, 'Fri');
+  await page.getByLabel('Until').last().fill('25');
+  await button(page, 'Fri').click();
+  await expect(page.getByText('“25” is not a time. Write it like 08:30.')).toBeVisible();
+  await expect(page.getByLabel('Until').last()).toHaveValue('22:00');
+  await page.getByLabel('Until').last().fill('6');
   await expectAccessible(page);
-  await press(page, 'Done');
+  await button(page, 'Done').click();
   await expect(page.getByRole('button', { name: 'Saturday: Closed from 06:00' })).toBeVisible();
 
-  await press(page, /^Add an exception/);
-  await page.getByLabel('First day').fill('2099-04-29');
+  await button(page, /^Add an exception/).click();
+  await page.getByLabel('First day').fill('29.4.2099');
+  await expect(page.getByLabel('Last day')).toHaveValue('29 Apr 2099');
+  await expectAccessible(page);
   await page.getByLabel('Last day').fill('2099-05-05');
-  await press(page, 'Done');
-  await press(page, /^Add public holidays/);
+  await button(page, 'Done').click();
+  await button(page, /^Add public holidays/).click();
   await expect(page.getByText('Public holidays are included')).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'Save');
+  await button(page, 'Save').click();
 
   await expect(page.getByRole('button', { name: /^Service desk/ })).toContainText('Thu–Fri 08:00–16:00, 22:00–06:00');
+  await expectAccessible(page);
   const [{ exceptions }] = (await firm.admin.get('/schedules')).items;
   expect(exceptions).toContainEqual({ date: '2099-04-29', endDate: '2099-05-05', closed: true });
   expect(exceptions).toContainEqual({ date: expect.any(String), name: 'Midsummer Eve', closed: true });
@@ -50,13 +56,13 @@ test('closing for the rest of the organisation’s day holds at once, and can be
   server.clock.set('2027-01-08T07:00:00Z');
   const { id } = await firm.admin.post('/schedules', { name: 'Office', weekly });
   const page = await openAs(firm.admin, { path: 'admin/schedules' });
-  await press(page, /^Office/);
+  await button(page, /^Office/).click();
   const status = (text) => expect(page.getByText(text).last()).toBeVisible();
   await status('Open now, closes 16:00');
 
-  await press(page, 'Close for the rest of today');
+  await button(page, 'Close for the rest of today').click();
   await status('Closed now, opens Mon 08:00');
   expect((await firm.admin.get(`/schedules/${id}`)).exceptions).toEqual([{ date: '2027-01-08', closed: true }]);
-  await press(page, 'Restore today’s hours');
+  await button(page, 'Restore today’s hours').click();
   await status('Open now, closes 16:00');
 });

@@ -1,0 +1,44 @@
+import { expect, test } from './support/fixtures';
+import { button, textbox } from './support/menu-helpers';
+import { choose, expectAccessible } from './support/page-helpers';
+
+test('a member sets their profile, answering, working hours and language, and signs out', async ({ firm, openAs }) => {
+  const [aino, benjamin] = firm.agents;
+  const page = await openAs(aino, { path: 'settings', width: 320, dark: true });
+  async function save() {
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+  }
+
+  await button(page, `Profile: ${aino.name}`).click();
+  await textbox(page, 'Mobile number').fill('12');
+  await button(page, 'Save').click();
+  await expect(textbox(page, 'Mobile number')).toHaveAttribute('aria-invalid', 'true');
+  await textbox(page, 'Mobile number').fill(aino.mobileNumber);
+  await textbox(page, 'Name').fill('Aino Alanen');
+  await save();
+
+  await button(page, /^Answering/).click();
+  await page.getByRole('switch', { name: 'Connect as soon as I pick up' }).click();
+  await choose(page, 'Unanswered direct calls go to', benjamin.name);
+  await save();
+
+  await button(page, /^Working hours/).click();
+  await page.getByRole('switch', { name: 'Ring only in my working hours' }).click();
+  await save();
+  await expect(button(page, /^Working hours/)).toContainText('Mon–Fri 08:00–16:00');
+  await expect(button(page, /^Admin/)).toBeHidden();
+  await expectAccessible(page);
+  expect((await aino.get('/me')).member).toMatchObject({
+    name: 'Aino Alanen',
+    connectOnPickup: true,
+    fallbackTargetId: benjamin.id,
+  });
+
+  await choose(page, 'Language', 'Svenska');
+  await button(page, 'Logga ut').click();
+  await expect(page.getByText('Vill du logga ut från den här enheten?')).toBeVisible();
+  await expectAccessible(page);
+  await button(page.getByRole('dialog'), 'Logga ut').click();
+  await expect(button(page, /^(Sign in|Logga in)$/)).toBeVisible();
+});
