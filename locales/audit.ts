@@ -103,7 +103,7 @@ export const auditFieldTexts = defineTexts({
   strategy: { en: 'Ring strategy', fi: 'Soittotapa', sv: 'Ringsätt' },
   ringTimeoutSec: { en: 'Ring timeout', fi: 'Soittoaika', sv: 'Ringtid' },
   waitSec: { en: 'Waiting time', fi: 'Jonotusaika', sv: 'Kötid' },
-  overflowTargetId: { en: 'Overflow', fi: 'Ylivuoto', sv: 'Överströmning' },
+  overflowTargetId: { en: 'Overflow', fi: 'Ylivuoto', sv: 'Överflöde' },
   weekly: { en: 'Weekly hours', fi: 'Viikon aukiolo', sv: 'Veckans tider' },
   exceptions: { en: 'Exceptions', fi: 'Poikkeukset', sv: 'Undantag' },
   text: { en: 'Text', fi: 'Teksti', sv: 'Text' },

@@ -71,7 +71,7 @@ export const usageTexts = defineTexts({
   },
   schedule: { en: 'Schedule', fi: 'Aukioloajat', sv: 'Öppettider' },
   announcement: { en: 'Recording announcement', fi: 'Tallennusilmoitus', sv: 'Meddelande om inspelning' },
-  overflow: { en: 'The group’s overflow', fi: 'Ryhmän ylivuoto', sv: 'Gruppens överströmning' },
+  overflow: { en: 'The group’s overflow', fi: 'Ryhmän ylivuoto', sv: 'Gruppens överflöde' },
   greeting: { en: 'The menu’s greeting', fi: 'Valikon tervehdys', sv: 'Menyns hälsning' },
   key: { en: 'Menu key %{digit}', fi: 'Valikon näppäin %{digit}', sv: 'Knapp %{digit} i menyn' },
   timeout: { en: 'When no key is pressed', fi: 'Kun mitään ei paineta', sv: 'När inget val görs' },

@@ -18,7 +18,7 @@ export const groupTexts = defineTexts({
   noMembers: {
     en: 'Without members, every call goes straight to the overflow target.',
     fi: 'Ilman jäseniä kaikki puhelut ohjautuvat suoraan ylivuotoon.',
-    sv: 'Utan medlemmar går alla samtal direkt till överströmningen.',
+    sv: 'Utan medlemmar går alla samtal direkt till överflödet.',
   },
   addMembers: { en: 'Add members', fi: 'Lisää jäseniä', sv: 'Lägg till medlemmar' },
   changeMembers: { en: 'Add or remove members', fi: 'Lisää tai poista jäseniä', sv: 'Lägg till eller ta bort' },
@@ -62,8 +62,8 @@ export const groupTexts = defineTexts({
   noWait: { en: 'No waiting', fi: 'Ei jonotusta', sv: 'Ingen kö' },
   waitUpTo: { en: 'Up to %{time}', fi: 'Enintään %{time}', sv: 'Högst %{time}' },
   unanswered: { en: 'If nobody answers', fi: 'Jos kukaan ei vastaa', sv: 'Om ingen svarar' },
-  overflowTarget: { en: 'Overflow target', fi: 'Ylivuodon kohde', sv: 'Överströmning till' },
-  overflow: { en: 'Overflow', fi: 'Ylivuoto', sv: 'Överströmning' },
+  overflowTarget: { en: 'Overflow target', fi: 'Ylivuodon kohde', sv: 'Överflöde till' },
+  overflow: { en: 'Overflow', fi: 'Ylivuoto', sv: 'Överflöde' },
   overflowHint: {
     en: 'The call goes here when nobody is available, or the time runs out.',
     fi: 'Puhelu ohjataan tänne, jos kukaan ei ole tavoitettavissa tai aika loppuu.',
