@@ -12,6 +12,8 @@ export function useAccount() {
   const refusal = useStore(session.store, (state) => state.refusal);
   const query = useQuery({
     queryKey: meKey,
+    // Someone who is not let in gets no socket to prompt it.
+    refetchOnMount: true,
     async queryFn({ signal }) {
       const me = await api.call(authEndpoints.me, { signal });
       session.setRefusal(me.licence?.state === 'active' ? null : 'licence');

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useMe } from './use-me';
 import { useMemberService } from './use-member-service';
 
-/** The member as they will be once their waiting choice, if any, has been sent. */
+/** The member as the server has them, and as they will be once their waiting choice, if any, has been sent. */
 export function useOwnState() {
   const { member } = useMe();
   const { heard, queue } = useMemberService(presenceService);
@@ -23,5 +23,13 @@ export function useOwnState() {
         setByMemberId: null,
       }
     : saved;
-  return { me, pending: pending !== null, lost, recentNotes, choose: queue.choose, dismissLoss: queue.dismissLoss };
+  return {
+    me,
+    saved,
+    pending: pending !== null,
+    lost,
+    recentNotes,
+    choose: queue.choose,
+    dismissLoss: queue.dismissLoss,
+  };
 }

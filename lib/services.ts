@@ -16,7 +16,10 @@ export async function createServices(apiUrl: string, device: Device) {
   const baseUrl = apiUrl.replace(/\/+$/, '');
   const preferences = await loadPreferences();
   const feedback = createFeedback();
-  const queryClient = createQueryClient((error) => feedback.toast(error.message, 'danger'));
+  const queryClient = createQueryClient({
+    onFailedChange: (error) => feedback.toast(error.message, 'danger'),
+    socketIsOpening: (): boolean => link.isOpening(),
+  });
   const send = createTransport(baseUrl, () => preferences.getState().language);
   const session = await restoreSession(send, device.tokens, queryClient);
   session.store.subscribe(({ account }) => account ?? device.forgetMember());

@@ -1,26 +1,45 @@
 import { defineTexts } from '@/lib/i18n/define-texts';
 
 export const homeTexts = defineTexts({
-  rings: { en: 'Calls ring on your phone', fi: 'Puhelut hälyttävät puhelimessasi', sv: 'Samtal ringer i din telefon' },
+  rings: { en: 'Calls ring on your phone', fi: 'Puhelut tulevat puhelimeesi', sv: 'Samtalen kommer till din telefon' },
   inGroups: {
-    en: { one: 'You get calls from %{groups}', other: 'You get calls from %{groups}' },
-    fi: { one: 'Saat puheluita ryhmästä %{groups}', other: 'Saat puheluita ryhmistä %{groups}' },
-    sv: { one: 'Du får samtal från %{groups}', other: 'Du får samtal från %{groups}' },
+    en: {
+      zero: 'You get only direct calls, as you are in no group',
+      one: 'You get calls from %{groups}',
+      other: 'You get calls from %{groups}',
+    },
+    fi: {
+      zero: 'Saat vain suorat puhelut, koska et kuulu ryhmiin',
+      one: 'Saat puheluita ryhmästä %{groups}',
+      other: 'Saat puheluita ryhmistä %{groups}',
+    },
+    sv: {
+      zero: 'Du får bara direktsamtal, inga gruppsamtal',
+      one: 'Du får samtal från %{groups}',
+      other: 'Du får samtal från %{groups}',
+    },
   },
-  noGroup: {
-    en: 'You get only direct calls and transfers, as you are in no group',
-    fi: 'Saat vain suorat ja siirretyt puhelut, koska et kuulu ryhmiin',
-    sv: 'Du får bara direkta och kopplade samtal, eftersom du inte är med i någon grupp',
+  inManyGroups: {
+    en: 'You get calls from %{count} groups',
+    fi: 'Saat puheluita %{count} ryhmästä',
+    sv: 'Du får samtal från %{count} grupper',
   },
   notAvailable: {
     en: 'You get no calls until you are Available again',
-    fi: 'Puhelut eivät nyt hälytä sinulle',
-    sv: 'Du får inga samtal förrän du är tillgänglig igen',
+    fi: 'Et saa puheluita toistaiseksi',
+    sv: 'Du får inga samtal tills vidare',
   },
   notUntil: {
-    en: 'You get no calls until you are back (%{when})',
-    fi: 'Et saa puheluita ennen paluutasi (%{when})',
-    sv: 'Du får inga samtal förrän du är tillbaka (%{when})',
+    en: 'No calls until you are back (%{when})',
+    fi: 'Ei puheluita ennen paluuta (%{when})',
+    sv: 'Inga samtal förrän du är åter (%{when})',
+  },
+  still: { en: 'You are still %{state}', fi: 'Tilasi on yhä %{state}', sv: 'Din status är ännu %{state}' },
+  linesDown: { en: 'The phone lines are down', fi: 'Puhelinlinjoissa on häiriö', sv: 'Telefonlinjerna ligger nere' },
+  linesDownHint: {
+    en: 'Calls may not reach you, whatever your state.',
+    fi: 'Puhelut eivät välttämättä tule perille tilastasi riippumatta.',
+    sv: 'Samtalen kommer kanske inte fram, oavsett din status.',
   },
   inCall: {
     en: 'You are in a call, so no other call rings you',

@@ -27,7 +27,7 @@ export const signInTexts = defineTexts({
     sv: 'Inte medlem i någon organisation',
   },
   notMemberHelp: {
-    en: "Ask your company's administrator to add %{email}, or sign in with another address.",
+    en: 'Ask your company’s administrator to add %{email}, or sign in with another address.',
     fi: 'Pyydä yrityksesi pääkäyttäjää lisäämään %{email} tai kirjaudu toisella osoitteella.',
     sv: 'Be företagets administratör lägga till %{email}, eller logga in med en annan adress.',
   },
@@ -43,10 +43,10 @@ export const signInTexts = defineTexts({
     sv: 'Be operatören eller en annan administratör om en giltig licens och försök sedan igen.',
   },
   licence: { en: 'Licence', fi: 'Lisenssi', sv: 'Licens' },
-  lastDay: { en: 'Last day %{day}', fi: 'Viimeinen päivä %{day}', sv: 'Sista dag %{day}' },
+  lastDay: { en: 'Last day %{day}', fi: 'Viimeinen päivä %{day}', sv: 'Sista dagen %{day}' },
   active: { en: 'Being checked', fi: 'Tarkistetaan', sv: 'Kontrolleras' },
   expired: { en: 'Expired', fi: 'Vanhentunut', sv: 'Har gått ut' },
-  suspended: { en: 'Suspended', fi: 'Keskeytetty', sv: 'Avstängd' },
+  suspended: { en: 'Suspended', fi: 'Keskeytetty', sv: 'Spärrad' },
   none: { en: 'Not assigned', fi: 'Ei myönnetty', sv: 'Inte tilldelad' },
-  unchanged: { en: 'Nothing has changed yet', fi: 'Tilanne ei ole vielä muuttunut', sv: 'Inget har ändrats än' },
+  unchanged: { en: 'Nothing has changed yet', fi: 'Tilanne ei ole vielä muuttunut', sv: 'Inget har ändrats ännu' },
 });

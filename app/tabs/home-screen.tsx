@@ -1,5 +1,6 @@
 import { GroupToggles } from '@/components/home/group-toggles';
 import { HomeNotices } from '@/components/home/home-notices';
+import { OutlookCard } from '@/components/home/outlook-card';
 import { OwnState } from '@/components/home/own-state';
 import { TeamPreview } from '@/components/home/team-preview';
 import { TeamList } from '@/components/presence/team-list';
@@ -25,6 +26,7 @@ export function HomeScreen() {
   const own = (
     <Screen title={member.name} subtitle={organisation.name} actions={teamButton}>
       <HomeNotices />
+      <OutlookCard />
       <OwnState />
       <OwnDisplayNumber />
       <GroupToggles />

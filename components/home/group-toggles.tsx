@@ -59,7 +59,7 @@ export function GroupToggles() {
   return (
     <QueryView query={useResourceList('groups')}>
       {(groups) => (
-        <RowGroup label={t('groups')}>
+        <RowGroup long label={t('groups')}>
           {groups.map((group) => {
             const freeIds = group.memberIds.filter((id) => free.has(id));
             return (

@@ -1,7 +1,7 @@
 import { MemberRow } from '@/components/presence/member-row';
-import { useColleagues } from '@/components/presence/team-list';
 import { RowGroup } from '@/components/ui/row-group';
 import { SettingsRow } from '@/components/ui/settings-row';
+import { useColleagues } from '@/hooks/use-colleagues';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
 import { homeTexts } from '@/locales/home';
@@ -15,7 +15,7 @@ export function TeamPreview() {
   const { all, counts } = useColleagues();
   if (all.length === 0) return null;
   return (
-    <RowGroup label={t('team')}>
+    <RowGroup long label={t('team')}>
       <SettingsRow
         icon="person-search"
         title={t('findColleague')}

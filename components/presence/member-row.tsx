@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
+import { standingOf } from '@/lib/presence/standing';
 import { stateTexts } from '@/locales/states';
 import { backAt } from '@shared/availability/member-state';
 import type { Member } from '@shared/contracts/members';
@@ -17,16 +18,16 @@ type Props = { member: Member } & Partial<ComponentProps<typeof ListRow>>;
 export const MemberRow = memo(function MemberRow({ member, ...row }: Props) {
   const t = useTexts(stateTexts);
   const f = useFormat();
-  const { id, name, state, stateUntil, note, licensed, mobileNumber, workingHours } = member;
+  const { id, name, state, stateUntil, note, workingHours } = member;
   const back = backAt(stateUntil, workingHours, useMe().organisation.timezone);
-  const obstacle = !licensed ? 'noLicence' : !mobileNumber ? 'noMobile' : null;
-  const look = obstacle ? ({ tone: 'muted', icon: 'phone-disabled' } as const) : stateLooks[state];
+  const standing = standingOf(member);
+  const look = stateLooks[standing];
   const detail = [back && t('back', { when: f.when(back) }), note].filter(Boolean).join(' · ');
   return (
     <ListRow
       leading={<Avatar name={name} dot={look.tone} />}
       title={name}
-      badge={<Badge {...look} label={t(obstacle ?? state)} />}
+      badge={<Badge {...look} label={t(standing)} />}
       detail={state === 'in_call' ? <TalkingTo memberId={id} /> : detail || undefined}
       {...row}
     />

@@ -3,12 +3,13 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { withKeyboard } from '@/components/ui/with-keyboard';
+import { useColleagues } from '@/hooks/use-colleagues';
 import { useMe } from '@/hooks/use-me';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import { useResourceList } from '@/hooks/use-resource';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useTexts } from '@/hooks/use-texts';
-import { byAvailability } from '@/lib/presence/outlook';
 import { commonTexts } from '@/locales/common';
 import { dialerTexts } from '@/locales/dialer';
 import { homeTexts } from '@/locales/home';
@@ -35,13 +36,6 @@ const Colleague = memo(function Colleague({ member, calling, onCall, onOpen }: C
   );
   return <MemberRow member={member} onPress={onOpen && (() => onOpen(id))} action={callButton} />;
 });
-
-export function useColleagues() {
-  const { id } = useMe().member;
-  const query = useResourceList('members');
-  const all = (query.data ?? []).filter((member) => member.id !== id).sort(byAvailability);
-  return { query, all, counts: { available: all.filter(canBeRung).length, all: all.length } };
-}
 
 export function TeamList({ onBack }: { onBack?: () => void }) {
   const t = useTexts(homeTexts);
@@ -72,9 +66,9 @@ export function TeamList({ onBack }: { onBack?: () => void }) {
             data={search ? all.filter(({ name, note }) => matchesSearch(`${name} ${note ?? ''}`, search)) : all}
             tabIndex={0}
             windowSize={5}
-            maxToRenderPerBatch={4}
+            maxToRenderPerBatch={3}
             updateCellsBatchingPeriod={10}
-            keyboardShouldPersistTaps="handled"
+            {...withKeyboard}
             contentContainerClassName="grow pb-4"
             renderItem={({ item }) => (
               <Colleague

@@ -24,7 +24,13 @@ interface Props {
 
 export function ListRow(props: Props) {
   const { title, titleTone, badge, detail, leading, trailing, action, selected, className, ...press } = props;
-  const layout = cn('flex-1 flex-row items-center gap-3 px-5 py-3', action ? 'pr-1' : null, className);
+  const ground = selected ? 'bg-primary/5' : press.onPress && 'web:hover:bg-muted/5';
+  const layout = cn(
+    'flex-row items-center gap-3 px-5 py-3',
+    action === undefined ? ground : 'flex-1',
+    action ? 'pr-1' : null,
+    className,
+  );
   const content = (
     <>
       {leading}
@@ -46,15 +52,17 @@ export function ListRow(props: Props) {
       {trailing}
     </>
   );
+  const row = press.onPress ? (
+    <Touchable {...press} aria-current={selected} className={layout}>
+      {content}
+    </Touchable>
+  ) : (
+    <View className={layout}>{content}</View>
+  );
+  if (action === undefined) return row;
   return (
-    <View className={cn('flex-row items-center', selected ? 'bg-primary/5' : press.onPress && 'web:hover:bg-muted/5')}>
-      {press.onPress ? (
-        <Touchable {...press} aria-current={selected} className={layout}>
-          {content}
-        </Touchable>
-      ) : (
-        <View className={layout}>{content}</View>
-      )}
+    <View className={cn('flex-row items-center', ground)}>
+      {row}
       {action ? <View className="flex-row items-center pr-3">{action}</View> : null}
     </View>
   );

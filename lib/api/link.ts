@@ -91,6 +91,8 @@ export function createLink(baseUrl: string, session: Session) {
     },
     /** The server's time, since the device's clock can be off. */
     now: () => Date.now() + clockOffsetMs,
+    /** Until the first attempt has come to something. */
+    isOpening: () => lastHeard === 0 && failures === 0,
     reconnect: () => connect(),
     /** After a sleep the socket can look open and be dead. */
     wake() {

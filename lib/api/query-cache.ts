@@ -5,6 +5,7 @@ import {
   type DehydratedState,
   type InfiniteData,
   type Query,
+  type QueryCacheNotifyEvent,
   type QueryKey,
 } from '@tanstack/react-query';
 import {
@@ -20,13 +21,20 @@ const keptPages = 2;
 const keptOfAKind = 10;
 const saveDelayMs = 300;
 
-export const createQueryClient = (onFailedChange: (error: Error) => void) =>
+interface Parts {
+  onFailedChange: (error: Error) => void;
+  /** The socket's opening fetches everything again, so what is cached need not be fetched just before it too. */
+  socketIsOpening: () => boolean;
+}
+
+export const createQueryClient = ({ onFailedChange, socketIsOpening }: Parts) =>
   new QueryClient({
     defaultOptions: {
       // The socket tells when to fetch again, and a failure shows at once with its own Retry.
       queries: {
         networkMode: 'always',
         retry: false,
+        refetchOnMount: () => !socketIsOpening(),
         refetchOnWindowFocus: false,
         staleTime: 30_000,
         gcTime: keptForMs,
@@ -52,6 +60,13 @@ const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceo
 
 const firstPages = (data: unknown) =>
   isPaged(data) ? { pages: data.pages.slice(0, keptPages), pageParams: data.pageParams.slice(0, keptPages) } : data;
+
+function changesKeptData(event: QueryCacheNotifyEvent) {
+  if (event.type !== 'updated' || event.action.type !== 'success') return event.type === 'removed';
+  const { data, fetchMeta } = event.query.state;
+  const addedPage = fetchMeta?.fetchMore && !event.action.manual;
+  return !(addedPage && isPaged(data) && data.pages.length > keptPages);
+}
 
 /** Keeps filters and opened calls from piling up past what the storage holds. Short keys are the unfiltered views. */
 function mostUseful(queries: DehydratedState['queries']) {
@@ -91,8 +106,8 @@ export async function persistCache(queryClient: QueryClient, storage: MemberStor
     void persistQueryClientSave({ ...options, dehydrateOptions });
   }
   // Writing out a large firm takes a while, so it waits until the change that caused it has been drawn.
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if ((type === 'updated' || type === 'removed') && isKept(query)) timer ??= setTimeout(save, saveDelayMs);
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (isKept(event.query) && changesKeptData(event)) timer ??= setTimeout(save, saveDelayMs);
   });
   return () => {
     unsubscribe();

@@ -47,6 +47,7 @@ export function createFormat(language: Language, timeZone: string, country: stri
   const day = dayWriter({ day: 'numeric', month, year: 'numeric' });
   const withoutYear = dayWriter({ day: 'numeric', month });
   const weekdays = { short: dayWriter({ weekday: 'short' }), long: dayWriter({ weekday: 'long' }) };
+  const phoneNumbers: Record<string, string> = Object.create(null);
   const numberFormats: Intl.NumberFormat[] = [];
 
   const local = (instant: Instant) => new Date(wallTime(new Date(instant).getTime(), timeZone)).toISOString();
@@ -99,6 +100,6 @@ export function createFormat(language: Language, timeZone: string, country: stri
     // Hermes has no Intl.ListFormat.
     list: (items: readonly string[]) =>
       items.length > 1 ? `${items.slice(0, -1).join(', ')} ${t('and')} ${items.at(-1)}` : items.join(''),
-    phone: (e164: string) => formatPhoneNumber(e164, country),
+    phone: (e164: string) => (phoneNumbers[e164] ??= formatPhoneNumber(e164, country)),
   };
 }

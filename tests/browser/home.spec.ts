@@ -40,6 +40,7 @@ test('a state chosen offline shows the banner, survives a restart and reaches ot
   await page.reload();
   await expect(page.getByText(/Offline – calls can.t be managed/)).toBeVisible();
   await expect(stateButton(page, 'Away')).toBeChecked();
+  await expect(page.getByText('You are still Available')).toBeVisible();
   await expect(rowOf(colleague, a)).toContainText('Available');
   await expectAccessible(page);
 
