@@ -106,6 +106,16 @@ test('leaving a group with nobody available is pointed out', async ({ server, op
   await expect(page.getByText('you are in no group')).toBeVisible();
 });
 
+test('Home promises no calls while the phone lines are down', async ({ server, openAs }) => {
+  const { a } = await createReception(server);
+  server.network.dropLink();
+  const page = await openAs(a);
+  await expect(page.getByText('The phone lines are down'))
+    .toBeVisible()
+    .finally(() => server.network.restoreLink());
+  await expect(page.getByText('You get calls')).toBeHidden();
+});
+
 test('a member sets up their own answering, hours and language, and signs out', async ({ server, openAs }) => {
   const { a, group } = await createReception(server);
   const page = await openAs(a, { path: 'settings' });
