@@ -18,9 +18,9 @@ export const connectionTexts = defineTexts({
   },
   notLoaded: { en: "This couldn't be loaded", fi: 'Lataus ei onnistunut', sv: 'Det gick inte att läsa in' },
   stale: {
-    en: 'May be out of date. Last updated: %{when}',
-    fi: 'Voi olla vanhentunut. Päivitetty: %{when}',
-    sv: 'Kan vara inaktuellt. Uppdaterat: %{when}',
+    en: 'May be out of date. Updated %{when}',
+    fi: 'Voi olla vanhentunut. Päivitetty %{when}',
+    sv: 'Kan vara inaktuellt. Uppdaterat %{when}',
   },
   crashed: { en: 'Something went wrong', fi: 'Jokin meni vikaan', sv: 'Något gick fel' },
   crashedHelp: {

@@ -29,12 +29,8 @@ export const homeTexts = defineTexts({
     fi: 'Et saa puheluita toistaiseksi',
     sv: 'Du får inga samtal tills vidare',
   },
-  notUntil: {
-    en: 'No calls until you are back (%{when})',
-    fi: 'Ei puheluita ennen paluuta (%{when})',
-    sv: 'Inga samtal förrän du är åter (%{when})',
-  },
-  still: { en: 'You are still %{state}', fi: 'Tilasi on yhä %{state}', sv: 'Din status är ännu %{state}' },
+  notUntil: { en: 'You get calls again %{when}', fi: 'Saat puheluita taas %{when}', sv: 'Du får samtal igen %{when}' },
+  still: { en: 'You are still %{state}', fi: 'Tilasi on yhä %{state}', sv: 'Du är fortfarande %{state}' },
   linesDown: { en: 'The phone lines are down', fi: 'Puhelinlinjoissa on häiriö', sv: 'Telefonlinjerna ligger nere' },
   linesDownHint: {
     en: 'Calls may not reach you, whatever your state.',
@@ -69,9 +65,9 @@ export const homeTexts = defineTexts({
     sv: 'Ett nyare val gjordes medan den här enheten var offline.',
   },
   setBy: {
-    en: '%{name} set you to %{state} (%{when}).',
-    fi: '%{name} asetti tilaksesi %{state} (%{when}).',
-    sv: '%{name} ändrade din status till %{state} (%{when}).',
+    en: '%{name} set you to %{state} %{when}.',
+    fi: '%{name} asetti tilaksesi %{state} %{when}.',
+    sv: '%{name} ändrade din status till %{state} %{when}.',
   },
   anAdministrator: { en: 'An administrator', fi: 'Pääkäyttäjä', sv: 'En administratör' },
 

@@ -9,7 +9,7 @@ export const stateTexts = defineTexts({
   in_call: { en: 'In a call', fi: 'Puhelussa', sv: 'I samtal' },
   noLicence: { en: 'No licence', fi: 'Ei lisenssiä', sv: 'Ingen licens' },
   noMobile: { en: 'No mobile number', fi: 'Ei numeroa', sv: 'Inget mobilnummer' },
-  back: { en: 'Back: %{when}', fi: 'Palaa: %{when}', sv: 'Åter: %{when}' },
+  back: { en: 'Back %{when}', fi: 'Palaa %{when}', sv: 'Tillbaka %{when}' },
 
   returnTime: { en: 'Return time', fi: 'Paluuaika', sv: 'Tillbaka' },
   tomorrowMorning: { en: 'Tomorrow morning', fi: 'Huomenaamulla', sv: 'I morgon bitti' },

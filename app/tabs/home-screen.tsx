@@ -1,5 +1,5 @@
 import { GroupToggles } from '@/components/home/group-toggles';
-import { HomeNotices } from '@/components/home/home-notices';
+import { NotSetUpNotice, PushDeniedNotice } from '@/components/home/home-notices';
 import { OutlookCard } from '@/components/home/outlook-card';
 import { OwnState } from '@/components/home/own-state';
 import { TeamPreview } from '@/components/home/team-preview';
@@ -25,9 +25,10 @@ export function HomeScreen() {
 
   const own = (
     <Screen title={member.name} subtitle={organisation.name} actions={teamButton}>
-      <HomeNotices />
+      <NotSetUpNotice />
       <OutlookCard />
       <OwnState />
+      <PushDeniedNotice />
       <OwnDisplayNumber />
       <GroupToggles />
       {!wide && <TeamPreview />}

@@ -57,7 +57,7 @@ export function GroupToggles() {
       .map(({ id }) => id),
   );
   return (
-    <QueryView query={useResourceList('groups')}>
+    <QueryView query={useResourceList('groups')} markStale>
       {(groups) => (
         <RowGroup long label={t('groups')}>
           {groups.map((group) => {

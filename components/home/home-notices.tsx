@@ -7,32 +7,34 @@ import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import { homeTexts } from '@/locales/home';
 
-export function HomeNotices() {
+export function PushDeniedNotice() {
   const t = useTexts(homeTexts);
   const common = useTexts(commonTexts);
+  const push = usePermission('push');
+  if (push.state !== 'denied') return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="notifications-off"
+      title={t('pushDenied')}
+      message={t('pushDeniedHint')}
+      action={{ label: common('openSettings'), onPress: push.openSettings }}
+    />
+  );
+}
+
+export function NotSetUpNotice() {
+  const t = useTexts(homeTexts);
   const nav = useNavigate();
   const isAdmin = useMe().member.role === 'admin';
-  const push = usePermission('push');
   const numbers = useResourceList('numbers').data;
+  if (!isAdmin || numbers?.length !== 0) return null;
   return (
-    <>
-      {push.state === 'denied' && (
-        <Notice
-          tone="warning"
-          icon="notifications-off"
-          title={t('pushDenied')}
-          message={t('pushDeniedHint')}
-          action={{ label: common('openSettings'), onPress: push.openSettings }}
-        />
-      )}
-      {isAdmin && numbers?.length === 0 && (
-        <Notice
-          icon="rocket-launch"
-          title={t('notSetUp')}
-          message={t('notSetUpHint')}
-          action={{ label: t('setUp'), onPress: () => nav.open('Admin') }}
-        />
-      )}
-    </>
+    <Notice
+      icon="rocket-launch"
+      title={t('notSetUp')}
+      message={t('notSetUpHint')}
+      action={{ label: t('setUp'), onPress: () => nav.open('Admin') }}
+    />
   );
 }

@@ -44,7 +44,7 @@ export function OutlookCard() {
     if (outlook === 'linesDown' || outlook === 'noMobile') return t(outlook);
     if (me.state !== chosen.state) return t('still', { state: stateName(me.state) });
     const back = outlook === 'notAvailable' && backAt(me.stateUntil, me.workingHours, timezone);
-    if (back) return t('notUntil', { when: f.when(back) });
+    if (back) return t('notUntil', { when: f.at(back) });
     if (outlook !== 'rings' || !groups) return t(outlook);
     const names = groups.filter(({ memberIds }) => memberIds.includes(me.id)).map(({ name }) => name);
     const count = names.length;

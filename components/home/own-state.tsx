@@ -12,7 +12,7 @@ import type { Member } from '@shared/contracts/members';
 function SetByNotice({ me }: { me: Member }) {
   const t = useTexts(homeTexts);
   const state = useTexts(stateTexts)(me.chosenState);
-  const when = useFormat().when(me.changedAt);
+  const when = useFormat().at(me.changedAt);
   const name = useResourceList('members').data?.find(({ id }) => id === me.setByMemberId)?.name ?? t('anAdministrator');
   return <Notice icon="admin-panel-settings" message={t('setBy', { name, state, when })} />;
 }
@@ -24,7 +24,6 @@ export function OwnState() {
   const { me, lost, recentNotes, choose, dismissLoss } = useOwnState();
   return (
     <>
-      <StateChooser member={me} recentNotes={recentNotes} onChoose={choose} />
       {lost && (
         <Notice
           tone="warning"
@@ -33,6 +32,7 @@ export function OwnState() {
           action={{ label: common('close'), onPress: dismissLoss }}
         />
       )}
+      <StateChooser member={me} recentNotes={recentNotes} onChoose={choose} />
       {me.setByMemberId && <SetByNotice me={me} />}
     </>
   );

@@ -22,7 +22,7 @@ export const MemberRow = memo(function MemberRow({ member, ...row }: Props) {
   const back = backAt(stateUntil, workingHours, useMe().organisation.timezone);
   const standing = standingOf(member);
   const look = stateLooks[standing];
-  const detail = [back && t('back', { when: f.when(back) }), note].filter(Boolean).join(' · ');
+  const detail = [back && t('back', { when: f.at(back) }), note].filter(Boolean).join(' · ');
   return (
     <ListRow
       leading={<Avatar name={name} dot={look.tone} />}

@@ -1,8 +1,8 @@
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { DateField, TimeField } from '@/components/ui/date-time-field';
-import { SectionLabel } from '@/components/ui/section-label';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
@@ -18,6 +18,7 @@ interface Props {
   onChange: (until: string | null) => unknown;
 }
 
+const hourMs = 60 * minuteMs;
 const quickMinutes = [15, 30, 60];
 const usualMorning = '08:00';
 
@@ -27,7 +28,7 @@ function ReturnTimeSheet({ value, onChange, onClose }: Props & { onClose: () => 
   const f = useFormat();
   const { now } = useServices().link;
   const [{ day, time, error }, setDraft] = useState<{ day: string; time: string; error?: string }>(() => {
-    const start = value ?? now() + 120 * minuteMs;
+    const start = value ?? (Math.round(now() / hourMs) + 2) * hourMs;
     return { day: f.dayOf(start), time: f.timeOfDay(start) };
   });
 
@@ -62,7 +63,9 @@ export function ReturnTime({ value, onChange, workingHours }: Props & { workingH
 
   return (
     <View>
-      <SectionLabel className="pt-1">{t('returnTime')}</SectionLabel>
+      <Text variant="label" level={2}>
+        {t('returnTime')}
+      </Text>
       <ChipRow>
         {quickMinutes.map((minutes) => (
           <Chip

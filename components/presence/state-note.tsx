@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { SectionLabel } from '@/components/ui/section-label';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/hooks/use-form';
 import { useTexts } from '@/hooks/use-texts';
@@ -51,7 +51,9 @@ export function StateNote({ value, onChange, recent }: Props & { recent: string[
   const write = () => setWriting(true);
   return (
     <View>
-      <SectionLabel className="pt-1">{t('noteTitle')}</SectionLabel>
+      <Text variant="label" level={2}>
+        {t('noteTitle')}
+      </Text>
       <ChipRow>
         {[...new Set([...recent, ...(value ? [value] : [])])].map((note) =>
           note === value ? (

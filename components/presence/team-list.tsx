@@ -7,7 +7,6 @@ import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useColleagues } from '@/hooks/use-colleagues';
 import { useMe } from '@/hooks/use-me';
 import { usePlaceCall } from '@/hooks/use-place-call';
-import { useResourceList } from '@/hooks/use-resource';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';

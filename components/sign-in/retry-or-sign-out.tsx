@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
 import { ApiError } from '@/lib/api/api-error';
@@ -12,18 +13,18 @@ import { signInTexts } from '@/locales/sign-in';
 export function RetryOrSignOut() {
   const t = useTexts(signInTexts);
   const common = useTexts(commonTexts);
-  const { session, feedback, queryClient } = useServices();
-  const sayUnchanged = () => feedback.toast(t('unchanged'), 'primary');
+  const { session, queryClient } = useServices();
   const retry = useMutation({
     mutationFn: () => queryClient.refetchQueries({ queryKey: meKey }, { throwOnError: true }),
-    onSuccess: () => (session.store.getState().refusal ? sayUnchanged() : feedback.hideToast()),
-    onError: (error) =>
-      error instanceof ApiError && error.code === 'not_member'
-        ? sayUnchanged()
-        : feedback.toast(error.message, 'danger'),
+    // Said in place, since the usual toast would cover the button.
+    onError: () => {},
   });
+  const unchanged = retry.isSuccess || (retry.error instanceof ApiError && retry.error.code === 'not_member');
   return (
     <View className="gap-2">
+      <View role="status">
+        {unchanged ? <Notice message={t('unchanged')} /> : <Notice tone="warning" message={retry.error?.message} />}
+      </View>
       <Button label={common('retry')} icon="refresh" busy={retry.isPending} onPress={() => retry.mutate()} />
       <Button variant="plain" label={common('signOut')} onPress={session.signOut} />
     </View>

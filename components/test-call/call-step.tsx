@@ -102,9 +102,7 @@ export function CallStep({ step }: { step: TestCallStep }) {
       return <Done text={t('pressedNothing')} tone="muted" />;
     case 'skipped': {
       const details = step.members.map(({ name, reason, returnsAt }) =>
-        [name, states(stateKey(reason)), ...(returnsAt ? [states('back', { when: f.when(returnsAt) })] : [])].join(
-          ' · ',
-        ),
+        [name, states(stateKey(reason)), ...(returnsAt ? [states('back', { when: f.at(returnsAt) })] : [])].join(' · '),
       );
       return <Happening icon="person-off" tone="muted" title={t('skipped')} details={details} />;
     }

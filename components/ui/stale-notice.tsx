@@ -25,7 +25,7 @@ export function StaleNotice({ query }: { query: QueryState }) {
     <View className="min-h-8 flex-row items-center justify-center gap-1.5 px-4">
       <Icon name="history" tone="warning" size={16} />
       <Text variant="caption" tone="warning" className="shrink">
-        {t('stale', { when: format.when(query.dataUpdatedAt) })}
+        {t('stale', { when: format.at(query.dataUpdatedAt) })}
       </Text>
       {online && <Button compact variant="plain" label={common('retry')} onPress={query.refetch} />}
     </View>

@@ -89,6 +89,12 @@ export function createFormat(language: Language, timeZone: string, country: stri
       const on = dayOf(instant);
       return on === today() ? time(instant) : `${dayName(on) ?? shortDay(on)} ${time(instant)}`;
     },
+    /** The same inside a sentence: "at 14:05", "tomorrow at 08:00", "on 3 May at 08:00". */
+    at(instant: Instant) {
+      const on = dayOf(instant);
+      const atTime = t('atTime', { time: time(instant) });
+      return on === today() ? atTime : `${dayName(on)?.toLowerCase() ?? t('onDay', { day: shortDay(on) })} ${atTime}`;
+    },
     dayHeading: (value: string) => dayName(value) ?? `${capitalised(weekdays.long(value))} ${shortDay(value)}`,
     /** 0 is Sunday. */
     weekday: (index: number, length: 'short' | 'long' = 'long') =>

@@ -27,6 +27,12 @@ test('values follow the language', () => {
   expect([en.clock('24:00'), fi.list(['A', 'B', 'C'])]).toEqual(['24:00', 'A, B ja C']);
 });
 
+test('a moment reads as part of a sentence', () => {
+  const moments = ['2027-03-28T11:05Z', '2027-03-29T05:00Z', '2027-05-03T05:00Z'];
+  expect(moments.map(en.at)).toEqual(['at 14:05', 'tomorrow at 08:00', 'on 3 May at 08:00']);
+  expect(moments.map(fi.at)).toEqual(['klo 14.05', 'huomenna klo 8.00', '3.5. klo 8.00']);
+});
+
 test('durations leave out what does not matter', () => {
   expect([0, 59.6, 264, 3725].map(en.duration)).toEqual(['0 s', '1 min', '4 min 24 s', '1 h 2 min']);
   expect([-2, 65, 3725].map(en.timer)).toEqual(['0:00', '1:05', '1:02:05']);

@@ -72,7 +72,7 @@ test('colleagues see a return time and a note, and the state comes back by itsel
   await button(page, 'Write a note').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Lunch');
   await button(page, 'Save').click();
-  await expect(rowOf(colleague, a)).toContainText(/Away.*Back: .*\d\d:\d\d · Lunch/);
+  await expect(rowOf(colleague, a)).toContainText(/Away.*Back .*at \d\d:\d\d · Lunch/);
   await expectAccessible(page);
 
   server.clock.advance(15 * 60_000 + 5000);
