@@ -76,6 +76,8 @@ export async function startMemoryApi() {
   const { putCall } = serveRecords({ records, on, emit });
 
   const server = app.listen(0, '127.0.0.1');
+  // On a busy machine an idle connection could be closed just as the app sends on it.
+  server.keepAliveTimeout = 0;
   const sockets = new WebSocketServer({ server, path: eventsPath, verifyClient: () => network.reachable });
   sockets.on('connection', (socket) => {
     socket.once('close', () => listening.delete(socket));

@@ -1,29 +1,17 @@
+import { loadDevice } from '@/lib/device/load-device';
 import { expect, jest, test } from '@jest/globals';
 import { contactEndpoints } from '@shared/contracts/contacts';
 import { callEndpoints } from '@shared/contracts/live-calls';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
 import { openSettings, openURL } from 'expo-linking';
-import { AppState, Linking, Vibration } from 'react-native';
-import { openApp, server } from './support/app';
-import { phone, player, tapPush } from './support/phone';
+import { Vibration } from 'react-native';
+import { openApp, openAt, press, ringMe, ringOfMe, server } from './support/app';
+import { deliverPush, phone, player, tapPush } from './support/phone';
+import { moveAppTo } from './support/system';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const now = () => new Date().toISOString();
 const mother = { id: '1', fullName: 'Äiti', company: null, phones: [{ number: '050 123 4567' }] };
-
-function ringMe(fields = {}) {
-  const { id, name } = server.records.me;
-  return server.putCall({
-    waitingSince: now(),
-    rings: [{ member: { id, name }, since: now(), claimed: false, pickedUp: false }],
-    ...fields,
-  });
-}
-
-function openAt(path) {
-  Linking.getInitialURL.mockResolvedValueOnce(`luuri://${path}`);
-  return openApp();
-}
 
 test('a tapped push opens the Incoming sheet, which rings and vibrates until the ring ends', async () => {
   const [vibrate, cancel] = [jest.spyOn(Vibration, 'vibrate'), jest.spyOn(Vibration, 'cancel')];
@@ -33,10 +21,32 @@ test('a tapped push opens the Incoming sheet, which rings and vibrates until the
   await screen.findByRole('heading', { name: 'Test Oy' });
   await waitFor(() => expect([player.play.mock.calls.length, vibrate.mock.calls.length]).toEqual([1, 1]));
   await waitFor(() => expect([server.records.me.deviceToken, server.isListenedTo()]).toEqual([phone.pushToken, true]));
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: false });
 
   server.putCall({ id, rings: [] });
   await waitFor(() => expect(cancel).toHaveBeenCalled());
   expect(screen.queryByRole('button', { name: 'Answer' })).toBeNull();
+});
+
+test('a call can be answered while the ringing SIM keeps the audio to itself', async () => {
+  phone.inSimCall = true;
+  ringMe();
+  await openApp();
+  await waitFor(() => expect(player.play).toHaveBeenCalled());
+  await press('Answer');
+  expect(await screen.findByRole('button', { name: 'Hang up' })).toBeOnTheScreen();
+});
+
+test('a push that arrives brings the ring that the socket failed to', async () => {
+  const call = server.putCall({ waitingSince: now() });
+  await openAt('calls');
+  await screen.findByRole('button', { name: 'Pick up' });
+  // Once as the app starts, and once as its socket opens.
+  await waitFor(() => expect(server.requestsTo(callEndpoints.live).length).toBeGreaterThanOrEqual(2));
+
+  Object.assign(call, { rings: [ringOfMe()], revision: call.revision + 1 });
+  deliverPush({ callId: call.id });
+  expect(await screen.findByRole('button', { name: 'Answer' })).toBeOnTheScreen();
 });
 
 test('a push that is tapped after the caller hung up opens the missed call, and nothing rings', async () => {
@@ -53,17 +63,15 @@ test('a push that is tapped after the caller hung up opens the missed call, and 
 });
 
 test('a ring that a colleague took while the app was in the background is gone on return', async () => {
-  const listen = jest.spyOn(AppState, 'addEventListener');
-  const moveTo = (state) => listen.mock.calls.forEach(([type, listener]) => type === 'change' && listener(state));
   const call = ringMe();
   await openApp();
   await screen.findByRole('button', { name: 'Answer' });
   await waitFor(() => expect(server.isListenedTo()).toBe(true));
 
-  moveTo('background');
+  moveAppTo('background');
   Object.assign(call, { rings: [], revision: call.revision + 1 });
   const fetches = server.requestsTo(callEndpoints.live).length;
-  moveTo('active');
+  moveAppTo('active');
   await waitFor(() => expect(server.requestsTo(callEndpoints.live).length).toBeGreaterThan(fetches));
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Answer' })).toBeNull());
 });
@@ -91,6 +99,7 @@ test('a device contact reaches the server only when it is shared', async () => {
 
 test('with the microphone denied, an emergency number still opens the phone’s dialler', async () => {
   phone.permissions.microphone = 'denied';
+  await (await loadDevice()).microphone.request();
   await openAt('dialer');
   await press('Open settings');
   await waitFor(() => expect(openSettings).toHaveBeenCalled());
@@ -107,4 +116,27 @@ test('denied notifications are a warning on Home, and denied contacts a hint in 
   await press('Settings', 'tab');
   await press(/Contact access/);
   expect(await screen.findByText(/identified from shared contacts only/)).toBeOnTheScreen();
+});
+
+test('a first start asks for notifications, and registers for pushes once they are allowed', async () => {
+  phone.permissions.push = 'undetermined';
+  await openApp();
+  await waitFor(() => expect(server.records.me.deviceToken).toBe(phone.pushToken));
+});
+
+test('what was allowed or added in the system’s own apps takes effect on return', async () => {
+  Object.assign(phone.permissions, { push: 'denied', contacts: 'denied' });
+  server.putCall({ waitingSince: now() });
+  await openAt('calls');
+  await screen.findByText('050 1234567');
+
+  Object.assign(phone.permissions, { push: 'granted', contacts: 'granted' });
+  phone.contacts = [mother];
+  moveAppTo('active');
+  await screen.findByText('Äiti');
+  await waitFor(() => expect(server.records.me.deviceToken).toBe(phone.pushToken));
+
+  phone.contacts = [{ ...mother, fullName: 'Mummo' }];
+  moveAppTo('active');
+  expect(await screen.findByText('Mummo')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { loadDevice } from '@/lib/device/load-device';
 import { beforeEach, expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openURL } from 'expo-linking';
 import { setNotificationChannelAsync } from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
@@ -10,13 +11,28 @@ let device;
 beforeEach(async () => {
   jest.clearAllMocks();
   resetPhone();
+  await AsyncStorage.clear();
   device = await loadDevice();
 });
 
-test.each(['contacts', 'microphone', 'push'])('reading the %s permission never prompts', async (kind) => {
-  phone.permissions[kind] = 'undetermined';
-  phone.answers[kind] = 'denied';
-  expect([await device[kind].permission(), await device[kind].request()]).toEqual(['undetermined', 'denied']);
+test.each(['contacts', 'microphone', 'push'])(
+  'the %s permission counts as denied only once the person has refused',
+  async (kind) => {
+    phone.permissions[kind] = 'undetermined';
+    phone.answers[kind] = 'denied';
+    expect([await device[kind].permission(), await device[kind].request(), await device[kind].permission()]).toEqual([
+      'undetermined',
+      'denied',
+      'denied',
+    ]);
+  },
+);
+
+test('an "Only this time" that has lapsed on Android is no refusal, and so does not stop calling', async () => {
+  phone.permissions.microphone = 'undetermined';
+  await device.microphone.request();
+  phone.permissions.microphone = 'denied';
+  expect(await device.microphone.permission()).toBe(Platform.OS === 'android' ? 'undetermined' : 'denied');
 });
 
 test('contacts without a number are left out, and a firm goes by its company name', async () => {

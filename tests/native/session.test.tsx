@@ -4,12 +4,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { authEndpoints } from '@shared/contracts/auth';
 import { groupEndpoints } from '@shared/contracts/groups';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { closeApp, openApp, server, startServices } from './support/app';
+import { dismissAllNotificationsAsync, unregisterForNotificationsAsync } from 'expo-notifications';
+import { closeApp, openApp, press, server, startServices } from './support/app';
 import { phone } from './support/phone';
 
 const offline = "Offline – calls can't be managed";
 const findHome = () => screen.findByRole('tab', { name: 'Home' });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const inKeychain = () => [...phone.keychain.values()].join();
 const inStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 const expireAccessToken = () => (server.auth.accessToken = 'a newer one');
@@ -17,7 +17,7 @@ const holdTime = () => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediat
 const nextReady = (link) => new Promise((resolve) => link.subscribe('ready', resolve));
 
 test('tokens live in the secure store only, and signing out leaves nothing behind', async () => {
-  const { session } = await openApp({ signedIn: false });
+  const { session, device } = await openApp({ signedIn: false });
   fireEvent.changeText(await screen.findByLabelText('E-mail'), server.records.me.email);
   await press('Sign in');
   fireEvent.changeText(await screen.findByLabelText('Code'), server.auth.mailedCode);
@@ -27,10 +27,13 @@ test('tokens live in the secure store only, and signing out leaves nothing behin
     expect(inKeychain()).toContain(token);
     expect(await inStorage()).not.toContain(token);
   }
+  await device.files.shareFile({ name: 'report.csv', mimeType: 'text/csv', bytes: new Uint8Array([1]) });
 
   await session.signOut();
   await screen.findByLabelText('E-mail');
-  expect([inKeychain(), await inStorage()]).toEqual(['', '[]']);
+  expect([inKeychain(), await inStorage(), phone.files.size]).toEqual(['', '[]', 0]);
+  expect(unregisterForNotificationsAsync).toHaveBeenCalled();
+  expect(dismissAllNotificationsAsync).toHaveBeenCalled();
   await waitFor(() => expect(server.requestsTo(authEndpoints.signOut)).toHaveLength(1));
 });
 

@@ -1,6 +1,4 @@
-// Compiled here and not in the middle of a test, where on a cold cache it would outlast the wait for a screen.
-import '@/app/later-screens';
-import '@/components/ui/late-parts';
+import './compile-ahead';
 import { Root } from '@/app/root';
 import { startMemoryApi } from '@/dev/memory-api/memory-api';
 import { loadDevice } from '@/lib/device/load-device';

@@ -3,6 +3,7 @@ import { jest } from '@jest/globals';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import timers from 'node:timers';
+import { NativeModules } from 'react-native';
 import { WebSocket } from 'ws';
 
 jest.mock('expo-audio', () => jest.requireActual('./phone').nativeModules.audio);
@@ -30,6 +31,9 @@ jest.mock('react-native-safe-area-context', () => ({
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+
+// The picker's library looks for Android's dialogs as it loads.
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) NativeModules[`RNC${name}Picker`] = {};
 
 globalThis.WebSocket = WebSocket;
 // A timer that waits to drop unused data would keep Jest from ending.

@@ -1,21 +1,19 @@
 import { expect, test } from '@jest/globals';
 import { messageEndpoints } from '@shared/contracts/messages';
+import { reportEndpoints } from '@shared/contracts/reports';
+import { addDays } from '@shared/schedule/wall-clock';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { openSettings } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
-import { openApp, server } from './support/app';
-import { phone, recorder } from './support/phone';
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+import { openAt, press, server } from './support/app';
+import { phone, player, recorder } from './support/phone';
 
 async function startRecording(answer) {
   phone.permissions.microphone = 'undetermined';
   phone.answers.microphone = answer;
-  await openApp();
-  await press('Settings', 'tab');
-  await press(/^Admin/);
-  await press(/Voice messages/);
+  await openAt('admin/messages');
   await press('New voice message');
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Closed');
   await press('Recording', 'radio');
@@ -50,4 +48,41 @@ test('with the microphone denied, nothing is recorded and the system settings ar
   await press(/^Open .*settings$/i);
   await waitFor(() => expect(openSettings).toHaveBeenCalledTimes(1));
   expect(recorder.record).not.toHaveBeenCalled();
+});
+
+test('a voicemail says that it cannot play during a call, and afterwards plays also on a silenced phone', async () => {
+  const endedAt = new Date().toISOString();
+  const voicemail = {
+    id: randomUUID(),
+    kind: 'voicemail',
+    url: `${server.url}/voicemail`,
+    durationSec: 9,
+  };
+  const { id } = server.putCall({ status: 'voicemail', endedAt, hasVoicemail: true, recordings: [voicemail] });
+  phone.inSimCall = true;
+  await openAt(`log/${id}`);
+  await press(/^Play:/);
+  const failure = await screen.findByText(/audio couldn.t be played/);
+
+  phone.inSimCall = false;
+  await press(/^Play:/);
+  await waitFor(() => expect(failure).not.toBeOnTheScreen());
+  expect(player.replace).toHaveBeenCalledWith({ uri: voicemail.url });
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
+});
+
+test('the chosen period’s CSV is written to a file byte for byte and offered to the share sheet', async () => {
+  const csv = Buffer.from('\ufeffCall report,Mäkelä Oy\r\n');
+  server.on(reportEndpoints.csv, () => csv);
+  await openAt('reports');
+  await press('7 days', 'radio');
+  await screen.findByText(/No calls in this period/);
+  fireEvent.press(screen.getByRole('button', { name: 'Share CSV' }));
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+
+  const [{ query }] = server.requestsTo(reportEndpoints.csv);
+  const [[uri, options]] = shareAsync.mock.calls;
+  expect(uri).toContain(`luuri-${addDays(query.to, -6)}-${query.to}.csv`);
+  expect(options).toEqual({ mimeType: 'text/csv' });
+  expect([...phone.files.get(uri)]).toEqual([...csv]);
 });
