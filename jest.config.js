@@ -23,7 +23,7 @@ function project(platform) {
         { platform },
       ],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${publishedAsSource.join('|')})`],
+    transformIgnorePatterns: [`/node_modules/(?!${publishedAsSource.join('|')})`, '/Renderer/implementations/'],
     moduleNameMapper: {
       '^@shared/(.*)$': '<rootDir>/shared/$1',
       '^@/(.*)$': '<rootDir>/$1',

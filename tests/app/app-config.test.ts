@@ -22,3 +22,7 @@ test('the iOS app asks only for contacts and the microphone, and says why in eac
     expect(new Set(reasons.filter((reason) => reason.includes('Luuri'))).size).toBe(languages.length);
   }
 });
+
+test('a ringing call may break through a Focus on iOS', () => {
+  expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+});

@@ -1,4 +1,3 @@
-import { callTexts } from '@/locales/calls';
 import { expect, jest, test } from '@jest/globals';
 import { callEndpoints } from '@shared/contracts/live-calls';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -32,12 +31,12 @@ test('a page that is open further down is gone back to with its draft, and the s
   server.putCall({ status: 'answered', answeredAt, handlerMemberId: id, handlerName: name, connectedMemberIds: [id] });
   const pages = () => screen.root.findAll(({ type }) => type === 'RNSScreen').map(({ props }) => props.screenId);
   await openAt('call');
-  await press(callTexts.en('notes'));
+  await press('Details');
   fireEvent.changeText(await screen.findByLabelText('Shared note'), 'Wants an offer');
   const before = pages();
 
   await press(/^Your call/);
-  await press(callTexts.en('notes'));
+  await press('Details');
   await screen.findByDisplayValue('Wants an offer');
   expect(pages()).toEqual(before);
 });
