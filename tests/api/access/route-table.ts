@@ -49,7 +49,7 @@ export const routeTable = {
     body: () => ({ name: 'Koivu Oy', timezone: 'Europe/Helsinki', outageNumber: '0401234567' }),
   },
   'GET /timezones': { needs: 'admin' },
-  'GET /health/lines': { needs: 'member' },
+  'GET /health/lines': { needs: 'licence' },
   'GET /audit': { needs: 'admin' },
   'GET /licences': { needs: 'admin' },
   'PATCH /licences/:id': { needs: 'admin', id: 'licence', body: (ids) => ({ memberId: ids.member }) },
