@@ -2,7 +2,7 @@ import { contactNumbers, contacts } from '@/drizzle/schema';
 import type { AuditEntry } from '@shared/contracts/audit';
 import type { Contact } from '@shared/contracts/contacts';
 import { contactSearchText } from '@shared/contact-search';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { queuedTransaction } from '../database/queued-transaction';
 import { publish } from '../events/topics';
@@ -11,6 +11,7 @@ import { renameLoggedCallers } from '../log/caller-names';
 import type { Services } from '../services';
 import { audit } from '../setup/change-setup';
 import { findContacts, type Place } from './find-contacts';
+import { inTurns } from './in-turns';
 
 export type StoredContact = Pick<Contact, 'id' | 'name' | 'company' | 'numbers'> & Partial<Pick<Contact, 'source'>>;
 
@@ -24,13 +25,14 @@ export async function* allContacts(db: Queries, orgId: string): AsyncGenerator<S
   } while (after);
 }
 
-/** Adds the new ones and overwrites the known ones. */
-export async function saveContacts(tx: Queries, orgId: string, saved: StoredContact[]): Promise<void> {
-  const rows = saved.map((contact) => ({ search_text: contactSearchText(contact), ...contact }));
+/** The statement that adds the new ones and overwrites the known ones. */
+export async function saving(orgId: string, saved: StoredContact[]): Promise<SQL> {
+  const rows: string[] = [];
+  await inTurns(saved, (contact) => rows.push(JSON.stringify({ search_text: contactSearchText(contact), ...contact })));
   // One JSON parameter instead of thousands keeps a large import from tying up the process.
-  await tx.execute(sql`
+  return sql`
     with given as (
-      select * from json_to_recordset(${JSON.stringify(rows)})
+      select * from json_to_recordset(${`[${rows.join()}]`})
         as given (id uuid, name text, company text, numbers text[], source contact_source, search_text text)
     ), saved as (
       insert into ${contacts} (id, org_id, name, company, numbers, source, search_text)
@@ -44,7 +46,11 @@ export async function saveContacts(tx: Queries, orgId: string, saved: StoredCont
     )
     insert into ${contactNumbers} (org_id, e164, contact_id)
     select ${orgId}, unnest(numbers), id from given
-    on conflict do nothing`);
+    on conflict do nothing`;
+}
+
+export async function saveContacts(tx: Queries, orgId: string, saved: StoredContact[]): Promise<void> {
+  await tx.execute(await saving(orgId, saved));
 }
 
 type Audited = Pick<AuditEntry, 'action' | 'subjectId' | 'subjectName' | 'changes'>;

@@ -3,7 +3,7 @@ import { searchText } from '@shared/search-text';
 import { randomUUID } from 'node:crypto';
 import type { StoredContact } from '../store';
 import type { FileEntry } from './entry';
-import { inTurns } from './in-turns';
+import { inTurns } from '../in-turns';
 import { contactsIn, type FileContact, type Remark } from './read-file';
 import { reasons } from './reasons';
 

@@ -3,7 +3,7 @@ import { limits } from '@shared/limits';
 import { numbersInCell } from './cell-numbers';
 import { csvEntries } from './csv';
 import type { FileEntry } from './entry';
-import { inTurns } from './in-turns';
+import { inTurns } from '../in-turns';
 import { reasons } from './reasons';
 import { emptyFile, notUtf8, tooManyContacts } from './refusals';
 import { isVCard, vCardEntries } from './vcard';

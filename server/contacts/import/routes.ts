@@ -1,13 +1,13 @@
 import { contactImportEndpoints } from '@shared/contracts/contact-import';
+import type { SQL } from 'drizzle-orm';
 import { publish } from '../../events/topics';
 import { route } from '../../http/route';
 import type { Services } from '../../services';
-import { allContacts, changeContacts, saveContacts, type StoredContact } from '../store';
+import { allContacts, changeContacts, saving } from '../store';
 import { startMerge } from './merge';
 import { readEntries } from './read-file';
 
-const batchSize = 125;
-const batchesPerProgress = 16;
+const batchSize = 2000;
 const sampleSize = 20;
 
 export const contactImportRoutes = (services: Services) => [
@@ -25,15 +25,18 @@ export const contactImportRoutes = (services: Services) => [
 
     return changeContacts(services, actor, async ({ tx, record }) => {
       const { added, updated, remarks, take } = await startMerge(allContacts(tx, orgId), organisation.country);
-      const save = (batch: StoredContact[]) => !query.preview && batch.length > 0 && saveContacts(tx, orgId, batch);
+
+      async function readBatch(done: number) {
+        if (!query.preview) tellProgress(done, entries.length);
+        const batch = await take(entries.slice(done, done + batchSize));
+        return query.preview ? undefined : saving(orgId, batch);
+      }
 
       // PostgreSQL saves one batch while the next one's numbers are read.
-      let batch: StoredContact[] = [];
-      for (let done = 0; done < entries.length; done += batchSize) {
-        if (!query.preview && done % (batchSize * batchesPerProgress) === 0) tellProgress(done, entries.length);
-        [, batch] = await Promise.all([save(batch), take(entries.slice(done, done + batchSize))]);
-      }
-      await save(batch);
+      let statement: SQL | undefined;
+      for (let done = 0; done < entries.length; done += batchSize)
+        [, statement] = await Promise.all([statement && tx.execute(statement), readBatch(done)]);
+      if (statement) await tx.execute(statement);
 
       const changed = [...added, ...updated];
       if (!query.preview && changed.length > 0) {
