@@ -8,7 +8,7 @@ export const ownOverflow = () =>
     {
       en: 'A group cannot be its own overflow target.',
       fi: 'Ryhmä ei voi olla oma ylivuotokohteensa.',
-      sv: 'En grupp kan inte vara sitt eget överflöd.',
+      sv: 'En grupp kan inte vara sitt eget överflöde.',
     },
     'own_overflow',
   );

@@ -1,3 +1,4 @@
+import { limits } from '@shared/limits';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { signedIn } from '../support/firm';
 import { createReception } from '../support/reception';
@@ -29,6 +30,17 @@ test('a member added by e-mail is invited, and takes a free licence while there 
     'no_free_licence',
   );
   expect((await admin.post('/members', { email: 'late@example.com' })).licensed).toBe(false);
+});
+
+test('adding and removing one address over and over mails it only a few times', async () => {
+  const { admin } = await createReception(server);
+  const mailsTo = (email) => server.mailbox.mails.filter(({ to }) => to === email).length;
+  for (let round = 0; round < limits.invitationsPerEmailPerHour + 2; round++)
+    await admin.delete(`/members/${(await admin.post('/members', { email: 'pestered@example.com' })).id}`);
+  await admin.post('/members', { email: 'last@example.com' });
+  await expect
+    .poll(() => ['pestered@example.com', 'last@example.com'].map(mailsTo))
+    .toEqual([limits.invitationsPerEmailPerHour, 1]);
 });
 
 test('a member’s own settings are checked at their fields', async () => {

@@ -1,4 +1,5 @@
 import { encodeWav } from '@/server/audio/wav';
+import { limits } from '@shared/limits';
 import { isGreetingOutdated } from '@shared/routing/greeting';
 import { readdir, rm } from 'node:fs/promises';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
@@ -101,6 +102,14 @@ test('a greeting that is said anew catches up with its menu’s keys, and an ope
   expect(await standing()).toEqual([[true, menu.version]]);
   await edit(message, { audioToken: (await admin.post('/messages/audio', tone(1))).audioToken });
   expect(await standing()).toEqual([[false, menu.version]]);
+});
+
+test('saves count towards the limit on making audio', async () => {
+  for (let saves = 0; saves < limits.messagePreviewsPerMemberPerMinute; saves++)
+    await admin.patch(`/messages/${firm.voicemailMessageId}`, {});
+  for (const path of ['/messages', '/messages/speech'])
+    expect((await admin.request('post', path, { name: 'Hi', text: 'Hi', language: 'en' })).status).toBe(429);
+  expect(speak).not.toHaveBeenCalled();
 });
 
 test('a lost file shows as missing audio, and saving the text brings it back', async () => {
