@@ -4,7 +4,7 @@ import type { OutputOf } from '@shared/contracts/endpoint';
 import type { Named } from '@shared/contracts/fields';
 import type { memberEndpoints } from '@shared/contracts/members';
 import { limits } from '@shared/limits';
-import { and, arrayContains, eq, isNull, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { lockMember, saveStateChange } from '../availability/state-changes';
 import type { Queries } from '../database/database';
@@ -21,11 +21,14 @@ import { emailTaken } from './refusals';
 /** All of the organisation's members, or the one with this id. */
 export async function readMembers(db: Queries, { id: orgId, timezone }: OrganisationRow, now: number, id?: string) {
   const rows = await db
-    .select({ row: members, licence: { suspended: licences.suspended, validUntil: licences.validUntil } })
+    .select({
+      ...getTableColumns(members),
+      licence: { suspended: licences.suspended, validUntil: licences.validUntil },
+    })
     .from(members)
     .leftJoin(licences, eq(licences.memberId, members.id))
     .where(and(eq(members.orgId, orgId), isNull(members.removedAt), id ? eq(members.id, id) : undefined));
-  return rows.map(({ row, licence }) => toMember(row, isLicensed(licence, timezone, now), timezone, now));
+  return rows.map((row) => toMember(row, isLicensed(row.licence, timezone, now), timezone, now));
 }
 
 const readBack = async ({ tx, organisation, now }: SetupChange, id: string) =>

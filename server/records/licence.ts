@@ -23,6 +23,7 @@ export const isLicensed = (
 ) => !licence?.suspended && now < licenceEnd(licence, timezone);
 
 export function toLicence(row: LicenceRow, timezone: string, now: number): Licence {
-  const { suspended, ...licence } = row;
-  return { ...licence, state: suspended ? 'suspended' : isLicensed(row, timezone, now) ? 'active' : 'expired' };
+  const { id, orgId, memberId, validUntil, suspended } = row;
+  const state = suspended ? 'suspended' : isLicensed(row, timezone, now) ? 'active' : 'expired';
+  return { id, orgId, memberId, validUntil, state };
 }

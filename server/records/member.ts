@@ -13,9 +13,9 @@ export function toPresence(row: MemberRow, timezone: string, now: number): Prese
     setByMemberId: row.stateSetById,
   };
   return {
-    ...standingChoice(choice, now),
-    state: stateOf({ ...choice, inCall: row.inCall, workingHours: row.workingHours }, timezone, now),
+    state: stateOf({ inCall: row.inCall, workingHours: row.workingHours, ...choice }, timezone, now),
     stateRevision: row.stateRevision,
+    ...standingChoice(choice, now),
   };
 }
 

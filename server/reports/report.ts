@@ -49,9 +49,7 @@ export async function reportOf(db: Queries, firm: Firm, period: Period, now: num
       { length: 24 },
       (_, hour) => hours.find((row) => row.hour === hour) ?? { hour, answered: 0, missed: 0, voicemail: 0 },
     ),
-    byMember: members.map((member) =>
-      Object.assign(member, { averageTalkSec: ratio(member.talkSec, member.answered) }),
-    ),
+    byMember: members.map((member) => ({ averageTalkSec: ratio(member.talkSec, member.answered), ...member })),
     byGroup,
     unanswered: Object.fromEntries(
       unansweredReasons.map((missReason) => [
