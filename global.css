@@ -2,6 +2,11 @@
 @tailwind components;
 @tailwind utilities;
 
+/* A dark system gets no white page while the app loads. */
+html {
+  color-scheme: light dark;
+}
+
 body {
   -webkit-font-smoothing: antialiased;
 }

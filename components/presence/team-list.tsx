@@ -9,6 +9,7 @@ import { useMe } from '@/hooks/use-me';
 import { usePlaceCall } from '@/hooks/use-place-call';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
 import { commonTexts } from '@/locales/common';
 import { dialerTexts } from '@/locales/dialer';
 import { homeTexts } from '@/locales/home';
@@ -16,7 +17,7 @@ import { canBeRung } from '@shared/availability/can-be-rung';
 import type { Member } from '@shared/contracts/members';
 import { matchesSearch } from '@shared/search-text';
 import { memo, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { ColleagueStateSheet } from './colleague-state-sheet';
 import { MemberRow } from './member-row';
 
@@ -36,9 +37,13 @@ const Colleague = memo(function Colleague({ member, calling, onCall, onOpen }: C
   return <MemberRow member={member} onPress={onOpen && (() => onOpen(id))} action={callButton} />;
 });
 
+/** Leads the eye from a name to its button across a desk's width. */
+const Hairline = () => <View className="ml-[76px] mr-4 h-px bg-border" />;
+
 export function TeamList({ onBack }: { onBack?: () => void }) {
   const t = useTexts(homeTexts);
   const common = useTexts(commonTexts);
+  const wide = useWide();
   const isAdmin = useMe().member.role === 'admin';
   const { query, all, counts } = useColleagues();
   const [search, setSearch] = useState('');
@@ -58,7 +63,9 @@ export function TeamList({ onBack }: { onBack?: () => void }) {
       subtitle={all.length > 0 ? t('availableOf', counts) : undefined}
       onBack={onBack}
     >
-      <SearchField label={t('searchTeam')} value={search} onChange={setSearch} className="mx-4 mb-1 mt-3" />
+      {all.length > 0 && (
+        <SearchField label={t('searchTeam')} value={search} onChange={setSearch} className="mx-4 mb-1 mt-3" />
+      )}
       <QueryView query={query} markStale>
         {() => (
           <FlatList
@@ -77,6 +84,7 @@ export function TeamList({ onBack }: { onBack?: () => void }) {
                 onOpen={isAdmin ? setOpenId : undefined}
               />
             )}
+            ItemSeparatorComponent={wide ? Hairline : undefined}
             ListEmptyComponent={
               <EmptyState
                 icon="people-outline"

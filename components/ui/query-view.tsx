@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTexts } from '@/hooks/use-texts';
+import { isNotFound } from '@/lib/api/api-error';
 import { commonTexts } from '@/locales/common';
 import { connectionTexts } from '@/locales/connection';
 import { EmptyState } from './empty-state';
@@ -25,6 +26,8 @@ export function QueryView<Data>({ query, markStale, children }: Props<Data>) {
     );
   }
   if (!query.error || query.isFetching) return <Loading />;
+  // Trying again cannot bring back what was deleted.
+  if (isNotFound(query.error)) return <EmptyState icon="search-off" tone="muted" message={query.error.message} />;
   return (
     <EmptyState
       icon="cloud-off"

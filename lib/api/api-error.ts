@@ -18,3 +18,4 @@ export class ApiError extends Error {
 }
 
 export const isUnauthorised = (error: unknown) => error instanceof ApiError && error.status === 401;
+export const isNotFound = (error: unknown) => error instanceof ApiError && error.status === 404;

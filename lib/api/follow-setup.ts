@@ -3,7 +3,7 @@ import type { Services } from '@/lib/services';
 import { byName } from '@shared/by-name';
 import type { Me } from '@shared/contracts/auth';
 import type { SetupResource } from '@shared/contracts/events';
-import { ApiError } from './api-error';
+import { isNotFound } from './api-error';
 import { refetch } from './query-cache';
 import { listKey, resources, type EndpointsOf, type ItemOf, type ListedName } from './resources';
 
@@ -40,7 +40,7 @@ export function followSetup({ api, link, queryClient }: Pick<Services, 'api' | '
     fetches.set(id, own);
     const found = await api
       .call(endpoints.get, { id, signal: own.signal })
-      .catch((error: unknown) => (error instanceof ApiError && error.status === 404 ? 'deleted' : 'unknown'));
+      .catch((error: unknown) => (isNotFound(error) ? 'deleted' : 'unknown'));
     if (own.signal.aborted) return;
     fetches.delete(id);
     if (found === 'unknown' || !isUpToDate(name)) return refetch(queryClient, listKey(name));
