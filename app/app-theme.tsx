@@ -1,14 +1,16 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { Appearance, KeyboardAvoidingView, Platform, useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
 import { ThemeScope } from '@/components/ui/theme-scope';
-import { useLanguage } from '@/hooks/use-texts';
+import { useServices } from '@/hooks/use-services';
+import { LanguageContext } from '@/hooks/use-texts';
 import { useThemePreference } from '@/hooks/use-theme-preference';
 import { palettes } from '@/theme.config';
 
 /** Applies the theme and the language, also to what the system draws: keyboards, pickers and scroll bars. */
 export function AppTheme({ children }: { children: ReactNode }) {
-  const language = useLanguage();
+  const language = useStore(useServices().preferences, (state) => state.language);
   const [preference] = useThemePreference();
   const ofSystem = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? ofSystem : preference;
@@ -23,7 +25,7 @@ export function AppTheme({ children }: { children: ReactNode }) {
   return (
     <ThemeScope scheme={scheme} className="bg-background">
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        {children}
+        <LanguageContext value={language}>{children}</LanguageContext>
       </KeyboardAvoidingView>
     </ThemeScope>
   );

@@ -1,7 +1,11 @@
-import { useStore } from 'zustand';
+import { createContext } from 'react';
 import type { Phrases, Texts, Translate } from '@/lib/i18n/define-texts';
-import { useServices } from './use-services';
+import type { Language } from '@shared/language';
+import { useProvided } from './use-provided';
 
-export const useLanguage = () => useStore(useServices().preferences, (state) => state.language);
+/** Nearly every part reads the language, and a context spares each of them a subscription. */
+export const LanguageContext = createContext<Language | null>(null);
+
+export const useLanguage = () => useProvided(LanguageContext);
 
 export const useTexts = <P extends Phrases>(texts: Texts<P>): Translate<P> => texts[useLanguage()];

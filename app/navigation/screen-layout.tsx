@@ -22,8 +22,8 @@ function ScreenLayout({ name, children }: { name: RouteName; children: ReactNode
   const { bottom } = useSafeAreaInsets();
   const reachesBottom = !typing && (wide || !isTab(name));
   return (
-    // A browser would let the keyboard wander into the tabs that lie behind. Neither this way of hiding them nor the
-    // navigator's pointer setting is inherited past here, so a change of tab restyles nothing inside.
+    // A browser would let the keyboard wander into the tabs that lie behind. Hidden this way, and with the navigator's
+    // pointer setting stopped from being inherited, they keep their layout and cost nothing until they show again.
     <ThemeScope
       scheme={useSchemeOf(name)}
       className={cn('bg-background', !focused && 'web:[content-visibility:hidden]')}

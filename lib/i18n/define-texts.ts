@@ -31,9 +31,12 @@ export function defineTexts<const P extends Phrases>(phrases: P): Texts<P> {
   // One pass, so that a name which looks like a placeholder stays as it was typed.
   i18n.interpolate = (_, phrase, { values }) => phrase.replace(/%\{(\w+)\}/g, (_, name: string) => values[name]);
 
-  const translator =
-    (locale: Language) =>
-    (key: string, values: Values = {}) =>
-      i18n.t(key, { locale, count: values.count as number | undefined, values });
+  function translator(locale: Language) {
+    const fixed: Record<string, string> = {};
+    return (key: string, values?: Values) =>
+      values
+        ? i18n.t(key, { locale, count: values.count as number | undefined, values })
+        : (fixed[key] ??= i18n.t(key, { locale, values: {} }));
+  }
   return { phrases, en: translator('en'), fi: translator('fi'), sv: translator('sv') } as Texts<P>;
 }
