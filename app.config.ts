@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   description: 'The switchboard in your pocket',
   version,
   icon: './assets/images/icon.png',
-  // A phone is lifted to the ear and back throughout a call. Tablets turn all the same.
+  // A phone is lifted to the ear and back throughout a call. An iPad turns all the same.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(Object.entries(permissionTexts).map(([language, ios]) => [language, { ios }])),
@@ -38,7 +38,11 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     // Lets the push for a ringing call through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // HTTPS only, but for a developer's server on the same network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: identifier,
