@@ -2,7 +2,7 @@ import type { MemberRow } from '@/drizzle/schema';
 import type { RoutingSetup } from '@shared/routing/routing-setup';
 import type { Step } from '../call-flow/events';
 import type { Facts } from '../call-flow/facts';
-import type { Database } from '../database/database';
+import { oneSnapshot, type Database } from '../database/database';
 import { loadRoutingSetup } from '../records/routing-setup';
 import { factsOf, loadPeople, peopleByIds, type Person } from './people';
 import { shareRuns } from './share-runs';
@@ -31,7 +31,7 @@ export function createFirmCache(db: Database, orgId: string) {
     allOutdated = false;
     const loaded = await db.transaction(
       async (tx) => ({ setup: await loadRoutingSetup(tx, orgId), people: await loadPeople(tx, orgId) }),
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+      oneSnapshot,
     );
     setup = loaded.setup;
     people = new Map(loaded.people.map((person) => [person.row.id, person]));
