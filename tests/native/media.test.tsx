@@ -1,9 +1,14 @@
+import { callDetailTexts } from '@/locales/call-detail';
+import { messageTexts } from '@/locales/messages';
 import { expect, test } from '@jest/globals';
 import { messageEndpoints } from '@shared/contracts/messages';
+import { recordingEndpoints } from '@shared/contracts/recordings';
 import { reportEndpoints } from '@shared/contracts/reports';
 import { addDays } from '@shared/schedule/wall-clock';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
@@ -50,7 +55,19 @@ test('with the microphone denied, nothing is recorded and the system settings ar
   expect(recorder.record).not.toHaveBeenCalled();
 });
 
-test('a voicemail says that it cannot play during a call, and afterwards plays also on a silenced phone', async () => {
+test('a sound file is picked from the phone and uploaded byte for byte', async () => {
+  const uri = 'file:///cache/picked.mp3';
+  phone.files.set(uri, [4, 5, 6]);
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ name: 'picked.mp3', size: 3, uri }] });
+  server.on(messageEndpoints.upload, () => ({ audioUrl: server.url, durationSec: 4, audioToken: 'take-1' }));
+  await openAt('admin/messages/new');
+  await press('Recording', 'radio');
+  await press(messageTexts.en('pickFile'));
+  await screen.findByRole('button', { name: 'Record again' });
+  expect(server.requestsTo(messageEndpoints.upload).map(({ body }) => [...body])).toEqual([[4, 5, 6]]);
+});
+
+async function openVoicemail() {
   const endedAt = new Date().toISOString();
   const voicemail = {
     id: randomUUID(),
@@ -59,8 +76,24 @@ test('a voicemail says that it cannot play during a call, and afterwards plays a
     durationSec: 9,
   };
   const { id } = server.putCall({ status: 'voicemail', endedAt, hasVoicemail: true, recordings: [voicemail] });
-  phone.inSimCall = true;
   await openAt(`log/${id}`);
+  return voicemail;
+}
+
+test('an exported voicemail is downloaded and offered to the share sheet', async () => {
+  const file = { url: `${server.url}/export`, fileName: 'voicemail.m4a' };
+  server.on(recordingEndpoints.export, () => file);
+  await openVoicemail();
+  await press(callDetailTexts.en('export'));
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/voicemail.m4a', { mimeType: 'audio/mp4' }),
+  );
+  expect(File.downloadFileAsync.mock.lastCall[0]).toBe(file.url);
+});
+
+test('a voicemail says that it cannot play during a call, and afterwards plays also on a silenced phone', async () => {
+  phone.inSimCall = true;
+  const voicemail = await openVoicemail();
   await press(/^Play:/);
   const failure = await screen.findByText(/audio couldn.t be played/);
 

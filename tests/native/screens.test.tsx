@@ -1,11 +1,11 @@
-import { screens } from '@/app/screens';
 import { newId, pagePaths, tabPaths } from '@/lib/navigation/routes';
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { callEndpoints } from '@shared/contracts/live-calls';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
 import { KeyboardAvoidingView, Platform, processColor, StyleSheet } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
-import { openApp, openAt, ringMe, server } from './support/app';
+import { openApp, openAt, press, ringMe, server } from './support/app';
 import { display } from './support/phone';
 import { moveKeyboard, viewsAround } from './support/system';
 
@@ -29,7 +29,7 @@ afterEach(() =>
 const styleOf = (element) => StyleSheet.flatten(element.props.style);
 
 const paths = Object.entries({ ...tabPaths, ...pagePaths })
-  .filter(([name]) => screens[name] && !['ActiveCall', 'CallDetail', 'RouteMap'].includes(name))
+  .filter(([name]) => !['ActiveCall', 'CallDetail', 'RouteMap'].includes(name))
   .map(([name, path]) => [name, path.replace(':id', newId)]);
 
 test.each(paths)(
@@ -45,6 +45,16 @@ test.each(paths)(
     expect(colours.filter(([, value]) => processColor(value) === undefined)).toEqual([]);
   },
 );
+
+test('a call is answered and transferred with a silent console', async () => {
+  ringMe();
+  await openAt('calls');
+  for (const button of ['Answer', 'Transfer', /Aino Aalto/]) await press(button);
+  await screen.findByRole('tab', { name: /Calls/ });
+  expect(server.requestsTo(callEndpoints.transfer)).toMatchObject([
+    { body: { targetId: server.records.members[1].id } },
+  ]);
+});
 
 test('classes become the font, measures and colours of the chosen theme', async () => {
   const { preferences } = await openApp({ signedIn: false });
