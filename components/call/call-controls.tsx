@@ -68,9 +68,11 @@ export function CallControls({ call }: { call: LiveCall }) {
       <HangUpButton callId={call.id} />
       <Shortcuts actions={{ M: mute, H: hold, T: transfer }} disabled={disabled || !inView || sheet !== null} />
       {sheet === 'keypad' && <ToneSheet callId={call.id} onClose={close} />}
-      <Afterwards>
-        <TransferSheet callId={call.id} open={sheet === 'transfer'} onClose={close} />
-      </Afterwards>
+      {inView && (
+        <Afterwards>
+          <TransferSheet callId={call.id} open={sheet === 'transfer'} onClose={close} />
+        </Afterwards>
+      )}
     </>
   );
 }

@@ -53,6 +53,23 @@ const Identity = memo(function Identity({ name, number, known, avatarSize, halo 
   );
 });
 
+interface RouteProps {
+  inbound: boolean;
+  line: string;
+  choice: string | null;
+  group: string | null;
+}
+
+const Route = memo(function Route({ inbound, line, choice, group }: RouteProps) {
+  return (
+    <View className="max-w-full flex-row flex-wrap justify-center gap-1.5">
+      <Badge tone="primary" icon={inbound ? 'call-received' : 'call-made'} label={line} />
+      {choice ? <Badge tone="accent" icon="dialpad" label={choice} /> : null}
+      {group ? <Badge tone="success" icon="groups" label={group} /> : null}
+    </View>
+  );
+});
+
 /** Who is on the line, and which way they came. */
 export function CallerHeading({ call, avatarSize, halo, children }: Props) {
   const t = useTexts(callTexts);
@@ -62,11 +79,12 @@ export function CallerHeading({ call, avatarSize, halo, children }: Props) {
     <View className="w-full items-center gap-3">
       <Identity name={name} number={number} known={known} avatarSize={avatarSize} halo={halo} />
       {children}
-      <View className="max-w-full flex-row flex-wrap justify-center gap-1.5">
-        <Badge tone="primary" icon={call.direction === 'inbound' ? 'call-received' : 'call-made'} label={line} />
-        {menuChoice && <Badge tone="accent" icon="dialpad" label={t('pressed', menuChoice)} />}
-        {groupName && groupName !== menuChoice?.name ? <Badge tone="success" icon="groups" label={groupName} /> : null}
-      </View>
+      <Route
+        inbound={call.direction === 'inbound'}
+        line={line}
+        choice={menuChoice && t('pressed', menuChoice)}
+        group={groupName === menuChoice?.name ? null : groupName}
+      />
     </View>
   );
 }
