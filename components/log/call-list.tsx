@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { morePages, type ScrollEvent } from '@/components/ui/more-pages';
@@ -13,6 +13,7 @@ import { layOutDays, type LogLine } from '@/lib/log/day-groups';
 import { logTexts } from '@/locales/log';
 import type { CallRecord } from '@shared/contracts/call-records';
 import { CallRow } from './call-row';
+import { useFling } from './use-fling';
 
 interface Props {
   calls: CallRecord[];
@@ -24,7 +25,10 @@ interface Props {
 const endOf = (call: CallRecord) => call.endedAt ?? '';
 const latestEnd = (calls: CallRecord[]) => calls.map(endOf).reduce((a, b) => (a > b ? a : b), '');
 
-function DayHeading({ day, height }: { day: string; height: number }) {
+/** Each line knows its own height. The list's usual view around it would be redrawn at every step of a scroll. */
+const BareCell = ({ children }: { children: ReactNode }) => children;
+
+const DayHeading = memo(function DayHeading({ day, height }: { day: string; height: number }) {
   const f = useFormat();
   useToday();
   return (
@@ -32,12 +36,14 @@ function DayHeading({ day, height }: { day: string; height: number }) {
       <SectionLabel className="pt-0">{f.dayHeading(day)}</SectionLabel>
     </View>
   );
-}
+});
 
 export function CallList({ calls, query, selectedId, onOpen }: Props) {
   const t = useTexts(logTexts);
   const f = useFormat();
   const nameOf = useCallerName();
+  const fling = useFling();
+  const { middle, reach } = fling.legible;
   const list = useRef<FlatList<LogLine>>(null);
   const textScale = Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   // Set while the reader is away from the top. Calls that end after it wait, so that nothing moves under their eyes.
@@ -54,13 +60,20 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
   const headings = useMemo(() => lines.flatMap(({ call, index }) => (call ? [] : index)), [lines]);
 
   const renderItem = useCallback(
-    ({ item: { call, day, length } }: { item: LogLine }) =>
+    ({ item: { call, day, offset, length } }: { item: LogLine }) =>
       call ? (
-        <CallRow call={call} height={length} selected={call.id === selectedId} nameOf={nameOf} onOpen={onOpen} />
+        <CallRow
+          call={call}
+          height={length}
+          selected={call.id === selectedId}
+          legible={Math.abs(offset - middle) < reach}
+          nameOf={nameOf}
+          onOpen={onOpen}
+        />
       ) : (
         <DayHeading day={day} height={length} />
       ),
-    [selectedId, nameOf, onOpen],
+    [selectedId, middle, reach, nameOf, onOpen],
   );
 
   const endless = morePages(query);
@@ -70,6 +83,7 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
     endless.onScroll(event);
     // A list that is hidden behind another page reports that it is at the top.
     if (layoutMeasurement.height === 0) return;
+    fling.onScroll(event);
     setHeldAfter(contentOffset.y < 8 ? null : (heldAfter ?? latestEnd(calls)));
   }
 
@@ -80,6 +94,7 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
         ref={list}
         data={lines}
         renderItem={renderItem}
+        CellRendererComponent={BareCell}
         getItemLayout={(data, index) => data?.[index] ?? { index, offset: 0, length: 0 }}
         stickyHeaderIndices={headings}
         // Android crashes when it clips a list whose sticky headings change.
@@ -87,7 +102,7 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
         initialNumToRender={14}
         maxToRenderPerBatch={3}
         updateCellsBatchingPeriod={10}
-        windowSize={5}
+        windowSize={reach ? 5 : 3}
         // A browser would follow the spinner at the end past each page that arrives, and so fetch them all.
         contentContainerClassName="web:[overflow-anchor:none]"
         {...withKeyboard}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
@@ -26,7 +26,9 @@ interface Props {
 /** "4 min" is short, and unlike "4:24" is not mistaken for the time of day above it. */
 const roughly = (seconds: number) => (seconds < 60 ? seconds : Math.round(seconds / 60) * 60);
 
-export const CallRow = memo(function CallRow({ call, height, selected, nameOf, onOpen }: Props) {
+const frame = 'flex-row items-center gap-3 border-b border-border px-5';
+
+function FullRow({ call, height, selected, nameOf, onOpen }: Props) {
   const t = useTexts(logTexts);
   const f = useFormat();
   const { name, known } = nameOf(call);
@@ -45,10 +47,7 @@ export const CallRow = memo(function CallRow({ call, height, selected, nameOf, o
       aria-current={selected}
       onPress={() => onOpen(call.id)}
       style={{ height }}
-      className={cn(
-        'flex-row items-center gap-3 border-b border-border px-5',
-        selected ? 'bg-primary/5' : 'web:hover:bg-muted/5',
-      )}
+      className={cn(frame, selected ? 'bg-primary/5' : 'web:hover:bg-muted/5')}
     >
       <Avatar name={known ? name : null} tone={answered ? 'primary' : tone} />
       <View className="flex-1 gap-0.5">
@@ -77,5 +76,20 @@ export const CallRow = memo(function CallRow({ call, height, selected, nameOf, o
         </View>
       </View>
     </Touchable>
+  );
+}
+
+/** Only the name until it is first `legible`, and whole from then on. */
+export const CallRow = memo(function CallRow({ legible, ...row }: Props & { legible: boolean }) {
+  const [whole, setWhole] = useState(legible);
+  if (legible && !whole) setWhole(true);
+  if (whole) return <FullRow {...row} />;
+  return (
+    <View style={{ height: row.height }} className={frame}>
+      <View className="h-11 w-11 rounded-full bg-muted/10" />
+      <Text variant="name" numberOfLines={1} className="flex-1 pb-5">
+        {row.nameOf(row.call).name}
+      </Text>
+    </View>
   );
 });

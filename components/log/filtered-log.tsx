@@ -7,6 +7,7 @@ import { useTexts } from '@/hooks/use-texts';
 import { itemsOf } from '@/lib/log/pages';
 import { filterOf, isFiltered } from '@/lib/log/queries';
 import { logTexts } from '@/locales/log';
+import type { LogFilter } from '@shared/contracts/call-records';
 import { CallList } from './call-list';
 import { FilterChips } from './filter-chips';
 import { LogSearch } from './log-search';
@@ -20,10 +21,10 @@ interface Props {
   onOpen: (id: string) => unknown;
 }
 
-export function FilteredLog({ params, onChange, ...selection }: Props) {
+/** Apart from the search and the chips, so that a page's arrival does not redraw them. */
+function Results({ filter, onChange, ...selection }: Omit<Props, 'params'> & { filter: LogFilter }) {
   const t = useTexts(logTexts);
   const nav = useNavigate();
-  const filter = filterOf(params);
   const query = useLog(filter);
   const calls = useMemo(() => itemsOf(query.data), [query.data]);
   const clearAll = () => onChange(Object.fromEntries(Object.keys(filter).map((name) => [name, undefined])));
@@ -49,12 +50,19 @@ export function FilteredLog({ params, onChange, ...selection }: Props) {
   }
 
   return (
+    <QueryView query={query} markStale>
+      {content}
+    </QueryView>
+  );
+}
+
+export function FilteredLog({ params, onChange, ...selection }: Props) {
+  const filter = filterOf(params);
+  return (
     <>
       <LogSearch search={params.search} onChange={(search) => onChange({ search })} />
       <FilterChips filter={filter} onChange={onChange} />
-      <QueryView query={query} markStale>
-        {content}
-      </QueryView>
+      <Results filter={filter} onChange={onChange} {...selection} />
     </>
   );
 }
