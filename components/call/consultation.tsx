@@ -108,7 +108,7 @@ export function ConsultationControls({ call, transfer }: Props) {
           busy={acting === 'cancelTransfer'}
           onPress={() => control('cancelTransfer')}
         />
-        {isAgent && (
+        {isAgent ? (
           <ControlButton
             icon="swap-calls"
             label={t('swap')}
@@ -116,6 +116,9 @@ export function ConsultationControls({ call, transfer }: Props) {
             disabled={transfer.stage === 'ringing'}
             onPress={() => control('swapTransfer')}
           />
+        ) : (
+          // Hang up will stand here, where a double tap on Accept must not reach it.
+          <View className="w-1/4" />
         )}
         <ControlButton
           icon="check"

@@ -108,6 +108,7 @@ export function CallList({ calls, query, selectedId, onOpen }: Props) {
         {...withKeyboard}
         {...endless}
         onScroll={onScroll}
+        scrollEventThrottle={16}
       />
       {waiting > 0 && (
         <Button
