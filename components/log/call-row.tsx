@@ -28,7 +28,7 @@ const roughly = (seconds: number) => (seconds < 60 ? seconds : Math.round(second
 
 const frame = 'flex-row items-center gap-3 border-b border-border px-5';
 
-function FullRow({ call, height, selected, nameOf, onOpen }: Props) {
+const FullRow = memo(function FullRow({ call, height, selected, nameOf, onOpen }: Props) {
   const t = useTexts(logTexts);
   const f = useFormat();
   const { name, known } = nameOf(call);
@@ -77,7 +77,7 @@ function FullRow({ call, height, selected, nameOf, onOpen }: Props) {
       </View>
     </Touchable>
   );
-}
+});
 
 /** Only the name until it is first `legible`, and whole from then on. */
 export const CallRow = memo(function CallRow({ legible, ...row }: Props & { legible: boolean }) {

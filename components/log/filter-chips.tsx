@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import type { IconName } from '@/components/ui/icon';
 import { useFormat } from '@/hooks/use-format';
@@ -31,16 +31,14 @@ interface Props {
   onChange: (change: Partial<Record<keyof LogFilter, string>>) => unknown;
 }
 
-export function FilterChips({ filter, onChange }: Props) {
+const Chips = memo(function Chips({ filter, onChange, onOpen }: Props & { onOpen: (name: Name) => void }) {
   const t = useTexts(logTexts);
   const periods = useTexts(periodTexts);
   const f = useFormat();
   const today = useToday();
   // Without icons the five fit on one line beside the detail.
   const wide = useWide();
-  const { choices, labelOf } = useFilterChoices();
-  const [open, setOpen] = useState<Name | null>(null);
-  const close = () => setOpen(null);
+  const { labelOf } = useFilterChoices();
 
   function settingOf(name: Name) {
     if (name !== 'dates') return filter[name] === undefined ? '' : labelOf(name, `${filter[name]}`);
@@ -57,15 +55,27 @@ export function FilterChips({ filter, onChange }: Props) {
     <>
       <ChipRow scroll className="px-4">
         {unset.map(({ name, icon }) => (
-          <Chip key={name} label={t(name)} icon={wide ? undefined : icon} onPress={() => setOpen(name)} />
+          <Chip key={name} label={t(name)} icon={wide ? undefined : icon} onPress={() => onOpen(name)} />
         ))}
       </ChipRow>
       {/* These wrap, since a filter that is out of sight would make the log look incomplete. */}
       <ChipRow className="px-4">
         {set.map(({ name, setting }) => (
-          <Chip key={name} selected label={setting} onPress={() => setOpen(name)} onRemove={() => clear(name)} />
+          <Chip key={name} selected label={setting} onPress={() => onOpen(name)} onRemove={() => clear(name)} />
         ))}
       </ChipRow>
+    </>
+  );
+});
+
+export function FilterChips({ filter, onChange }: Props) {
+  const t = useTexts(logTexts);
+  const { choices } = useFilterChoices();
+  const [open, setOpen] = useState<Name | null>(null);
+  const close = () => setOpen(null);
+  return (
+    <>
+      <Chips filter={filter} onChange={onChange} onOpen={setOpen} />
       {open === 'dates' && <PeriodSheet purpose="log" period={filter} onChoose={onChange} onClose={close} />}
       {open && open !== 'dates' && (
         <ChoiceSheet
