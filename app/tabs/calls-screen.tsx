@@ -1,4 +1,5 @@
 import { ActiveCall } from '@/components/call/active-call';
+import { LinesDownNotice } from '@/components/calls/lines-down-notice';
 import { LiveCallList } from '@/components/calls/live-call-list';
 import { Dialer } from '@/components/dialer/dialer';
 import { Screen } from '@/components/ui/screen';
@@ -29,6 +30,7 @@ export function CallsScreen() {
 
   const list = (
     <Screen scroll={false} title={t('title')} subtitle={online && live > 0 ? counts : undefined} add={dialer}>
+      <LinesDownNotice />
       <LiveCallList whenEmpty={dialer && { ...dialer, label: t('makeCall') }} />
     </Screen>
   );

@@ -53,7 +53,7 @@ export function SharedNote({ call: { id, note } }: { call: CallDetail }) {
         placeholder={t('notePlaceholder')}
         {...form.field('note')}
         onChange={type}
-        inputClassName={isLong ? undefined : 'h-[68px] min-h-[68px]'}
+        inputClassName={isLong ? undefined : 'web:h-[68px] min-h-[68px]'}
       />
       {form.dirty && !form.saving && note !== replaces && (
         <Notice tone="warning" title={t('noteChanged')} message={note} />

@@ -3,6 +3,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { SearchField } from '@/components/ui/search-field';
 import { Segmented } from '@/components/ui/segmented';
+import { useSheetOpen } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useCallControl } from '@/hooks/use-call-control';
@@ -41,15 +42,14 @@ const ModeSwitch = memo(function ModeSwitch(choice: { value: TransferMode; onCha
 
 interface Props {
   callId: string;
-  /** False while it waits in a closed sheet. */
-  inUse: boolean;
   onSent: () => void;
 }
 
-export const TransferPicker = memo(function TransferPicker({ callId, inUse, onSent }: Props) {
+export const TransferPicker = memo(function TransferPicker({ callId, onSent }: Props) {
   const t = useTexts(transferTexts);
   const toast = useToast();
   const atDesk = useWide();
+  const inUse = useSheetOpen();
   const { id: myId } = useMe().member;
   const { control, acting } = useCallControl(callId);
   const connectedIds = useLiveCallPart(callId, (call) => call.connectedMemberIds);
@@ -62,6 +62,7 @@ export const TransferPicker = memo(function TransferPicker({ callId, inUse, onSe
   if (!inUse && search) setSearch('');
   // The list follows the typing as fast as it can, and never holds up a key.
   const listedSearch = useDeferredValue(search);
+  const drawsAhead = useDeferredValue(inUse);
 
   const send = useStableCallback(async ({ type, id, name }: TransferTarget) => {
     setChosenId(id);
@@ -120,7 +121,7 @@ export const TransferPicker = memo(function TransferPicker({ callId, inUse, onSe
               search={listedSearch}
               mode={mode}
               marksBestMatch={atDesk}
-              inUse={inUse}
+              drawsAhead={drawsAhead}
               busyId={acting ? chosenId : undefined}
               onChoose={send}
             />

@@ -15,14 +15,14 @@ interface Props {
   mode: TransferMode;
   /** Shows whom Enter would choose. */
   marksBestMatch: boolean;
-  /** Until then only the rows that will be in view are drawn. */
-  inUse: boolean;
+  /** Off until the sheet has opened, which each row out of view would slow. */
+  drawsAhead: boolean;
   busyId?: string;
   onChoose: (target: TransferTarget) => unknown;
 }
 
 export const TransferTargetList = memo(function TransferTargetList(props: Props) {
-  const { targets, search, mode, marksBestMatch, inUse, busyId, onChoose } = props;
+  const { targets, search, mode, marksBestMatch, drawsAhead, busyId, onChoose } = props;
   const t = useTexts(transferTexts);
   const common = useTexts(commonTexts);
   const found = matching(targets, search);
@@ -35,7 +35,7 @@ export const TransferTargetList = memo(function TransferTargetList(props: Props)
       tabIndex={0}
       initialNumToRender={7}
       maxToRenderPerBatch={3}
-      windowSize={inUse ? 3 : 1}
+      windowSize={drawsAhead ? 3 : 1}
       contentContainerClassName="grow gap-2 px-4 pb-4 pt-1"
       renderItem={({ item }) => (
         <TransferTargetCard

@@ -1,21 +1,17 @@
-import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { SearchedList } from '@/components/routing/searched-list';
 import { Avatar } from '@/components/ui/avatar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
-import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import type { Tone } from '@/components/ui/tones';
-import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
 import { commonTexts } from '@/locales/common';
-import { matchesSearch } from '@shared/search-text';
 
 export interface Choice {
-  value: string;
+  id: string;
   label: string;
   detail?: string;
   icon?: IconName;
@@ -35,20 +31,19 @@ const mostWithoutSearch = 8;
 export function ChoiceSheet({ title, choices, value, onChoose, onClose }: Props) {
   const common = useTexts(commonTexts);
   const wide = useWide();
-  const [search, setSearch] = useState('');
   const nothing = <EmptyState icon="search-off" tone="muted" message={common('noMatches')} />;
 
   const row = (choice: Choice) => (
     <ListRow
-      key={choice.value}
+      key={choice.id}
       title={choice.label}
       detail={choice.detail}
       leading={<Avatar size={36} name={choice.label} icon={choice.icon} tone={choice.tone} />}
-      trailing={choice.value === value && <Icon name="check" tone="primary" />}
-      selected={choice.value === value}
+      trailing={choice.id === value && <Icon name="check" tone="primary" />}
+      selected={choice.id === value}
       className="px-4 py-2.5"
       onPress={() => {
-        onChoose(choice.value);
+        onChoose(choice.id);
         onClose();
       }}
     />
@@ -63,20 +58,11 @@ export function ChoiceSheet({ title, choices, value, onChoose, onClose }: Props)
   }
   return (
     <Sheet title={title} onClose={onClose} size="tall" scroll={false}>
-      <SearchField
-        label={common('search')}
-        value={search}
-        onChange={setSearch}
+      <SearchedList
+        items={choices}
+        textOf={({ label, detail = '' }) => `${label} ${detail}`}
+        row={row}
         autoFocus={wide}
-        className="mx-4 my-2"
-      />
-      <FlatList
-        data={choices.filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, search))}
-        keyExtractor={(choice) => choice.value}
-        renderItem={({ item }) => row(item)}
-        ListEmptyComponent={nothing}
-        windowSize={5}
-        {...withKeyboard}
       />
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { useTexts } from '@/hooks/use-texts';
 import { hourText } from '@/lib/log/periods';
 import { logTexts } from '@/locales/log';
 import { callDirections, callOutcomes, missReasons } from '@shared/contracts/call-records';
-import { id } from '@shared/contracts/fields';
+import { id as recordId } from '@shared/contracts/fields';
 import { directionIcons, outcomeLooks } from './call-look';
 import type { Choice } from './choice-sheet';
 
@@ -20,25 +20,25 @@ export function useFilterChoices() {
 
   const choices: Record<ChoiceFilter, () => Choice[]> = {
     number: () =>
-      numbers.map(({ id: value, label, e164 }) => ({
-        value,
+      numbers.map(({ id, label, e164 }) => ({
+        id,
         label: label || f.phone(e164),
         detail: label ? f.phone(e164) : undefined,
         icon: 'tag',
       })),
-    member: () => members?.map(({ id: value, name }) => ({ value, label: name })) ?? [],
-    group: () => groups.map(({ id: value, name }) => ({ value, label: name, icon: 'groups' })),
-    direction: () => callDirections.map((value) => ({ value, label: t(value), icon: directionIcons[value] })),
-    outcome: () => callOutcomes.map((value) => ({ value, label: t(value), ...outcomeLooks[value] })),
-    reason: () => missReasons.map((value) => ({ value, label: t(value), ...outcomeLooks.missed })),
+    member: () => members?.map(({ id, name }) => ({ id, label: name })) ?? [],
+    group: () => groups.map(({ id, name }) => ({ id, label: name, icon: 'groups' })),
+    direction: () => callDirections.map((id) => ({ id, label: t(id), icon: directionIcons[id] })),
+    outcome: () => callOutcomes.map((id) => ({ id, label: t(id), ...outcomeLooks[id] })),
+    reason: () => missReasons.map((id) => ({ id, label: t(id), ...outcomeLooks.missed })),
     hour: () =>
-      Array.from({ length: 24 }, (_, hour) => ({ value: `${hour}`, label: hourText(hour, f), icon: 'schedule' })),
+      Array.from({ length: 24 }, (_, hour) => ({ id: `${hour}`, label: hourText(hour, f), icon: 'schedule' })),
   };
 
   function labelOf(filter: ChoiceFilter, value: string) {
-    const chosen = choices[filter]().find((choice) => choice.value === value);
+    const chosen = choices[filter]().find((choice) => choice.id === value);
     if (chosen) return chosen.label;
-    if (filter === 'number' && !id.safeParse(value).success) return f.phone(value);
+    if (filter === 'number' && !recordId.safeParse(value).success) return f.phone(value);
     return t(filter === 'member' && members ? 'formerMember' : filter);
   }
 

@@ -15,18 +15,26 @@ interface Props<Item> {
   header?: ReactElement;
   /** About how many rows fill a screen. */
   screenful?: number;
+  autoFocus?: boolean;
 }
 
 const searchableFrom = 7;
 
 /** A list that gets a search field once it is too long to take in at a glance. */
-export function SearchedList<Item extends { id: string }>({ items, textOf, row, header, screenful = 12 }: Props<Item>) {
+export function SearchedList<Item extends { id: string }>(props: Props<Item>) {
+  const { items, textOf, row, header, screenful = 12, autoFocus } = props;
   const t = useTexts(commonTexts);
   const [search, setSearch] = useState('');
   return (
     <>
       {(items.length >= searchableFrom || search !== '') && (
-        <SearchField label={t('search')} value={search} onChange={setSearch} className="mx-4 mb-1 mt-3" />
+        <SearchField
+          label={t('search')}
+          value={search}
+          onChange={setSearch}
+          autoFocus={autoFocus}
+          className="mx-4 mb-1 mt-3"
+        />
       )}
       <FlatList
         data={search ? items.filter((item) => matchesSearch(textOf(item), search)) : items}

@@ -21,11 +21,13 @@ function BrowserDialog({ open, label, scheme, onRequestClose, children }: Props)
     const dialog = element.current;
     const removeLayer = feedback.addLayer(id);
     dialog?.showModal();
+    // A field's own autoFocus came too early, while it was hidden.
+    if (wide) dialog?.querySelector('input')?.focus();
     return () => {
       dialog?.close();
       removeLayer();
     };
-  }, [feedback, id, open]);
+  }, [feedback, id, open, wide]);
 
   return (
     <dialog

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
@@ -15,7 +15,6 @@ interface Props {
   value: string;
   onChange: (text: string) => void;
   onEnter?: () => void;
-  /** Takes the focus each time that this turns true. */
   autoFocus?: boolean;
   className?: string;
 }
@@ -24,12 +23,6 @@ export function SearchField({ label, value, onChange, onEnter, autoFocus, classN
   const t = useTexts(commonTexts);
   const colors = useColors();
   const [focused, setFocused] = useState(false);
-  const input = useRef<TextInput>(null);
-
-  useEffect(() => {
-    if (autoFocus) input.current?.focus();
-  }, [autoFocus]);
-
   return (
     <View
       className={cn(
@@ -41,7 +34,6 @@ export function SearchField({ label, value, onChange, onEnter, autoFocus, classN
     >
       <Icon name="search" tone="muted" />
       <TextInput
-        ref={input}
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -50,6 +42,7 @@ export function SearchField({ label, value, onChange, onEnter, autoFocus, classN
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
+        autoFocus={autoFocus}
         onSubmitEditing={onEnter}
         blurOnSubmit={!onEnter}
         autoCapitalize="none"

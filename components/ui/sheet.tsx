@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useHeld } from '@/hooks/use-held';
 import { useTexts } from '@/hooks/use-texts';
@@ -28,6 +28,11 @@ interface Props {
   footer?: ReactNode;
   children: ReactNode;
 }
+
+const OpenContext = createContext(true);
+
+/** False inside a sheet that is built ahead and still closed. */
+export const useSheetOpen = () => useContext(OpenContext);
 
 type PanelProps = Omit<Props, 'open' | 'dark'> & Pick<ReturnType<typeof useLateParts>, 'SlidingPanel'>;
 
@@ -83,13 +88,18 @@ const Panel = memo(function Panel(props: PanelProps) {
 /** Open for as long as it is mounted. It slides up on a phone and stands in the middle of a desk. */
 export function Sheet({ open, dark, ...panel }: Props) {
   const scheme = useScheme();
+  const shown = open ?? true;
   // An incoming call cannot wait for a download, so a sheet that opens before the panel has come does without.
-  const { SlidingPanel } = useHeld(useLateParts(), open ?? true);
+  const { SlidingPanel } = useHeld(useLateParts(), shown);
   const layer = {
     label: panel.title,
     scheme: dark ? 'call' : scheme,
     onRequestClose: () => void panel.onClose(),
-    children: <Panel {...panel} SlidingPanel={SlidingPanel} />,
+    children: (
+      <OpenContext value={shown}>
+        <Panel {...panel} SlidingPanel={SlidingPanel} />
+      </OpenContext>
+    ),
   } as const;
   return open === undefined ? <Overlay {...layer} /> : <ReadyOverlay open={open} {...layer} />;
 }

@@ -102,7 +102,7 @@ test('an announced transfer comes back when declined, and goes over when accepte
 
   async function announce() {
     await button(agent, 'Transfer').click();
-    await expect(agent.getByRole('dialog')).toContainText(new RegExp(`${b.name}.*Away.*Back:`));
+    await expect(agent.getByRole('dialog')).toContainText(new RegExp(`${b.name}.*Away.*Back `));
     await expect(agent.getByRole('button', { name: b.name })).toHaveCount(0);
     await agent.getByRole('radio', { name: 'Announced' }).click();
     await agent.getByRole('button', { name: c.name }).click();
