@@ -82,6 +82,11 @@ test('hold, mute and the keypad move real audio, from any of the member’s devi
   await expect.poll(() => [voicesHeardBy(x), voicesHeardBy(phoneOf(a))]).toEqual([[], [testOy]]);
   await expect(page.getByRole('button', { name: /record/i })).toHaveCount(0);
 
+  await button(page, 'Transfer').click();
+  await expect(page.getByRole('dialog', { name: 'Transfer call' })).toBeVisible();
+  await page.goBack();
+  await page.getByRole('button', { name: 'Your call · Test Oy' }).click();
+
   await button(page, 'Keypad').click();
   for (const key of '42') await button(page, key).click();
   await page.keyboard.press('#');
@@ -174,9 +179,19 @@ test('a receptionist answers, holds and transfers by keyboard, and no row moves 
   await expect(button(page, 'Transfer')).toBeFocused();
   await page.keyboard.press('Alt+T');
   await expect(picker.getByRole('searchbox')).toBeFocused();
+  await expect(picker).toContainText(new RegExp(`${b.name}.*Sales`));
   await b.put('/members/me/state', { state: 'busy' });
   await expect(picker).toContainText(new RegExp(`${b.name}.*Busy.*${c.name}`));
   await page.keyboard.type('ceci\n');
   await expect.poll(() => phoneOf(c)?.status).toBe('ringing');
   await expect(page.getByText(`Call sent to ${c.name}`)).toBeVisible();
+});
+
+test('an outage does not look like a quiet hour', async ({ server, firm, openAs }) => {
+  server.network.dropLink();
+  const page = await openAs(firm.admin, { path: 'calls', dark: true });
+  await expect(page.getByRole('alert').getByText('The phone lines are down'))
+    .toBeVisible()
+    .finally(() => server.network.restoreLink());
+  await expectAccessible(page);
 });
