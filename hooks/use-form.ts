@@ -11,7 +11,7 @@ import {
 import type { z } from 'zod';
 import { ApiError } from '@/lib/api/api-error';
 import { editingTexts } from '@/locales/editing';
-import { check, fieldErrors } from '@shared/validation/field-errors';
+import { check, fieldErrors, required } from '@shared/validation/field-errors';
 import { useConfirm } from './use-feedback';
 import { useLanguage, useTexts } from './use-texts';
 import { useConfirmDiscard } from './use-unsaved-changes';
@@ -86,10 +86,12 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
   const errorAt = (name: string): string | undefined =>
     problems.fields[name] ?? Object.entries(problems.fields).find(([path]) => isWithin(path, name))?.[1];
 
-  /** The first text field at fault gets the focus, which also brings it into view. */
-  function refuse(found: Problems) {
-    setProblems(found);
-    [...inputs].find(([name]) => name in found.fields)?.[1].focus();
+  /** Focus brings a text field at fault into view. Any other fault may lie out of sight, so it is said again by Save. */
+  function refuse(fields: Problems['fields'], failure?: string) {
+    const input = [...inputs].find(([name]) => name in fields)?.[1];
+    const unseen = input ? undefined : Object.values(fields).find((problem) => problem !== required[language]);
+    setProblems({ fields, failure: failure ?? unseen ?? t('checkFields') });
+    input?.focus();
   }
 
   async function send(checked: Checked, version: number | undefined): Promise<void> {
@@ -102,7 +104,7 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
       if (error.code !== 'edit_conflict') {
         const fields = error.fields ?? {};
         const saidAtField = Object.values(fields).includes(error.message);
-        return refuse({ fields, failure: saidAtField ? t('checkFields') : error.message });
+        return refuse(fields, saidAtField ? undefined : error.message);
       }
       const saveOver = await confirm({
         title: t('conflictTitle'),
@@ -117,9 +119,7 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
   async function save() {
     if (now.current.saving) return;
     const checked = check(options.schema, form.getValues());
-    if (checked.problems) {
-      return refuse({ fields: fieldErrors(checked.problems, language), failure: t('checkFields') });
-    }
+    if (checked.problems) return refuse(fieldErrors(checked.problems, language));
     setProblems(none);
     setSaving((now.current.saving = true));
     await send(checked.value, now.current.version).finally(() => setSaving((now.current.saving = false)));

@@ -2,6 +2,7 @@ import { ImportSummary } from '@/components/contacts/import-summary';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FieldError } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Spinner } from '@/components/ui/spinner';
@@ -44,6 +45,8 @@ export default function ContactImportScreen() {
 
   const footer = result && !progress && (
     <>
+      <FieldError error={failure} />
+      {saved && <Notice tone="success" message={t('saved')} />}
       {saved || count === 0 ? (
         <Button label={common('done')} onPress={nav.back} />
       ) : (
@@ -55,12 +58,10 @@ export default function ContactImportScreen() {
 
   return (
     <Screen title={t('title')} subtitle={fileName} onBack={nav.back} footer={footer}>
-      <Notice tone="danger" message={failure} />
+      {!result && <Notice tone="danger" message={failure} />}
       {progress && <Progress label={t(progress.stage)} percent={Math.round(progress.done * 100)} />}
-      {result && !progress && (
-        <Notice tone={saved ? 'success' : 'primary'} message={t(saved ? 'saved' : count ? 'preview' : 'nothingNew')} />
-      )}
-      {result && <ImportSummary result={result} />}
+      {result && !progress && !saved && <Notice message={t(count ? 'preview' : 'nothingNew')} />}
+      {result && !progress && <ImportSummary result={result} />}
       {!result && !progress && (
         <EmptyState
           icon="upload-file"

@@ -44,7 +44,7 @@ export default function MembersScreen() {
           <FlatList
             data={search ? all.filter(matching(search)) : all}
             extraData={selectedId}
-            windowSize={5}
+            windowSize={3}
             {...withKeyboard}
             contentContainerClassName="grow pb-4"
             ListHeaderComponent={<View className="px-4 pb-2">{!search && <LicenceSummary />}</View>}

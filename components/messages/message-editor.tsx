@@ -30,14 +30,15 @@ interface Draft extends Pick<VoiceMessage, 'name' | 'source' | 'language' | 'tak
 }
 
 const { body } = messageEndpoints.create;
-const atTake = (key: 'recordFirst' | 'stopFirst') => because(messageTexts.phrases[key], ['take']);
+/** Starting or stopping the recorder is what clears these. */
+const atRecorder = (key: 'recordFirst' | 'stopFirst') => because(messageTexts.phrases[key], ['isRecording']);
 
 /** The draft keeps both the text and the take, and only the chosen one is sent. */
 const draftSchema = (hasAudio: boolean) =>
   z
     .custom<Draft>()
-    .refine(({ isRecording }) => !isRecording, atTake('stopFirst'))
-    .refine(({ source, take }) => source === 'text' || take || hasAudio, atTake('recordFirst'))
+    .refine(({ isRecording }) => !isRecording, atRecorder('stopFirst'))
+    .refine(({ source, take }) => source === 'text' || take || hasAudio, atRecorder('recordFirst'))
     .transform(({ text, take, ...rest }): z.input<typeof body> =>
       rest.source === 'text' ? { ...rest, text } : { ...rest, audioToken: take?.audioToken },
     )
@@ -100,7 +101,7 @@ export function MessageEditor({ record, onSaved, onClose }: EditorProps<'message
           audio={take ?? savedRecording}
           onTake={(next) => form.set('take', next)}
           onBusy={(busy) => form.set('isRecording', busy)}
-          error={form.errorAt('take') ?? form.errorAt('audioToken')}
+          error={form.errorAt('isRecording') ?? form.errorAt('audioToken')}
         />
       )}
 

@@ -81,6 +81,12 @@ export function Recorder({ audio, onTake, onBusy, error }: Props) {
           action={{ label: common('openSettings'), onPress: permission.openSettings }}
         />
       )}
+      <Notice
+        tone="danger"
+        message={upload.error?.message ?? (stage === 'failed' && upload.isIdle ? t('micFailed') : null)}
+        action={unsent && { label: common('retry'), onPress: () => upload.mutate(unsent) }}
+      />
+      <FieldError error={error} />
       <Card className="gap-3">
         <View className="min-h-[68px] justify-center">
           {recording ? (
@@ -121,12 +127,6 @@ export function Recorder({ audio, onTake, onBusy, error }: Props) {
           />
         </View>
       </Card>
-      <Notice
-        tone="danger"
-        message={upload.error?.message ?? (stage === 'failed' && upload.isIdle ? t('micFailed') : null)}
-        action={unsent && { label: common('retry'), onPress: () => upload.mutate(unsent) }}
-      />
-      <FieldError error={error} />
     </>
   );
 }

@@ -45,7 +45,7 @@ export function SortableTable<Key extends string, Row extends Record<Key, number
 
   // Where the names would be squeezed, each gets a line of its own above its figures.
   const stacked = width - 30 < (nameWidth + columns.length * columnWidth) * window.fontScale;
-  const nameCell = stacked ? 'w-full' : 'flex-[1.6]';
+  const nameCell = stacked ? 'w-full' : 'flex-[2]';
   const { compare } = new Intl.Collator(locale);
   const sorted = [...rows].sort(
     (a, b) => (order.key ? a[order.key] - b[order.key] : compare(a.name, b.name)) * (order.rising ? 1 : -1),
@@ -58,7 +58,10 @@ export function SortableTable<Key extends string, Row extends Record<Key, number
         key={key}
         label={t(active ? (order.rising ? 'sortedRising' : 'sortedFalling') : 'sortBy', { name: label })}
         onPress={() => setOrder({ key, rising: active ? !order.rising : key === null })}
-        className={cn('flex-row items-center', key ? 'flex-1 justify-end' : cn(nameCell, stacked && '-mb-3'))}
+        className={cn(
+          'flex-row items-center',
+          key ? ['flex-1', !stacked && 'justify-end'] : cn(nameCell, stacked && '-mb-3'),
+        )}
       >
         <Text variant="caption" tone={active ? 'primary' : undefined} className="font-semibold text-[11px]">
           {label}
@@ -91,7 +94,7 @@ export function SortableTable<Key extends string, Row extends Record<Key, number
                 variant="detail"
                 tone="foreground"
                 tabular
-                className={cn('flex-1 text-right', key === order.key && 'font-semibold')}
+                className={cn('flex-1', !stacked && 'text-right', key === order.key && 'font-semibold')}
               >
                 {write(row[key])}
               </Text>

@@ -41,7 +41,7 @@ export function SearchedList<Item extends { id: string }>(props: Props<Item>) {
         renderItem={({ item }) => row(item)}
         initialNumToRender={screenful}
         maxToRenderPerBatch={screenful}
-        windowSize={5}
+        windowSize={3}
         ListHeaderComponent={search ? null : header}
         ListEmptyComponent={search ? <EmptyState icon="search-off" tone="muted" title={t('noMatches')} /> : null}
         {...withKeyboard}

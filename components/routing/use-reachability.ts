@@ -3,13 +3,14 @@ import type { Tone } from '@/components/ui/tones';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
 import { byId } from '@/lib/admin/by-id';
+import { standingOf } from '@/lib/presence/standing';
 import { stateTexts } from '@/locales/states';
 import { targetTexts } from '@/locales/targets';
 import { canBeRung } from '@shared/availability/can-be-rung';
 import type { Group } from '@shared/contracts/groups';
 import type { Member } from '@shared/contracts/members';
 
-interface Standing {
+interface Reach {
   text: string;
   tone: Tone;
 }
@@ -20,12 +21,12 @@ export function useReachability() {
   const states = useTexts(stateTexts);
   const query = useResourceList('members');
 
-  const ofMember = ({ licensed, mobileNumber, state }: Member): Standing =>
-    licensed && mobileNumber
-      ? { text: states(state), tone: stateLooks[state].tone }
-      : { text: states(licensed ? 'noMobile' : 'noLicence'), tone: 'muted' };
+  function ofMember(member: Member): Reach {
+    const standing = standingOf(member);
+    return { text: states(standing), tone: stateLooks[standing].tone };
+  }
 
-  function ofGroup({ memberIds }: Pick<Group, 'memberIds'>): Standing & { members: Member[] } {
+  function ofGroup({ memberIds }: Pick<Group, 'memberIds'>): Reach & { members: Member[] } {
     const members = memberIds.flatMap((id) => byId(query.data).get(id) ?? []);
     const [available, all] = [members.filter(canBeRung).length, memberIds.length];
     if (all === 0) return { members, text: t('noMembers'), tone: 'warning' };

@@ -44,7 +44,7 @@ export function DaySheet({ weekly, day, closedLabel, onChange, onClose }: Props)
     >
       <HoursFields {...form.field('hours')} errorAt={form.errorAt} closedLabel={closedLabel} />
       <Field label={t('copyTo')} className="mt-1 gap-0.5">
-        <ChipRow className="gap-x-1.5">
+        <ChipRow className="gap-x-1">
           {daysFromMonday
             .filter((other) => other !== day)
             .map((other) => (

@@ -26,7 +26,7 @@ export function ConfirmDialog() {
       <View className="flex-1 items-center justify-center px-5 py-12">
         <Backdrop onPress={cancel} />
         <View className="max-h-full w-full max-w-[400px] gap-5 rounded-3xl border border-border bg-surface p-5">
-          <ScrollView contentContainerClassName="gap-2">
+          <ScrollView contentContainerClassName="gap-2.5">
             <Text variant="heading" level={2}>
               {title}
             </Text>

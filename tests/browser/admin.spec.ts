@@ -23,7 +23,7 @@ test('Admin home opens the fix for what needs attention, and shows the lines as 
 
   server.network.dropLink();
   await page.reload();
-  await expect(page.getByText('The phone lines are down'))
+  await expect(page.getByRole('alert').getByText('The phone lines are down'))
     .toBeVisible()
     .finally(() => server.network.restoreLink());
 });

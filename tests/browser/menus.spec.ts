@@ -18,7 +18,7 @@ test('in a menu built in the app, a third wrong key leads to the invalid target'
   const page = await openAs(admin, { path: 'admin/menus' });
   await button(page, 'New voice menu').click();
   await button(page, 'Save').click();
-  await expect(page.getByText('Give at least one key a target.')).toBeVisible();
+  await expect(page.getByText('Give at least one key a target.').last()).toBeInViewport();
   await giveKey(page, '1', /^Sales/);
   await expect(greeting(page)).toHaveValue('For Sales, press 1.');
   await button(page, 'Save').click();
@@ -111,7 +111,7 @@ test('a cycle is named before anything is sent, and a shared greeting is not rew
   await expectAccessible(page);
   await button(page.getByRole('dialog'), /^Main Voice menu/).click();
   await button(page, 'Save').click();
-  await expect(page.getByText('These menus would form a cycle: Sales → Main → Sales.')).toBeVisible();
+  await expect(page.getByText('These menus would form a cycle: Sales → Main → Sales.').last()).toBeInViewport();
   expect(sent).toEqual([]);
 
   await giveKey(page, '9', 'Back');

@@ -14,7 +14,7 @@ test('a message is recorded, survives a refused file, and is saved as it was pre
   await textbox(page, 'Name').fill('Closed');
   await page.getByRole('radio', { name: 'Recording' }).click();
   await button(page, 'Save').click();
-  await expect(page.getByText('Record the message or choose a file first.')).toBeVisible();
+  await expect(page.getByText('Record the message or choose a file first.').last()).toBeInViewport();
 
   await button(page, 'Record').click();
   await expect(page.getByRole('meter', { name: 'Microphone level' })).toBeVisible();
