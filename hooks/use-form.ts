@@ -78,7 +78,7 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
     form.setValue(name, value, { shouldDirty: true });
     setProblems((before) => {
       const left = Object.entries(before.fields).filter(([path]) => !isWithin(path, name) && !isWithin(name, path));
-      return left.length > 0 ? { ...before, fields: Object.fromEntries(left) } : none;
+      return left.length > 0 ? { fields: Object.fromEntries(left), failure: t('checkFields') } : none;
     });
   }
 

@@ -8,6 +8,9 @@ test('members are reordered by keyboard and by a finger, and their states show l
   await admin.patch(`/groups/${group.id}`, { memberIds: [a.id, b.id, c.id] });
   const page = await openAs(admin, { path: `admin/groups?selected=${group.id}`, width: 1280, hasTouch: true });
   const rows = page.getByRole('listitem');
+  // An open dropdown also shows that the code for dragging has arrived.
+  await choose(page, 'Wait while members are in calls', 'Up to 2 min');
+  await page.getByRole('textbox', { name: 'Name' }).scrollIntoViewIfNeeded();
 
   await page.getByRole('button', { name: `Move ${a.name} down` }).focus();
   await page.keyboard.press('Enter');
@@ -28,7 +31,6 @@ test('members are reordered by keyboard and by a finger, and their states show l
   await expect(rows.first()).toContainText('Busy');
   await page.getByRole('radio', { name: 'Round robin' }).click();
   await button(page, 'Increase: Ring timeout').click();
-  await choose(page, 'Wait while members are in calls', 'Up to 2 min');
   await expectAccessible(page);
   await button(page, 'Save').click();
 
