@@ -3,17 +3,17 @@ import { useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import { meKey } from '@/lib/auth/me';
 import { deviceLanguage } from '@/lib/i18n/device-language';
-import { authEndpoints } from '@shared/contracts/auth';
+import { authEndpoints, type Me } from '@shared/contracts/auth';
 import { useServices } from './use-services';
 
 /** Looks up who has signed in and whether they are let in, and switches to their language. */
 export function useAccount() {
   const { api, session, preferences } = useServices();
   const refusal = useStore(session.store, (state) => state.refusal);
-  const query = useQuery({
+  const query = useQuery<Me>({
     queryKey: meKey,
-    // Someone who is not let in gets no socket to prompt it.
-    refetchOnMount: true,
+    // The socket's opening fetches it again, but someone without a licence gets no socket.
+    refetchOnMount: ({ state }) => state.data?.licence?.state !== 'active',
     async queryFn({ signal }) {
       const me = await api.call(authEndpoints.me, { signal });
       session.setRefusal(me.licence?.state === 'active' ? null : 'licence');

@@ -11,6 +11,9 @@ export function useLines(intervalMs: number) {
   const { data, isError } = useQuery({
     queryKey: ['lines'],
     queryFn: ({ signal }) => api.call(healthEndpoints.lines, { signal }),
+    // As a stale answer it waits for an opening socket, like the cached ones.
+    initialData: null,
+    initialDataUpdatedAt: 0,
     enabled: useIsFocused() && online,
     refetchInterval: intervalMs,
     refetchOnWindowFocus: true,

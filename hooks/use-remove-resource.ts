@@ -1,5 +1,6 @@
 import { ApiError } from '@/lib/api/api-error';
-import { listKey, resources, type ResourceName } from '@/lib/api/resources';
+import { listKey } from '@/lib/api/resource-keys';
+import { resources, type ResourceName } from '@/lib/api/resources';
 import { commonTexts } from '@/locales/common';
 import { editingTexts, usageTexts } from '@/locales/editing';
 import type { Usage } from '@shared/contracts/errors';

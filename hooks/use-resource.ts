@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import { itemKey, listKey } from '@/lib/api/resource-keys';
 import {
-  itemKey,
-  listKey,
   resources,
   type BodyOf,
   type EndpointsOf,

@@ -7,7 +7,7 @@ import { useMe } from '@/hooks/use-me';
 import { useResourceList } from '@/hooks/use-resource';
 import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
-import { listKey } from '@/lib/api/resources';
+import { listKey } from '@/lib/api/resource-keys';
 import { homeTexts } from '@/locales/home';
 import { canBeRung } from '@shared/availability/can-be-rung';
 import { groupEndpoints, type Group } from '@shared/contracts/groups';

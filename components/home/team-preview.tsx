@@ -6,8 +6,9 @@ import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
 import { homeTexts } from '@/locales/home';
 
-/** A small firm fits whole. */
-const shown = 12;
+/** A small firm fits whole. In a larger one colleagues are found by search, and a few stand for the rest. */
+const fitsWhole = 12;
+const aFew = 5;
 
 export function TeamPreview() {
   const t = useTexts(homeTexts);
@@ -22,7 +23,7 @@ export function TeamPreview() {
         detail={t('availableOf', counts)}
         onPress={() => nav.open('Team')}
       />
-      {all.slice(0, shown).map((member) => (
+      {(all.length > fitsWhole ? all.slice(0, aFew) : all).map((member) => (
         <MemberRow key={member.id} member={member} className="px-3.5" />
       ))}
     </RowGroup>

@@ -5,7 +5,8 @@ import type { Me } from '@shared/contracts/auth';
 import type { SetupResource } from '@shared/contracts/events';
 import { isNotFound } from './api-error';
 import { refetch } from './query-cache';
-import { listKey, resources, type EndpointsOf, type ItemOf, type ListedName } from './resources';
+import { listKey } from './resource-keys';
+import { resources, type EndpointsOf, type ItemOf, type ListedName } from './resources';
 
 type Item = ItemOf<ListedName>;
 

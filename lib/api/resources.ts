@@ -24,7 +24,3 @@ export type EndpointsOf<Name extends ResourceName> = (typeof resources)[Name];
 export type ItemOf<Name extends ResourceName> = OutputOf<EndpointsOf<Name>['get'], 'reply'>;
 export type BodyOf<Name extends ResourceName> =
   InputOf<EndpointsOf<Name>['create'], 'body'> | InputOf<EndpointsOf<Name>['update'], 'body'>;
-
-/** Both start with the resource's name, which is what a `setup` event names. */
-export const listKey = (name: ResourceName) => [name, 'list'] as const;
-export const itemKey = (name: ResourceName, id: string) => [name, 'item', id] as const;

@@ -1,4 +1,4 @@
-import { listKey } from '@/lib/api/resources';
+import { listKey } from '@/lib/api/resource-keys';
 import type { Member } from '@shared/contracts/members';
 import type { Presence } from '@shared/contracts/presence';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { chosenStates } from '../availability/chosen-states';
 import { limits } from '../limits';
 import { because } from '../validation/field-errors';
 import { endpoint } from './endpoint';
 import { id, instant, line, orNone } from './fields';
 
-export const chosenStates = ['available', 'busy', 'away', 'off_duty'] as const;
 export type ChosenState = (typeof chosenStates)[number];
 
 export const memberState = z.enum([...chosenStates, 'in_call']);

@@ -1,4 +1,4 @@
-import { listKey } from '@/lib/api/resources';
+import { listKey } from '@/lib/api/resource-keys';
 import { followPresence } from '@/lib/presence/live-presence';
 import { createStateQueue } from '@/lib/presence/state-queue';
 import { chosenStates } from '@shared/contracts/presence';
