@@ -38,9 +38,9 @@ export const homeTexts = defineTexts({
     sv: 'Samtalen kommer kanske inte fram, oavsett din status.',
   },
   inCall: {
-    en: 'You are in a call, so no other call rings you',
+    en: 'You are in a call, so you get no other calls',
     fi: 'Olet puhelussa, joten muut puhelut eivät hälytä',
-    sv: 'Du är i ett samtal, så inga andra samtal ringer',
+    sv: 'Du är i ett samtal, så du får inga andra samtal',
   },
   outsideHours: {
     en: 'You get no calls outside your working hours, unless you tap Available',

@@ -15,9 +15,13 @@ export async function answer(page, reception, network, member) {
 export async function controlNetwork(page) {
   const sockets = new Set();
   let online = true;
-  await page.routeWebSocket(/\/events$/, (socket) =>
-    online ? sockets.add(socket).add(socket.connectToServer()) : socket.close(),
-  );
+  await page.routeWebSocket(/\/events$/, (socket) => {
+    if (!online) return socket.close();
+    const server = socket.connectToServer();
+    sockets.add(socket).add(server);
+    // A message that a cut overtakes is lost. Passed on to the closed socket, it would make Chromium complain.
+    socket.onMessage((message) => sockets.has(server) && server.send(message));
+  });
   await page.route(/^https?:\/\/[^/]+\/(auth|me|members|calls|groups|numbers)\b/, (route) =>
     online ? route.fallback() : route.abort(),
   );
@@ -25,7 +29,9 @@ export async function controlNetwork(page) {
   return {
     async cut() {
       online = false;
-      await Promise.all([...sockets].map((socket) => socket.close()));
+      const closing = [...sockets].map((socket) => socket.close());
+      sockets.clear();
+      await Promise.all(closing);
     },
     async restore() {
       online = true;
