@@ -8,7 +8,7 @@ export async function watchWork(page) {
   return {
     take: async () => ({
       redrawn: (await page.evaluate('takeRedrawn()')) as string[],
-      listsFetched: fetched.splice(0).filter((path) => !/\/(me|[\da-f-]{36})$/.test(path)),
+      listsFetched: fetched.splice(0).filter((path) => !/\/(me|health\/lines|[\da-f-]{36})$/.test(path)),
     }),
   };
 }
