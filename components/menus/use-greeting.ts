@@ -6,8 +6,6 @@ import { groupReferences, menuReferences, numberReferences } from '@shared/routi
 import type { MenuDraft } from './menu-draft';
 import { useKeyLooks } from './use-key-looks';
 
-export type Greeting = ReturnType<ReturnType<typeof useGreeting>>;
-
 /** Works out what a draft's greeting says, and how it stands to the keys and to its saved message. */
 export function useGreeting(menuId: string | undefined) {
   const { organisation } = useMe();
