@@ -76,7 +76,7 @@ export const callTexts = defineTexts({
   moreWaiting: { en: '%{count} more waiting', fi: 'Lisäksi %{count} odottaa', sv: '%{count} till väntar' },
   pickUpPhone: { en: 'Pick up your phone', fi: 'Vastaa puhelimeesi', sv: 'Svara i telefonen' },
   callIsYours: {
-    en: 'The call is yours. Pick up to talk.',
+    en: 'The call is yours and connects at once.',
     fi: 'Puhelu on varattu sinulle ja yhdistyy heti, kun vastaat.',
     sv: 'Samtalet är ditt och kopplas fram så fort du svarar.',
   },
@@ -118,7 +118,7 @@ export const callTexts = defineTexts({
   },
   connect: { en: 'Connect', fi: 'Yhdistä', sv: 'Koppla upp' },
   goesOnOffline: {
-    en: 'You can go on talking, and hang up, on your phone.',
+    en: 'The call goes on. Hang up on your phone.',
     fi: 'Voit jatkaa puhelua ja lopettaa sen puhelimellasi.',
     sv: 'Du kan fortsätta samtalet och lägga på i telefonen.',
   },

@@ -23,7 +23,8 @@ export function CallsScreen() {
   const nav = useNavigate();
   const online = useOnline();
   const { live, waiting } = useLiveCallCounts();
-  const dialer = useWide()
+  const wide = useWide();
+  const dialer = wide
     ? undefined
     : ({ label: dialerTitle, icon: 'dialpad', onPress: () => nav.open('Dialer') } as const);
   const counts = `${t('waitingCount', { count: waiting })} · ${t('inProgressCount', { count: live - waiting })}`;
@@ -34,5 +35,5 @@ export function CallsScreen() {
       <LiveCallList whenEmpty={dialer && { ...dialer, label: t('makeCall') }} />
     </Screen>
   );
-  return <SplitView list={list} detail={<DeskPhone />} hint={dialerTitle} icon="dialpad" />;
+  return wide ? <SplitView list={list} detail={<DeskPhone />} hint={dialerTitle} icon="dialpad" /> : list;
 }

@@ -68,7 +68,7 @@ export function DialPad({ entry, busy, onCall }: Props) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName={cn('grow justify-center px-4 pb-3', cramped ? 'gap-2' : 'gap-3')}
+      contentContainerClassName={cn('grow justify-center px-4', cramped ? 'gap-2 py-1.5' : 'gap-3 pb-3')}
     >
       <View>
         <TextInput

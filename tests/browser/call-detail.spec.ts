@@ -76,6 +76,9 @@ test('on a desk the detail tells the call in sentences, and takes a note and a n
   await expect(inFinnish.getByText('Aino Aalto siirsi puhelun henkilölle Cecilia Castrén.')).toBeVisible();
 
   await page.getByLabel('Shared note').fill('Wants an offer');
+  await page.setViewportSize({ width: 700, height: 800 });
+  await expect(page.getByLabel('Shared note')).toBeHidden();
+  await page.setViewportSize({ width: 1280, height: 800 });
   await page.getByRole('button', { name: 'Save note' }).click();
   await expect(inFinnish.getByLabel('Yhteinen muistiinpano')).toHaveValue('Wants an offer');
   await page.getByLabel('Shared note').fill('Offer sent');
