@@ -56,7 +56,7 @@ export function CallerCard({ call }: { call: CallDetail }) {
       {callee ? (
         <View className="flex-row flex-wrap items-end gap-2">
           {call.endedAt && (
-            <View className="shrink grow basis-72">
+            <View className="max-w-96 shrink grow basis-72">
               {entry ? (
                 <CallBackActions entry={entry} />
               ) : (
