@@ -1,5 +1,7 @@
+import { button as everyButton } from './call-helpers';
+
 /** Pages lower in the stack stay mounted, and the one in view comes last. */
-export const button = (page, name) => page.getByRole('button', { name, exact: true }).last();
+export const button = (page, name) => everyButton(page, name).last();
 export const textbox = (page, name) => page.getByRole('textbox', { name, exact: true }).last();
 
 /** `keys` maps a digit to a target's type and record. */
