@@ -24,7 +24,7 @@ export const commonTexts = defineTexts({
   today: { en: 'Today', fi: 'Tänään', sv: 'I dag' },
   yesterday: { en: 'Yesterday', fi: 'Eilen', sv: 'I går' },
   tomorrow: { en: 'Tomorrow', fi: 'Huomenna', sv: 'I morgon' },
-  atTime: { en: 'at %{time}', fi: 'klo %{time}', sv: 'kl. %{time}' },
+  atTime: { en: 'at %{time}', fi: 'klo\u00a0%{time}', sv: 'kl.\u00a0%{time}' },
   onDay: { en: 'on %{day}', fi: '%{day}', sv: 'den %{day}' },
   and: { en: 'and', fi: 'ja', sv: 'och' },
   decrease: { en: 'Decrease: %{name}', fi: 'Vähennä: %{name}', sv: 'Minska: %{name}' },

@@ -30,7 +30,7 @@ test('values follow the language', () => {
 test('a moment reads as part of a sentence', () => {
   const moments = ['2027-03-28T11:05Z', '2027-03-29T05:00Z', '2027-05-03T05:00Z'];
   expect(moments.map(en.at)).toEqual(['at 14:05', 'tomorrow at 08:00', 'on 3 May at 08:00']);
-  expect(moments.map(fi.at)).toEqual(['klo 14.05', 'huomenna klo 8.00', '3.5. klo 8.00']);
+  expect(moments.map(fi.at)).toEqual(['klo\u00a014.05', 'huomenna klo\u00a08.00', '3.5. klo\u00a08.00']);
 });
 
 test('durations leave out what does not matter', () => {
