@@ -15,8 +15,7 @@ export function Shortcuts({ actions, disabled }: Props) {
 
   useKeyPresses((event) => {
     const action = actions[event.code.replace('Key', '')];
-    // Windows reports AltGr as Ctrl and Alt.
-    if (!action || disabled || !event.altKey || event.ctrlKey) return;
+    if (!action || disabled || !event.altKey) return;
     event.preventDefault();
     action.onPress();
   });

@@ -21,7 +21,7 @@ export function ToneSheet({ callId, onClose }: { callId: string; onClose: () => 
     mutationFn: (digits: string) => api.call(callEndpoints.sendDigits, { id: callId, body: { digits } }),
     onSuccess: (_call, digit) => setSent((before) => (before + digit).slice(-14)),
   });
-  useKeyPresses(({ key }) => /^[\d*#]$/.test(key) && send(key));
+  useKeyPresses(({ key, altKey }) => !altKey && /^[\d*#]$/.test(key) && send(key));
 
   return (
     <Sheet dark title={t('keypad')} onClose={onClose}>

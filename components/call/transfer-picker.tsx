@@ -59,7 +59,11 @@ export const TransferPicker = memo(function TransferPicker({ callId, onSent }: P
   const [search, setSearch] = useState('');
   const [note, setNote] = useState<string | null>(null);
   const [chosenId, setChosenId] = useState<string>();
-  if (!inUse && search) setSearch('');
+  if (!inUse && (search || note !== null || mode !== 'blind')) {
+    setSearch('');
+    setNote(null);
+    setMode('blind');
+  }
   // The list follows the typing as fast as it can, and never holds up a key.
   const listedSearch = useDeferredValue(search);
   const drawsAhead = useDeferredValue(inUse);

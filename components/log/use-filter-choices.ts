@@ -1,6 +1,7 @@
 import { useFormat } from '@/hooks/use-format';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
+import { numberName } from '@/lib/format/number-name';
 import { hourText } from '@/lib/log/periods';
 import { logTexts } from '@/locales/log';
 import { callDirections, callOutcomes, missReasons } from '@shared/contracts/call-records';
@@ -22,7 +23,7 @@ export function useFilterChoices() {
     number: () =>
       numbers.map(({ id, label, e164 }) => ({
         id,
-        label: label || f.phone(e164),
+        label: numberName({ label, e164 }, f),
         detail: label ? f.phone(e164) : undefined,
         icon: 'tag',
       })),

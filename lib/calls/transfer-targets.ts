@@ -52,12 +52,24 @@ export function inSameOrder(targets: TransferTarget[], earlier: TransferTarget[]
 export const canTake = ({ type, available }: TransferTarget, mode: TransferMode) =>
   available > 0 || (type === 'group' && mode === 'blind');
 
-/** Those with a name that starts as the search does come first: "anna" means Anna before Johanna. */
+const wordsOf = (text: string) => searchText(text).split(/[\s-]+/);
+
+/** 3 for the very name, 2 for whole words of it, 1 for their beginnings, and otherwise 0. */
+function closeness(name: string, typed: string[]) {
+  const words = wordsOf(name);
+  if (typed.every((word) => words.includes(word))) return typed.length === words.length ? 3 : 2;
+  return typed.every((start) => words.some((word) => word.startsWith(start))) ? 1 : 0;
+}
+
+/** The closest first, available or not: "anna" means Anna before Annamari, and both before Johanna. */
 export function matching(targets: TransferTarget[], search: string) {
-  const start = ` ${searchText(search)}`;
-  if (!start.trim()) return targets;
-  const found = targets.filter(({ name }) => matchesSearch(name, search));
-  return [...new Set([...found.filter(({ name }) => ` ${searchText(name)}`.includes(start)), ...found])];
+  if (!search.trim()) return targets;
+  const typed = wordsOf(search);
+  return targets
+    .filter(({ name }) => matchesSearch(name, search))
+    .map((target) => ({ target, score: closeness(target.name, typed) }))
+    .sort((a, b) => b.score - a.score)
+    .map(({ target }) => target);
 }
 
 /** The first that the search finds, if they can take the call. Never the next one instead, who was not asked for. */

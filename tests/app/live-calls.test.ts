@@ -70,3 +70,17 @@ test('Enter chooses the name that was typed, and nobody when that person is not 
   const chosenBy = (search) => bestMatch(targets, search, 'blind')?.name;
   expect(['hanna', 'OHM', 'anna', ' '].map(chosenBy)).toEqual(['Hanna Öhman', 'Hanna Öhman', undefined, undefined]);
 });
+
+test('Enter never passes over a closer match for one that is free or more used', () => {
+  const targets = [
+    { type: 'group', name: 'Sales Export', available: 2 },
+    { type: 'member', name: 'Anna Virtanen', available: 1 },
+    { type: 'group', name: 'Sales', available: 0 },
+    { type: 'member', name: 'Anna Virta', available: 0 },
+  ];
+  for (const search of ['anna virta', 'virta anna', 'virta'])
+    expect(bestMatch(targets, search, 'blind')).toBeUndefined();
+  expect(bestMatch(targets, 'virtan', 'blind').name).toBe('Anna Virtanen');
+  expect(bestMatch(targets, 'sales', 'blind').name).toBe('Sales');
+  expect(bestMatch(targets, 'sales', 'announced')).toBeUndefined();
+});

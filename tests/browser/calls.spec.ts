@@ -89,7 +89,7 @@ test('hold, mute and the keypad move real audio, from any of the member’s devi
 
   await button(page, 'Keypad').click();
   for (const key of '42') await button(page, key).click();
-  await page.keyboard.press('#');
+  for (const keys of ['Control+1', 'Meta+2', 'Alt+3', '#']) await page.keyboard.press(keys);
   await expect.poll(() => x.receivedDigits).toBe('42#');
   await expectAccessible(page);
 });
@@ -175,10 +175,14 @@ test('a receptionist answers, holds and transfers by keyboard, and no row moves 
 
   await button(page, 'Transfer').press('Enter');
   await expect(picker.getByRole('searchbox')).toBeFocused();
+  await picker.getByRole('radio', { name: 'Announced' }).click();
+  await button(picker, 'Add a note').click();
   await page.keyboard.press('Escape');
   await expect(button(page, 'Transfer')).toBeFocused();
   await page.keyboard.press('Alt+T');
   await expect(picker.getByRole('searchbox')).toBeFocused();
+  await expect(picker.getByRole('radio', { name: 'Blind' })).toBeChecked();
+  await expect(button(picker, 'Add a note')).toBeVisible();
   await expect(picker).toContainText(new RegExp(`${b.name}.*Sales`));
   await b.put('/members/me/state', { state: 'busy' });
   await expect(picker).toContainText(new RegExp(`${b.name}.*Busy.*${c.name}`));
