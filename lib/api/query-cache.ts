@@ -27,8 +27,20 @@ interface Parts {
   socketIsOpening: () => boolean;
 }
 
-export const createQueryClient = ({ onFailedChange, socketIsOpening }: Parts) =>
-  new QueryClient({
+/** The library takes data for fresh once it is written to, but one change does not make up for others missed. */
+function keepOutdatedUntilFetched(queryClient: QueryClient) {
+  const outdated = new WeakMap<Query, boolean>();
+  queryClient.getQueryCache().subscribe((event) => {
+    const { query } = event;
+    const written = event.type === 'updated' && event.action.type === 'success' && event.action.manual;
+    if (written && outdated.get(query))
+      void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true, refetchType: 'none' });
+    else outdated.set(query, query.state.isInvalidated);
+  });
+}
+
+export function createQueryClient({ onFailedChange, socketIsOpening }: Parts) {
+  const queryClient = new QueryClient({
     defaultOptions: {
       // The socket tells when to fetch again, and a failure shows at once with its own Retry.
       queries: {
@@ -42,6 +54,9 @@ export const createQueryClient = ({ onFailedChange, socketIsOpening }: Parts) =>
       mutations: { networkMode: 'always', gcTime: 0, onError: onFailedChange },
     },
   });
+  keepOutdatedUntilFetched(queryClient);
+  return queryClient;
+}
 
 /** Fetches again, also what is on its way for the first time, since that answer may be older than the news. */
 export async function refetch(queryClient: QueryClient, queryKey?: QueryKey, { except }: { except?: QueryKey } = {}) {

@@ -3,13 +3,15 @@ import type { Services } from '@/lib/services';
 import { followSetup } from './follow-setup';
 import { refetch } from './query-cache';
 
+/** The first two change in the device's own apps. The others hold links to audio, which run out. */
+const changedWithoutEvent = ['permission', 'device-contacts', 'call', 'messages'];
+
 /** Opens the socket and keeps the cache in step with the server, until the returned function is called. */
 export function stayInSync({ api, link, queryClient, device }: Services) {
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     link.wake();
-    // The socket tells of whatever changed on the server meanwhile. These change in the device's own apps.
-    for (const kind of ['permission', 'device-contacts']) void refetch(queryClient, [kind]);
+    for (const kind of changedWithoutEvent) void refetch(queryClient, [kind]);
   });
 
   const stops = [
