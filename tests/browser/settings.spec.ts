@@ -4,7 +4,7 @@ import { choose, expectAccessible } from './support/page-helpers';
 
 test('a member sets their profile, answering, working hours and language, and signs out', async ({ firm, openAs }) => {
   const [aino, benjamin] = firm.agents;
-  const page = await openAs(aino, { path: 'settings', width: 320, dark: true });
+  const page = await openAs(aino, { path: 'settings', width: 320 });
   async function save() {
     await expectAccessible(page);
     await button(page, 'Save').click();
@@ -14,7 +14,10 @@ test('a member sets their profile, answering, working hours and language, and si
   await textbox(page, 'Mobile number').fill('12');
   await button(page, 'Save').click();
   await expect(textbox(page, 'Mobile number')).toHaveAttribute('aria-invalid', 'true');
-  await textbox(page, 'Mobile number').fill(aino.mobileNumber);
+  await textbox(page, 'Mobile number').fill('+46 70 123 45 67');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Foreign numbers are barred.')).toBeVisible();
+  await textbox(page, 'Mobile number').fill('044 123 4567');
   await textbox(page, 'Name').fill('Aino Alanen');
   await save();
 
@@ -31,14 +34,19 @@ test('a member sets their profile, answering, working hours and language, and si
   await expectAccessible(page);
   expect((await aino.get('/me')).member).toMatchObject({
     name: 'Aino Alanen',
+    mobileNumber: '+358441234567',
     connectOnPickup: true,
     fallbackTargetId: benjamin.id,
   });
 
+  await page.getByRole('radio', { name: 'Dark' }).click();
   await choose(page, 'Language', 'Svenska');
   await button(page, 'Logga ut').click();
   await expect(page.getByText('Vill du logga ut från den här enheten?')).toBeVisible();
   await expectAccessible(page);
   await button(page.getByRole('dialog'), 'Logga ut').click();
   await expect(button(page, /^(Sign in|Logga in)$/)).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage })))
+    .not.toMatch(/Aino|Token/);
 });
