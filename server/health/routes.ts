@@ -2,6 +2,7 @@ import { healthEndpoints } from '@shared/contracts/health';
 import { sql } from 'drizzle-orm';
 import { route } from '../http/route';
 import type { Services } from '../services';
+import { shareRuns } from '../share-runs';
 import { within } from '../within';
 
 const patienceMs = 3000;
@@ -9,6 +10,11 @@ const patienceMs = 3000;
 async function statusOf(probe: Promise<unknown>) {
   const answered = await within(patienceMs, probe, () => false).catch(() => false);
   return answered ? 'up' : 'down';
+}
+
+async function lineState(telephony: Services['telephony']) {
+  if ((await statusOf(telephony.isReachable())) === 'down') return 'phone_system_down';
+  return (await statusOf(telephony.isTrunkUp())) === 'up' ? 'up' : 'trunk_down';
 }
 
 export const healthRoutes = ({ db, telephony }: Services) => [
@@ -23,8 +29,9 @@ export const healthRoutes = ({ db, telephony }: Services) => [
     return { database, asterisk, code: 'unhealthy', message: `No answer from ${silent.join(' or ')}.` };
   }),
 
-  route(healthEndpoints.lines, async () => {
-    if ((await statusOf(telephony.isReachable())) === 'down') return { state: 'phone_system_down' as const };
-    return { state: (await statusOf(telephony.isTrunkUp())) === 'up' ? ('up' as const) : ('trunk_down' as const) };
-  }),
+  // Every open app asks, and their probes must not take up the connections that calls need.
+  route(
+    healthEndpoints.lines,
+    shareRuns(async () => ({ state: await lineState(telephony) })),
+  ),
 ];

@@ -5,7 +5,7 @@ import type { Facts } from '../call-flow/facts';
 import { oneSnapshot, type Database } from '../database/database';
 import { loadRoutingSetup } from '../records/routing-setup';
 import { factsOf, loadPeople, peopleByIds, type Person } from './people';
-import { shareRuns } from './share-runs';
+import { shareRuns } from '../share-runs';
 
 /** A member's row as a step wants it, and the copy that the step was based on. */
 export interface ReservationChange {

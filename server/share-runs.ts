@@ -1,9 +1,9 @@
 /** Each caller gets a run of `work` that began after it asked. All who ask during one run share the next. */
-export function shareRuns(work: () => Promise<unknown>): () => Promise<unknown> {
-  let running: Promise<unknown> | undefined;
-  let next: Promise<unknown> | undefined;
+export function shareRuns<Result>(work: () => Promise<Result>): () => Promise<Result> {
+  let running: Promise<Result> | undefined;
+  let next: Promise<Result> | undefined;
 
-  function run(): Promise<unknown> {
+  function run(): Promise<Result> {
     next = undefined;
     return (running = work().finally(() => (running = undefined)));
   }
