@@ -16,6 +16,7 @@ import { callLogging } from './log/log-ended-call';
 import { logRoutes } from './log/routes';
 import { menuRoutes } from './menus/routes';
 import { menuTallying } from './menus/usage';
+import { messageAudio } from './messages/message-audio';
 import { messageFileCleanUp } from './messages/message-files';
 import { messageRoutes } from './messages/routes';
 import { numberRoutes } from './numbers/routes';
@@ -31,29 +32,32 @@ import { scheduleRoutes } from './schedules/routes';
 import type { Services } from './services';
 import { testCallRoutes } from './test-call/routes';
 
-export const featureRoutes = (services: Services): Route[] => [
-  // Every feature's routes. Their order does not matter.
-  ...authRoutes(services),
-  ...callRoutes(services),
-  ...logRoutes(services),
-  ...callBackRoutes(services),
-  ...recordingRoutes(services),
-  ...reportRoutes(services),
-  ...auditRoutes(services),
-  ...contactRoutes(services),
-  ...contactImportRoutes(services),
-  ...availabilityRoutes(services),
-  ...memberRoutes(services),
-  ...healthRoutes(services),
-  ...licenceRoutes(services),
-  ...organisationRoutes(services),
-  ...numberRoutes(services),
-  ...groupRoutes(services),
-  ...scheduleRoutes(services),
-  ...messageRoutes(services),
-  ...menuRoutes(services),
-  ...testCallRoutes(services),
-];
+/** Every feature's routes. Their order does not matter. */
+export function featureRoutes(services: Services): Route[] {
+  const audioMaker = messageAudio(services);
+  return [
+    ...authRoutes(services),
+    ...callRoutes(services),
+    ...logRoutes(services),
+    ...callBackRoutes(services),
+    ...recordingRoutes(services),
+    ...reportRoutes(services),
+    ...auditRoutes(services),
+    ...contactRoutes(services),
+    ...contactImportRoutes(services),
+    ...availabilityRoutes(services),
+    ...memberRoutes(services),
+    ...healthRoutes(services),
+    ...licenceRoutes(services),
+    ...organisationRoutes(services),
+    ...numberRoutes(services),
+    ...groupRoutes(services),
+    ...scheduleRoutes(services),
+    ...messageRoutes(services, audioMaker),
+    ...menuRoutes(services, audioMaker),
+    ...testCallRoutes(services),
+  ];
+}
 
 /** Starts work that runs without a request, and returns a way to stop it. */
 type Job = (services: Services) => () => unknown;

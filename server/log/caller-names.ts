@@ -6,7 +6,7 @@ import { publish } from '../events/topics';
 import { recurringJob } from '../recurring-job';
 import type { Services } from '../services';
 import type { EndedCall } from '../switchboard/hooks';
-import { shareRuns } from '../switchboard/share-runs';
+import { shareRuns } from '../share-runs';
 
 const namesPending: Topic<null> = { name: 'caller_names_pending' };
 const batchSize = 50;

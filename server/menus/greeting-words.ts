@@ -1,9 +1,8 @@
 import type { GreetingWords } from '@shared/contracts/menus';
 import type { Wording } from '@shared/language';
 import { limits } from '@shared/limits';
-import { perMinute } from '../http/rate-limit';
 import type { Actor } from '../http/route';
-import { messageAudio } from '../messages/message-audio';
+import type { MessageAudio } from '../messages/message-audio';
 import { keepAWhile } from '../messages/message-files';
 import type { Services } from '../services';
 import type { SetupChange } from '../setup/change-setup';
@@ -21,14 +20,11 @@ function nameAfter(menuName: string, ending: string) {
  * Makes a greeting's audio before the set-up is locked, and gives the step that saves it in its menu's transaction. Callers
  * thus never get new keys with old words, and a refusal of either changes neither.
  */
-export function greetingSpeaker(services: Services) {
-  const { newContent } = messageAudio(services);
-  const countSpeech = perMinute(limits.messagePreviewsPerMemberPerMinute);
+export function greetingSpeaker(services: Services, { newContent }: MessageAudio) {
   const messages = setupRecords(services, 'message', { nameOf: ({ name }) => name });
 
   return async (actor: Actor, { messageId, version, ...words }: GreetingWords) => {
-    await countSpeech(actor.member.id);
-    const spoken = { language: words.language, ...(await newContent(actor.orgId, words)) };
+    const spoken = { language: words.language, ...(await newContent(actor, words)) };
 
     return (change: SetupChange, menuName: string) => {
       if (!messageId) {

@@ -8,6 +8,7 @@ import { rowVersions } from '../database/row-versions';
 import { keptList } from '../http/kept-list';
 import { invalidField } from '../http/refusals';
 import { route } from '../http/route';
+import type { MessageAudio } from '../messages/message-audio';
 import type { Services } from '../services';
 import { changeSetup } from '../setup/change-setup';
 import { listByName, setupRecords } from '../setup/setup-records';
@@ -15,8 +16,8 @@ import { assertExisting, withWholeTargets } from '../setup/targets';
 import { greetingSpeaker } from './greeting-words';
 import { menuUsage } from './usage';
 
-export function menuRoutes(services: Services) {
-  const speakGreeting = greetingSpeaker(services);
+export function menuRoutes(services: Services, audioMaker: MessageAudio) {
+  const speakGreeting = greetingSpeaker(services, audioMaker);
   const records = setupRecords(services, 'menu', {
     nameOf: ({ name }) => name,
     audited: ({ greetingKeys: _greetingKeys, ...menu }) => menu,

@@ -1,9 +1,12 @@
 import type { PreparedAudio } from '@shared/contracts/messages';
 import type { Language } from '@shared/language';
+import { limits } from '@shared/limits';
 import { required } from '@shared/validation/field-errors';
 import { hash } from 'node:crypto';
 import type { MessageSource } from '../audio/prepare-message';
+import { perMinute } from '../http/rate-limit';
 import { invalidField } from '../http/refusals';
+import type { Actor } from '../http/route';
 import type { Services } from '../services';
 import type { SetupRow } from '../setup/setup-records';
 import { draftLifetimeSec, saveMessageFile } from './message-files';
@@ -39,9 +42,13 @@ const noRecording = () =>
 const wordsHashOf = (source: MessageSource) =>
   'text' in source ? hash('sha256', `${source.language} ${source.text}`, 'base64url') : null;
 
+export type MessageAudio = ReturnType<typeof messageAudio>;
+
+/** Makes the audio of messages and greetings, within one limit for each member. */
 export function messageAudio(services: Services) {
   const { audio } = services;
   const tokens = audio.signer<Draft>('message draft', draftLifetimeSec);
+  const count = perMinute(limits.messagePreviewsPerMemberPerMinute);
 
   async function prepare(orgId: string, source: MessageSource): Promise<Draft> {
     const { wav, durationSec } = await audio.prepareMessage(source);
@@ -73,17 +80,25 @@ export function messageAudio(services: Services) {
     source ?? (text ? 'text' : audioToken ? 'recording' : undefined);
 
   return {
-    async preview(orgId: string, source: MessageSource): Promise<PreparedAudio> {
+    async preview({ orgId, member }: Actor, source: MessageSource): Promise<PreparedAudio> {
+      await count(member.id);
       const draft = await prepare(orgId, source);
       const audioUrl = audio.previewUrl({ kind: 'file', file: draft.audioFile });
       return { audioToken: tokens.sign(draft), audioUrl, durationSec: draft.durationSec };
     },
 
-    newContent: async (orgId: string, wanted: Wanted) =>
-      sourceOf(wanted) === 'recording' ? recorded(orgId, wanted) : spoken(orgId, wanted),
+    async newContent({ orgId, member }: Actor, wanted: Wanted): Promise<Content> {
+      await count(member.id);
+      return sourceOf(wanted) === 'recording' ? recorded(orgId, wanted) : spoken(orgId, wanted);
+    },
 
     /** Null when the audio stays as it is. Saving a text whose file has gone missing speaks it again. */
-    async changedContent(stored: SetupRow<'message'>, edit: Partial<Wanted>): Promise<Content | null> {
+    async changedContent(
+      { member }: Actor,
+      stored: SetupRow<'message'>,
+      edit: Partial<Wanted>,
+    ): Promise<Content | null> {
+      await count(member.id);
       const wanted = { text: stored.text ?? undefined, language: stored.language, ...edit };
       if ((sourceOf(edit) ?? stored.source) === 'recording')
         return stored.source === 'recording' && !edit.audioToken ? null : recorded(stored.orgId, wanted);

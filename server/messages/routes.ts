@@ -1,25 +1,20 @@
 import { messages } from '@/drizzle/schema';
 import { messageEndpoints, type VoiceMessage } from '@shared/contracts/messages';
-import { limits } from '@shared/limits';
 import { minuteMs } from '@shared/schedule/wall-clock';
-import type { MessageSource } from '../audio/prepare-message';
 import { rowVersions } from '../database/row-versions';
 import { keptList } from '../http/kept-list';
-import { perMinute } from '../http/rate-limit';
-import { route, type Actor } from '../http/route';
+import { route } from '../http/route';
 import { noteNewGreeting } from '../menus/greetings';
 import type { Services } from '../services';
 import { listByName, setupRecords, type SetupRow } from '../setup/setup-records';
-import { messageAudio } from './message-audio';
+import type { MessageAudio } from './message-audio';
 import { filesChangedAt, keepAWhile } from './message-files';
 
 /** A small part of the time that a link to a message's audio lasts. */
 const linksRenewedMs = 5 * minuteMs;
 
-export function messageRoutes(services: Services) {
+export function messageRoutes(services: Services, { preview, newContent, changedContent }: MessageAudio) {
   const { audio } = services;
-  const { preview, newContent, changedContent } = messageAudio(services);
-  const countPreview = perMinute(limits.messagePreviewsPerMemberPerMinute);
   const records = setupRecords(services, 'message', { nameOf: ({ name }) => name });
 
   async function toMessage({ audioFile: file, ...message }: SetupRow<'message'>): Promise<VoiceMessage> {
@@ -28,15 +23,10 @@ export function messageRoutes(services: Services) {
     return { ...message, audioUrl: (await audio.files.exists(file)) ? audio.previewUrl({ kind: 'file', file }) : null };
   }
 
-  async function previewFor(actor: Actor, source: MessageSource) {
-    await countPreview(actor.member.id);
-    return preview(actor.orgId, source);
-  }
-
   // Audio is made before the set-up is locked, so that a long text holds up nobody else's save.
   return [
-    route(messageEndpoints.speak, ({ actor, body }) => previewFor(actor, body)),
-    route(messageEndpoints.upload, ({ actor, body }) => previewFor(actor, { bytes: body })),
+    route(messageEndpoints.speak, ({ actor, body }) => preview(actor, body)),
+    route(messageEndpoints.upload, ({ actor, body }) => preview(actor, { bytes: body })),
     keptList(services, messageEndpoints.list, {
       edition: (db, { id }, now) =>
         Promise.all([rowVersions(db, id, messages), filesChangedAt(services, id), Math.floor(now / linksRenewedMs)]),
@@ -46,15 +36,13 @@ export function messageRoutes(services: Services) {
     route(messageEndpoints.get, ({ actor, id }) => records.get(actor, id).then(toMessage)),
     route(messageEndpoints.create, async ({ actor, body: { name, takesVoicemail, ...wanted } }) => {
       const { language = actor.organisation.language } = wanted;
-      await countPreview(actor.member.id);
-      const content = await newContent(actor.orgId, { ...wanted, language });
+      const content = await newContent(actor, { ...wanted, language });
       return toMessage(await records.create(actor, { name, takesVoicemail, language, ...content }));
     }),
     route(messageEndpoints.update, async ({ actor, id, body }) => {
       const { source: _source, text: _text, audioToken: _audioToken, ...fields } = body;
       const before = await records.get(actor, id);
-      await countPreview(actor.member.id);
-      const content = await changedContent(before, body);
+      const content = await changedContent(actor, before, body);
       if (content) await keepAWhile(services, before.audioFile);
       const edit = content ? { version: before.version, ...fields, ...content } : fields;
       const isSaidAnew = content && (content.source === 'recording' || content.text !== before.text);
