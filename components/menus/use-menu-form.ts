@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 import type { EditorProps } from '@/components/routing/editor-page';
 import { useMe } from '@/hooks/use-me';
 import { useResourceList, useSaveResource } from '@/hooks/use-resource';
 import { useScreenForm } from '@/hooks/use-screen-form';
 import { useServices } from '@/hooks/use-services';
-import { useSocketEvent } from '@/hooks/use-socket-event';
 import { menuTexts } from '@/locales/menus';
 import { messageTexts } from '@/locales/messages';
 import { menuEndpoints } from '@shared/contracts/menus';
@@ -22,7 +20,6 @@ const atGreeting = (key: 'recordFirst' | 'stopFirst') => because(messageTexts.ph
 export type MenuForm = ReturnType<typeof useMenuForm>;
 
 export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onClose'>) {
-  const screen = useNavigation();
   const { queryClient } = useServices();
   const { voicemailMessageId } = useMe().organisation;
   const { data: menus = [] } = useResourceList('menus');
@@ -67,15 +64,6 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
       if (record) form.reset(draftOf(saved));
       return onSaved(saved);
     },
-  });
-
-  // The greeting's own editor opens over this one, and whoever saves it there has the present keys in mind.
-  useSocketEvent('setup', ({ id }) => {
-    const { greeting, options } = form.values;
-    if (!id || id !== greeting.messageId || screen.isFocused()) return;
-    const caughtUp = { ...greeting, keys: keysOf(options) };
-    if (form.dirty) form.set('greeting', caughtUp);
-    else form.reset({ ...form.values, greeting: caughtUp });
   });
 
   const greeting = greetingOf(form.values);
