@@ -15,6 +15,7 @@ const belowSwitchboard = [
   'phone',
   'push',
   'clock.ts',
+  'share-runs.ts',
   'events/bus.ts',
   'events/topics.ts',
   'http/refusal.ts',
