@@ -47,7 +47,7 @@ export default function MembersScreen() {
             windowSize={3}
             {...withKeyboard}
             contentContainerClassName="grow pb-4"
-            ListHeaderComponent={<View className="px-4 pb-2">{!search && <LicenceSummary />}</View>}
+            ListHeaderComponent={<View className="px-4 py-2">{!search && <LicenceSummary />}</View>}
             renderItem={({ item }) => (
               <MemberRow
                 member={item}

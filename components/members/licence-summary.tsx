@@ -12,7 +12,7 @@ export function LicenceSummary() {
   const { active } = useLicences();
   if (active.length === 0) return null;
   return (
-    <RowGroup label={t('licences')}>
+    <RowGroup>
       {[...new Set(active.map(({ validUntil }) => validUntil))].map((lastDay) => {
         const batch = active.filter(({ validUntil }) => validUntil === lastDay);
         const used = batch.filter(({ memberId }) => memberId).length;
@@ -21,7 +21,7 @@ export function LicenceSummary() {
             key={lastDay}
             icon="key"
             tone="success"
-            title={t('usedAndFree', { used, free: batch.length - used })}
+            title={`${t('licences')}: ${t('usedAndFree', { used, free: batch.length - used })}`}
             detail={t('until', { day: f.day(lastDay) })}
           />
         );
