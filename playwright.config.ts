@@ -14,7 +14,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromiumPath(),
-      args: ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'],
+      // Without a graphics card Chromium would emulate one, which is much slower than doing without.
+      args: ['--disable-gpu', '--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'],
     },
   },
 });
