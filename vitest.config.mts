@@ -29,7 +29,7 @@ export default defineConfig({
           provide: { phones: 'asterisk' },
           testTimeout: 180_000,
           // Each scenario has a server and an Asterisk of its own, and PostgreSQL allows 100 connections by default.
-          maxConcurrency: 8,
+          maxConcurrency: 6,
           fileParallelism: false,
         },
       },

@@ -54,7 +54,8 @@ async function startCluster({ onTestFinished }) {
   return { port, phones: world, pairs, office, main: await office.number(office.a), answer, lineCounts };
 }
 
-describe.concurrent('two pairs behind Kamailio', () => {
+// One at a time, since ten servers would use up PostgreSQL's 100 connections.
+describe('two pairs behind Kamailio', () => {
   test('a device on one server transfers a call that the other holds', async (context) => {
     const { pairs, office, main, answer, lineCounts } = await startCluster(context);
     const call = await office.call(main);
