@@ -3,6 +3,7 @@ import { answer, button, incomingSheet } from './support/call-helpers';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/page-helpers';
 
+const slowerThanDoubleTap = { delay: 400 };
 const testOy = '+358401234567';
 
 async function openReception(server, options = {}) {
@@ -45,6 +46,9 @@ test('a blind transfer rings the colleague, and the log names both members', asy
   await expectAccessible(first);
 
   await button(first, 'Transfer').click();
+  // The second half of a double tap on Transfer chooses nobody.
+  await first.getByRole('dialog').getByRole('button', { name: 'Sales' }).hover();
+  for (const half of ['down', 'up']) await first.mouse[half]({ clickCount: 2 });
   await expectAccessible(first);
   await first.getByRole('searchbox').fill('CASTREN');
   await button(first, 'Add a note').click();
@@ -74,7 +78,7 @@ test('hold, mute and the keypad move real audio, from any of the member’s devi
   await expect(page.getByText('On hold', { exact: true })).toBeVisible();
   await expect.poll(() => server.network.hears(x).background).toBe('music');
   await expectAccessible(page);
-  await button(page, 'Resume').click();
+  await button(page, 'Resume').click(slowerThanDoubleTap);
   await expect.poll(() => voicesHeardBy(x)).toEqual([a.mobileNumber]);
 
   await button(page, 'Mute').click();
@@ -106,7 +110,7 @@ test('an announced transfer comes back when declined, and goes over when accepte
   await expect(target.getByRole('tab', { name: 'Home' })).toBeVisible();
 
   async function announce() {
-    await button(agent, 'Transfer').click();
+    await button(agent, 'Transfer').click(slowerThanDoubleTap);
     await expect(agent.getByRole('dialog')).toContainText(new RegExp(`${b.name}.*Away.*Back `));
     await expect(agent.getByRole('button', { name: b.name })).toHaveCount(0);
     await agent.getByRole('radio', { name: 'Announced' }).click();
