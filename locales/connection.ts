@@ -16,6 +16,11 @@ export const connectionTexts = defineTexts({
     fi: 'Palvelin ei vastannut ajoissa. Yritä uudelleen.',
     sv: 'Servern svarade inte i tid. Försök igen.',
   },
+  signOutDelayed: {
+    en: 'You are signed out. To stop call notifications, open Luuri once you are online.',
+    fi: 'Kirjauduit ulos. Puheluilmoitukset loppuvat, kun avaat Luurin yhteyden palattua.',
+    sv: 'Du är utloggad. Öppna Luuri när du är ansluten igen, så upphör samtalsaviseringarna.',
+  },
   notLoaded: { en: "This couldn't be loaded", fi: 'Lataus ei onnistunut', sv: 'Det gick inte att läsa in' },
   stale: {
     en: 'May be out of date. Updated %{when}',

@@ -6,6 +6,7 @@ import type { Transport } from '@/lib/api/transport';
 import type { Device, StoredSignIn } from '@/lib/device/device';
 import { authEndpoints } from '@shared/contracts/auth';
 import { openMemberStorage, type MemberStorage } from './member-storage';
+import type { SignOuts } from './sign-outs';
 
 interface SessionState {
   account: { email: string; storage: MemberStorage } | null;
@@ -13,10 +14,17 @@ interface SessionState {
   refusal: 'licence' | 'not_member' | null;
 }
 
+interface Parts {
+  send: Transport;
+  tokens: Device['tokens'];
+  signOuts: SignOuts;
+  queryClient: QueryClient;
+}
+
 export type Session = Awaited<ReturnType<typeof restoreSession>>;
 
 /** Who is signed in on this device, starting from the stored sign-in if there is one. */
-export async function restoreSession(send: Transport, tokens: Device['tokens'], queryClient: QueryClient) {
+export async function restoreSession({ send, tokens, signOuts, queryClient }: Parts) {
   const store = createStore<SessionState>(() => ({ account: null, refusal: null }));
   let current: StoredSignIn | null = null;
   let refreshing: Promise<void> | null = null;
@@ -78,10 +86,9 @@ export async function restoreSession(send: Transport, tokens: Device['tokens'], 
       await begin({ email, ...reply });
     },
 
-    /** Clears the tokens, the cache and the queue, whether or not the server can be told. */
+    /** Clears the tokens, the cache and the queue, without waiting for the server. */
     async signOut() {
-      if (current) send(authEndpoints.signOut, { body: { refreshToken: current.refreshToken } }).catch(() => {});
-      await end();
+      await Promise.all([current && signOuts.add(current.refreshToken), end()]);
     },
   };
 }

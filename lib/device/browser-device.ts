@@ -1,6 +1,6 @@
 import type { Device, PermissionState } from './device';
 import { pickFile } from './pick-file';
-import { tabTokens } from './tab-tokens';
+import { inTab, tabTokens } from './tab-tokens';
 
 const states = { granted: 'granted', denied: 'denied', prompt: 'undetermined' } as const;
 
@@ -28,6 +28,7 @@ const followLink = (link: { href: string; download?: string }) =>
 
 export const browserDevice = (): Device => ({
   tokens: tabTokens(),
+  unsentSignOuts: inTab('luuri.sign-outs'),
   contacts: { permission: async () => 'unavailable', request: async () => 'unavailable', list: async () => [] },
   microphone: { permission: permissionOf('microphone'), request: requestMicrophone },
   push: {
@@ -37,6 +38,7 @@ export const browserDevice = (): Device => ({
       return permissionOf('notifications')();
     },
     token: async () => null,
+    stopsOffline: true,
     onArrival: () => () => {},
     onTap: () => () => {},
   },

@@ -9,6 +9,13 @@ export interface Permission {
   request(): Promise<PermissionState>;
 }
 
+/** One value in the safest store that the device has. */
+export interface Secret<Value> {
+  load(): Promise<Value | null>;
+  save(value: Value): Promise<void>;
+  clear(): Promise<void>;
+}
+
 export interface StoredSignIn extends Tokens {
   email: string;
 }
@@ -37,16 +44,16 @@ type PushListener = (data: Record<string, unknown>) => void;
 
 /** What the app needs from the phone or browser that it runs on. */
 export interface Device {
-  tokens: {
-    load(): Promise<StoredSignIn | null>;
-    save(signIn: StoredSignIn): Promise<void>;
-    clear(): Promise<void>;
-  };
+  tokens: Secret<StoredSignIn>;
+  /** The refresh tokens of sign-outs that the server has yet to hear of. */
+  unsentSignOuts: Secret<string[]>;
   contacts: Permission & { list(): Promise<DeviceContact[]> };
   microphone: Permission;
   push: Permission & {
     /** Null where pushes cannot be received. */
     token(): Promise<string | null>;
+    /** Whether `forgetMember` can stop them without a connection. */
+    stopsOffline: boolean;
     onArrival(listener: PushListener): Unsubscribe;
     /** Also reports the tap that started the app. */
     onTap(listener: PushListener): Unsubscribe;

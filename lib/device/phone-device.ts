@@ -2,15 +2,19 @@ import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from '
 import { Contact, ContactField, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 import { openSettings, openURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import type { Device, DeviceContact } from './device';
+import type { Device, DeviceContact, Secret } from './device';
 import { deleteSharedFiles, phoneFiles } from './phone-files';
 import { phonePermission } from './phone-permission';
 import { phonePush, stopPushes } from './phone-push';
 
-const signInKey = 'luuri.sign-in';
-
 // A refresh can finish after the phone was locked, and a restored backup must not share its rotating token.
 const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const inKeychain = <Value>(key: string): Secret<Value> => ({
+  load: async () => JSON.parse((await SecureStore.getItemAsync(key, keychain)) ?? 'null'),
+  save: (value) => SecureStore.setItemAsync(key, JSON.stringify(value), keychain),
+  clear: () => SecureStore.deleteItemAsync(key, keychain),
+});
 
 async function listContacts(): Promise<DeviceContact[]> {
   const contacts = await Contact.getAllDetails([ContactField.FULL_NAME, ContactField.COMPANY, ContactField.PHONES]);
@@ -25,11 +29,8 @@ async function listContacts(): Promise<DeviceContact[]> {
 }
 
 export const phoneDevice = (): Device => ({
-  tokens: {
-    load: async () => JSON.parse((await SecureStore.getItemAsync(signInKey, keychain)) ?? 'null'),
-    save: (signIn) => SecureStore.setItemAsync(signInKey, JSON.stringify(signIn), keychain),
-    clear: () => SecureStore.deleteItemAsync(signInKey, keychain),
-  },
+  tokens: inKeychain('luuri.sign-in'),
+  unsentSignOuts: inKeychain('luuri.sign-outs'),
   contacts: { ...phonePermission('contacts', getPermissionsAsync, requestPermissionsAsync), list: listContacts },
   microphone: phonePermission('microphone', getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
   push: phonePush,

@@ -30,6 +30,8 @@ export const phonePush: Device['push'] = {
     await prepareChannel();
     return (await Notifications.getExpoPushTokenAsync({ projectId })).data;
   },
+  // Android gives up its push token by asking Firebase to delete it.
+  stopsOffline: Platform.OS !== 'android',
   onArrival(listener) {
     const subscription = Notifications.addNotificationReceivedListener((push) => listener(dataOf(push)));
     return () => subscription.remove();
@@ -46,6 +48,6 @@ export const phonePush: Device['push'] = {
   },
 };
 
-/** The server stops them too, but a sign-out without a connection never reaches it. */
+/** The server stops them too, once it hears of the sign-out. */
 export const stopPushes = () =>
   Promise.all([Notifications.dismissAllNotificationsAsync(), Notifications.unregisterForNotificationsAsync()]);

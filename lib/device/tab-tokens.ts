@@ -1,6 +1,12 @@
-import type { Device } from './device';
+import type { Device, Secret, StoredSignIn } from './device';
 
-const signInKey = 'luuri.sign-in';
+export const inTab = <Value>(key: string): Secret<Value> => ({
+  load: async () => JSON.parse(sessionStorage.getItem(key) ?? 'null'),
+  save: async (value) => sessionStorage.setItem(key, JSON.stringify(value)),
+  clear: async () => sessionStorage.removeItem(key),
+});
+
+const signIn = inTab<StoredSignIn>('luuri.sign-in');
 const tabKey = 'luuri.tab';
 /** On a reload, the page before may take a moment to let go. */
 const handOverMs = 2000;
@@ -18,7 +24,7 @@ async function dropCopiedSignIn() {
   const name = sessionStorage.getItem(tabKey);
   // First without the time limit, which a slow device could spend on starting while the lock is free.
   if (name && ((await hold(name)) || (await hold(name, { signal: AbortSignal.timeout(handOverMs) })))) return;
-  if (name) sessionStorage.removeItem(signInKey);
+  if (name) await signIn.clear();
   const ownName = `${tabKey} ${crypto.randomUUID()}`;
   sessionStorage.setItem(tabKey, ownName);
   await hold(ownName);
@@ -28,12 +34,11 @@ async function dropCopiedSignIn() {
 export function tabTokens(): Device['tokens'] {
   let checked: Promise<void> | undefined;
   return {
+    ...signIn,
     async load() {
       // Without HTTPS a browser has no locks.
       if (window.isSecureContext) await (checked ??= dropCopiedSignIn());
-      return JSON.parse(sessionStorage.getItem(signInKey) ?? 'null');
+      return signIn.load();
     },
-    save: async (signIn) => sessionStorage.setItem(signInKey, JSON.stringify(signIn)),
-    clear: async () => sessionStorage.removeItem(signInKey),
   };
 }

@@ -3,8 +3,10 @@ import { expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { authEndpoints } from '@shared/contracts/auth';
 import { groupEndpoints } from '@shared/contracts/groups';
+import { timeoutManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { dismissAllNotificationsAsync, unregisterForNotificationsAsync } from 'expo-notifications';
+import { Platform } from 'react-native';
 import { closeApp, openApp, press, server, startServices } from './support/app';
 import { phone } from './support/phone';
 
@@ -29,12 +31,52 @@ test('tokens live in the secure store only, and signing out leaves nothing behin
   }
   await device.files.shareFile({ name: 'report.csv', mimeType: 'text/csv', bytes: new Uint8Array([1]) });
 
+  jest.clearAllMocks();
   await session.signOut();
   await screen.findByLabelText('E-mail');
-  expect([inKeychain(), await inStorage(), phone.files.size]).toEqual(['', '[]', 0]);
+  await waitFor(async () => expect([inKeychain(), await inStorage(), phone.files.size]).toEqual(['', '[]', 0]));
   expect(unregisterForNotificationsAsync).toHaveBeenCalled();
   expect(dismissAllNotificationsAsync).toHaveBeenCalled();
-  await waitFor(() => expect(server.requestsTo(authEndpoints.signOut)).toHaveLength(1));
+  expect(server.requestsTo(authEndpoints.signOut)).toHaveLength(1);
+});
+
+async function signOutOffline() {
+  const { session, feedback } = await startServices();
+  const { refreshToken } = server.auth;
+  server.setReachable(false);
+  await session.signOut();
+  expect(session.store.getState().account).toBeNull();
+  return { refreshToken, feedback };
+}
+
+async function untilSignedOutOnServer(refreshToken) {
+  await waitFor(() => expect(inKeychain()).toBe(''));
+  expect(server.requestsTo(authEndpoints.signOut)).toMatchObject([{ body: { refreshToken } }]);
+}
+
+/** Resolves to the next retry instead of letting it run. */
+const nextRetry = () =>
+  new Promise((resolve) => jest.spyOn(timeoutManager, 'setTimeout').mockImplementationOnce(resolve));
+
+test('a sign-out made offline is sent when the connection returns, and Android warns of pushes until then', async () => {
+  const [retry, { refreshToken, feedback }] = await Promise.all([nextRetry(), signOutOffline()]);
+  server.setReachable(true);
+  retry();
+  await untilSignedOutOnServer(refreshToken);
+  expect(feedback.store.getState().toast?.message).toEqual(
+    Platform.OS === 'android' ? expect.stringMatching(/To stop call notifications/) : undefined,
+  );
+});
+
+test('a sign-out made offline is sent at the next start, which also clears the pushes that came between', async () => {
+  const [, { refreshToken }] = await Promise.all([nextRetry(), signOutOffline()]);
+  server.setReachable(true);
+  jest.clearAllMocks();
+  const { session } = await startServices({ signedIn: false });
+  expect(session.store.getState().account).toBeNull();
+  await untilSignedOutOnServer(refreshToken);
+  expect(unregisterForNotificationsAsync).toHaveBeenCalled();
+  expect(dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test('ten refused requests and the socket share one refresh', async () => {
