@@ -1,22 +1,6 @@
 import { Refusal } from '../http/refusal';
 import { invalidField } from '../http/refusals';
 
-export function outsidePrefixes(prefixes: string[]) {
-  const allotted = prefixes.join(', ');
-  const wording = allotted
-    ? {
-        en: `This number has not been allotted to your organisation. Your numbers start with ${allotted}.`,
-        fi: `Numeroa ei ole varattu organisaatiollesi. Numeronne alkavat näin: ${allotted}.`,
-        sv: `Numret har inte tilldelats din organisation. Era nummer börjar med ${allotted}.`,
-      }
-    : {
-        en: 'No numbers have been allotted to your organisation yet. Ask your operator for some.',
-        fi: 'Organisaatiollesi ei ole vielä varattu numeroita. Pyydä niitä operaattoriltasi.',
-        sv: 'Din organisation har inte tilldelats några nummer än. Kontakta din operatör.',
-      };
-  return invalidField('e164', wording, 'number_not_allotted');
-}
-
 export function numberTaken() {
   const wording = {
     en: 'This number is already in use.',

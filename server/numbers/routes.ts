@@ -1,9 +1,11 @@
 import { members } from '@/drizzle/schema';
 import { numberEndpoints } from '@shared/contracts/numbers';
+import { allotmentProblem } from '@shared/phone/allotment';
 import { numberReferences } from '@shared/routing/references';
 import { and, eq, isNull } from 'drizzle-orm';
 import { updateMembers } from '../availability/state-changes';
 import { violates } from '../database/failures';
+import { invalidField } from '../http/refusals';
 import { route, type Actor } from '../http/route';
 import { toE164 } from '../phone/allowed-number';
 import { toCompanyNumber } from '../records/routing-setup';
@@ -12,10 +14,11 @@ import type { SetupChange } from '../setup/change-setup';
 import { setupRecords, type SetupRow } from '../setup/setup-records';
 import { assertExisting, withWholeTargets } from '../setup/targets';
 import { numberName } from './number-name';
-import { membersOwnNumber, numberTaken, outsidePrefixes } from './refusals';
+import { membersOwnNumber, numberTaken } from './refusals';
 
 async function assertTakeable({ tx, organisation: { id, numberPrefixes } }: SetupChange, e164: string) {
-  if (!numberPrefixes.some((prefix) => e164.startsWith(prefix))) throw outsidePrefixes(numberPrefixes);
+  const problem = allotmentProblem(e164, numberPrefixes);
+  if (problem) throw invalidField('e164', problem, 'number_not_allotted');
   const [owner] = await tx
     .select({ name: members.name })
     .from(members)
