@@ -2,7 +2,7 @@ import { callWords, fortnightSec } from '@/drizzle/schema';
 import { callDirections, callOutcomes, missReasons, type LogFilter } from '@shared/contracts/call-records';
 import { textCriteria } from '@shared/log/log-filter';
 import { minuteMs, wallTime } from '@shared/schedule/wall-clock';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { containsAny } from '../database/like';
 import type { Firm } from './local-time';
@@ -39,12 +39,20 @@ const tellingParts = (spellings: string[]) => [
   ...new Set(spellings.map((spelling) => /^[ +\d]*(\d{6} ?)$/.exec(spelling)?.[1] ?? spelling)),
 ];
 
-async function wordsWith(db: Queries, orgId: string, terms: string[][]) {
-  if (terms.length === 0) return [];
-  const lookUps = terms.map(
-    (spellings) => sql`select array(
+const inAnyWord = (spellings: string[]) => containsAny(callWords.word, tellingParts(spellings));
+
+/** Leaves out the words that begin with a plus and a digit, which are phone numbers. */
+function inNames(spellings: string[]) {
+  const unlikeNumbers = spellings.filter((spelling) => !/^\+\d/.test(spelling));
+  return sql`${callWords.word} collate "C" not between ' +0' and ' +9~' and ${inAnyWord(unlikeNumbers)}`;
+}
+
+async function wordsWhere(db: Queries, orgId: string, conditions: SQL[]) {
+  if (conditions.length === 0) return [];
+  const lookUps = conditions.map(
+    (condition) => sql`select array(
       select trim(${callWords.word}) from ${callWords}
-      where ${callWords.orgId} = ${orgId} and ${containsAny(callWords.word, tellingParts(spellings))}
+      where ${callWords.orgId} = ${orgId} and ${condition}
       limit ${mostWords + 1}) as words`,
   );
   const { rows } = await db.execute<{ words: string[] }>(sql.join(lookUps, sql` union all `));
@@ -55,7 +63,8 @@ async function wordsWith(db: Queries, orgId: string, terms: string[][]) {
 export async function wantedTags(db: Queries, firm: Firm, filter: LogFilter, fortnights: Fortnights) {
   const { direction, outcome, reason, hour, group } = filter;
   const { numberId, terms } = textCriteria(filter, firm.country);
-  const sets = await wordsWith(db, firm.id, terms);
+  // Internal calls are searched by names alone, so digits that stand in every number are rare among them.
+  const sets = await wordsWhere(db, firm.id, terms.map(direction === 'internal' ? inNames : inAnyWord));
   if (numberId) sets.push([numberId]);
   if (group) sets.push([group]);
   if (hour !== undefined) sets.push(utcHours(hour, firm.timezone, fortnights));

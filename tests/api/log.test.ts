@@ -147,11 +147,14 @@ test('a real call is found behind thousands of others by parts of its words, als
     startedAt: server.clock.now() + 1000 + index,
     outside: `+35840100${String(index).padStart(4, '0')}`,
   }));
-  await logCalls(server, reception, later);
+  const fromDesk = { startedAt: server.clock.now(), direction: 'internal', callerName: 'Desk 040' };
+  const [internal] = await logCalls(server, reception, [fromDesk, ...later]);
   const found = async (filter) => idsOf(await readLog(a, filter));
 
   for (const search of ['alto ain', 'aa', '7654', '040 765', '040'])
     expect(await found({ search, outcome: 'answered' }), search).toEqual([id]);
+  for (const search of ['040', '4', 'desk'])
+    expect(await found({ search, direction: 'internal' }), search).toEqual([internal.id]);
   await admin.post('/contacts', { name: 'Åsa Lindström', numbers: ['040 765 4321'] });
   await expect.poll(() => found({ search: 'ström' })).toEqual([id]);
 });
