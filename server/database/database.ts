@@ -25,14 +25,26 @@ export const connectionOptions = (url: string) => ({
 });
 
 /** No query here is long enough to gain from being compiled, and none may take several cores away from calls. */
-const planning = 'set jit = off; set max_parallel_workers_per_gather = 0';
+const commonPlanning = 'set jit = off; set max_parallel_workers_per_gather = 0';
 
-export function openDatabase(url: string, log: Logger, connections = 10): Database {
+interface Tuning {
+  /** More `set` statements for each connection. */
+  planning?: string;
+  queryTimeoutMs?: number;
+}
+
+export function openDatabase(
+  url: string,
+  log: Logger,
+  connections = 10,
+  { planning = '', queryTimeoutMs }: Tuning = {},
+): Database {
   const pool = new Pool({
     ...connectionOptions(url),
     max: connections,
     idleTimeoutMillis: 0,
-    onConnect: (client) => client.query(planning),
+    query_timeout: queryTimeoutMs,
+    onConnect: (client) => client.query(`${commonPlanning}; ${planning}`),
   });
   pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
   // A connection that breaks while lent out fails its next query. Without a listener it would end the process.
