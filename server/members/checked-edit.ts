@@ -58,7 +58,7 @@ export async function checkedEdit(change: SetupChange, stored: MemberRow, given:
     const e164 = toE164(edit.mobileNumber, organisation.country, 'mobileNumber');
     edit.mobileNumber = e164 === stored.mobileNumber ? e164 : await checkedMobile(change, stored.id, e164);
   }
-  if (edit.displayNumberId) {
+  if (edit.displayNumberId && edit.displayNumberId !== stored.displayNumberId) {
     const chosen = and(
       eq(numbers.orgId, organisation.id),
       eq(numbers.id, edit.displayNumberId),

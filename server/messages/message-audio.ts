@@ -15,7 +15,7 @@ type Content = Pick<SetupRow<'message'>, 'source' | 'text' | 'audioFile' | 'dura
 
 interface Wanted {
   source?: Content['source'];
-  text?: string;
+  text?: string | null;
   language: Language;
   audioToken?: string;
 }
@@ -99,7 +99,7 @@ export function messageAudio(services: Services) {
       edit: Partial<Wanted>,
     ): Promise<Content | null> {
       await count(member.id);
-      const wanted = { text: stored.text ?? undefined, language: stored.language, ...edit };
+      const wanted = { text: stored.text, language: stored.language, ...edit };
       if ((sourceOf(edit) ?? stored.source) === 'recording')
         return stored.source === 'recording' && !edit.audioToken ? null : recorded(stored.orgId, wanted);
       const hasSameWords = wanted.text === stored.text && wanted.language === stored.language;

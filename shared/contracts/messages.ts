@@ -27,7 +27,7 @@ export type VoiceMessage = z.infer<typeof voiceMessage>;
 const preparedAudio = z.object({ audioToken: z.string(), audioUrl: z.string(), durationSec: z.int() });
 export type PreparedAudio = z.infer<typeof preparedAudio>;
 
-const fields = { name, source, text, language, audioToken: line(1000), takesVoicemail: z.boolean() };
+const fields = { name, source, text: text.nullable(), language, audioToken: line(1000), takesVoicemail: z.boolean() };
 
 /** What a message says: a text to speak, or the token of a recording. */
 export const messageContent = z.object({ language, text: text.optional(), audioToken: fields.audioToken.optional() });

@@ -50,10 +50,10 @@ test('the preview is the saved audio, unless the text has changed since', async 
 
 test('a recording is saved from its preview, and can give way to a text and back', async () => {
   const { audioToken, ...preview } = await admin.post('/messages/audio', tone(2));
-  const saved = await admin.post('/messages', { name: 'Welcome', audioToken });
+  const saved = await admin.post('/messages', { name: 'Welcome', text: null, audioToken });
   const recording = { source: 'recording', text: null, durationSec: 2 };
   expect(await audioOf(saved)).toBe(await audioOf(preview));
-  expect(await edit(saved, { name: 'Hello', source: 'recording' })).toMatchObject(recording);
+  expect(await edit(saved, { ...saved, name: 'Hello' })).toMatchObject(recording);
   expect(await edit(saved, { text: 'Hello' })).toMatchObject({ source: 'text', durationSec: 1 });
   expect(await edit(saved, { audioToken })).toMatchObject(recording);
 });
