@@ -21,6 +21,34 @@ const permissionTexts = {
   },
 };
 
+/** Libraries ask for these, and Luuri uses none of them. */
+const unusedOnAndroid = [
+  // Expo's template and plugins.
+  'android.permission.WRITE_CONTACTS',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // The rest come with expo-notifications, and show only in a built app: the install referrer and launchers' badges.
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const config: ExpoConfig = {
   name: 'Luuri',
   slug: 'luuri',
@@ -53,14 +81,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: palettes.light.primary,
     },
-    // Expo's template and plugins ask for these, and Luuri uses none of them.
-    blockedPermissions: [
-      'WRITE_CONTACTS',
-      'SYSTEM_ALERT_WINDOW',
-      'RECEIVE_BOOT_COMPLETED',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-    ].map((name) => `android.permission.${name}`),
+    blockedPermissions: unusedOnAndroid,
   },
   web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: palettes.light.primary },
   // Pushes need the publisher's own Expo project and, on Android, its Firebase file. The app works without them.
