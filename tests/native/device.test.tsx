@@ -15,16 +15,13 @@ beforeEach(async () => {
   device = await loadDevice();
 });
 
-test.each(['contacts', 'microphone', 'push'])(
-  'the %s permission counts as denied only once the person has refused',
-  async (kind) => {
+test.each(['contacts', 'microphone', 'push'].flatMap((kind) => ['granted', 'denied'].map((answer) => [kind, answer])))(
+  'the %s permission counts as %s only once the person has said so',
+  async (kind, answer) => {
     phone.permissions[kind] = 'undetermined';
-    phone.answers[kind] = 'denied';
-    expect([await device[kind].permission(), await device[kind].request(), await device[kind].permission()]).toEqual([
-      'undetermined',
-      'denied',
-      'denied',
-    ]);
+    phone.answers[kind] = answer;
+    const { permission, request } = device[kind];
+    expect([await permission(), await request(), await permission()]).toEqual(['undetermined', answer, answer]);
   },
 );
 
