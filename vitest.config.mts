@@ -6,19 +6,22 @@ const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export default defineConfig({
   resolve: { alias: { '@shared': folder('shared'), '@': folder('.') } },
   test: {
+    testTimeout: 120_000,
     hookTimeout: 120_000,
+    // The tests mostly wait, so two cores keep three busy. More would use up PostgreSQL's 100 connections.
+    maxWorkers: 3,
     expect: { poll: { timeout: 10_000, interval: 20 } },
     projects: [
+      { extends: true, test: { name: 'app', include: ['tests/app/**/*.test.ts'], provide: { phones: 'stand-in' } } },
       {
         extends: true,
         test: {
           name: 'server',
           include: ['tests/**/*.test.ts'],
-          exclude: ['tests/telephony/**', 'tests/native/**'],
+          exclude: ['tests/{app,native,telephony}/**'],
           provide: { phones: 'stand-in' },
-          testTimeout: 120_000,
-          // The tests mostly wait, so two cores keep three busy. More would use up PostgreSQL's 100 connections.
-          maxWorkers: 3,
+          // Loading the server takes longer than most files' tests, so a worker keeps it. None of these may mock a module.
+          isolate: false,
         },
       },
       {

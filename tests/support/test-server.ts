@@ -1,5 +1,4 @@
 import { standInConverter } from '@/dev/audio/converter';
-import { standInSpeech } from '@/dev/audio/speech';
 import { startMailbox } from '@/dev/mailbox';
 import { createPhoneNetwork } from '@/dev/phone-network/phone-network';
 import { createPushSink } from '@/dev/push-sink';
@@ -10,6 +9,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { hummedSpeech } from './hummed-speech';
 import { createTestClock } from './test-clock';
 import { createTestDatabase } from './test-database';
 
@@ -28,7 +28,7 @@ export async function startTestServer(overrides: Partial<Adapters> = {}, setting
     log: createLogger(process.env.LOG_LEVEL ?? 'error'),
     mailer: smtpMailer(mailbox.smtpUrl, 'Luuri <luuri@example.com>'),
     push,
-    speech: standInSpeech,
+    speech: hummedSpeech,
     converter: standInConverter,
     telephony: network.telephony,
     webApp: (_request, _response, next) => next(),

@@ -1,7 +1,7 @@
 import { systemClock } from '@/server/clock';
 import { createTestClock } from '@/tests/support/test-clock';
 import { startTestServer } from '@/tests/support/test-server';
-import { afterAll, inject, test } from 'vitest';
+import { test as base, inject } from 'vitest';
 import { withWaits } from './expectations';
 import { createRestoring } from './restoring';
 import { createStandInWorld } from './stand-in-world';
@@ -30,13 +30,16 @@ type Stage = Awaited<ReturnType<typeof setStage>>;
 const strike = ({ server, phones }: Stage) => server.stop().finally(phones.close);
 
 // Starting a server takes longer than a scenario on the stand-in, so one that has passed leaves its stage to the next.
-const spareStages = new Map<boolean, Stage>();
-afterAll(() => Promise.all([...spareStages.values()].map(strike)));
+const test = base.extend('spareStages', { scope: 'file' }, ({}, { onCleanup }) => {
+  const stages = new Map<boolean, Stage>();
+  onCleanup(() => Promise.all([...stages.values()].map(strike)));
+  return stages;
+});
 
 const runWith = (define: typeof test.concurrent) => (name: string, play: (stage: Stage) => Promise<unknown>) => {
   const run =
     (isRestoring: boolean) =>
-    async ({ onTestFinished, onTestFailed }) => {
+    async ({ spareStages, onTestFinished, onTestFailed }) => {
       const stage = spareStages.get(isRestoring) ?? (await setStage(isRestoring ? createRestoring() : undefined));
       spareStages.delete(isRestoring);
       onTestFinished(async ({ task }) => {
