@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './scripts/chromium-path';
+import { systemChromium } from './scripts/system-chromium';
 
 export default defineConfig({
   testDir: 'tests/browser',
@@ -12,10 +12,6 @@ export default defineConfig({
   use: {
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: chromiumPath(),
-      // Without a graphics card Chromium would emulate one, which is much slower than doing without.
-      args: ['--disable-gpu', '--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'],
-    },
+    launchOptions: systemChromium('--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'),
   },
 });

@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 import { logoStrokes } from '../constants/logo';
 import { palettes } from '../theme.config';
-import { chromiumPath } from './chromium-path';
+import { systemChromium } from './system-chromium';
 
 const { primary: blue, 'on-solid': white } = palettes.light;
 
@@ -24,7 +24,7 @@ function draw({ pixels, margin, radius }: (typeof images)[number]) {
 }
 
 async function makeImages() {
-  const browser = await chromium.launch({ executablePath: chromiumPath() });
+  const browser = await chromium.launch(systemChromium());
   const page = await browser.newPage();
   for (const image of images) {
     await page.setContent(draw(image));

@@ -1,4 +1,4 @@
-import { chromiumPath } from '@/scripts/chromium-path';
+import { systemChromium } from '@/scripts/system-chromium';
 import { ffmpegConverter } from '@/server/audio/ffmpeg';
 import { systemClock } from '@/server/clock';
 import { chromium } from '@playwright/test';
@@ -31,7 +31,7 @@ async function recordInChromium(pageUrl) {
   const voice = join(folder, 'voice.wav');
   execFileSync('ffmpeg', ['-v', 'error', '-f', 'lavfi', '-i', `sine=frequency=${voiceHz}:duration=5`, voice]);
   const args = ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${voice}`];
-  const browser = await chromium.launch({ executablePath: chromiumPath(), args });
+  const browser = await chromium.launch(systemChromium(...args));
   try {
     const page = await browser.newPage({ permissions: ['microphone'] });
     await page.goto(pageUrl);
