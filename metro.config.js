@@ -9,6 +9,9 @@ config.resolver.blockList = [config.resolver.blockList, ['.data', 'dist', 'test-
 
 config.resolver.assetExts.push('woff2');
 
+// On two cores Metro would use only one.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 // A module runs when it is first used, so the start pays only for what the first screen needs.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
