@@ -17,6 +17,3 @@ export const contexts = {
   /** A caller whom no server took. */
   outage: 'luuri-outage',
 };
-
-/** How long a line waits for a server. */
-export const patienceSec = 15;

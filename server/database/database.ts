@@ -1,7 +1,7 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Client, Pool } from 'pg';
+import { Client, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 export type Database = NodePgDatabase & { $client: Pool };
@@ -9,6 +9,8 @@ export type Database = NodePgDatabase & { $client: Pool };
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 const naming = { casing: 'snake_case' } as const;
+
+export const queriesOn = (client: PoolClient): Queries => drizzle(client, naming);
 
 /** For a transaction whose readings must agree with each other. */
 export const oneSnapshot = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
@@ -53,7 +55,7 @@ export function openDatabase(
   // On a pool, Drizzle never gives back a connection whose BEGIN failed, so each outage would shrink the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
-    return drizzle(client, naming)
+    return queriesOn(client)
       .transaction(work, config)
       .finally(() => client.release());
   };

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
 import { connectionOptions, type Queries } from '../database/database';
+import { shareRuns } from '../share-runs';
 
 /** A kind of message between server processes. */
 export interface Topic<Message> {
@@ -50,17 +51,8 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
   let reconnect: NodeJS.Timeout | undefined;
   let closed = false;
 
-  let lastTrip: Promise<unknown> = Promise.resolve();
-  let nextTrip: Promise<unknown> | undefined;
-
-  // PostgreSQL sends waiting notifications before it answers a query. Those who ask during one share the next.
-  function caughtUp() {
-    const start = () => {
-      nextTrip = undefined;
-      return client.query('');
-    };
-    return (nextTrip ??= lastTrip = lastTrip.then(start, start));
-  }
+  // PostgreSQL sends waiting notifications before it answers a query.
+  const caughtUp = shareRuns(() => client.query(''));
 
   function deliver(topic: string, message: unknown) {
     if (closed) return;

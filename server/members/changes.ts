@@ -1,35 +1,20 @@
-import { groups, licences, members, signIns, type MemberRow, type OrganisationRow } from '@/drizzle/schema';
+import { groups, licences, members, signIns, type MemberRow } from '@/drizzle/schema';
 import type { AuditEntry } from '@shared/contracts/audit';
 import type { OutputOf } from '@shared/contracts/endpoint';
 import type { Named } from '@shared/contracts/fields';
 import type { memberEndpoints } from '@shared/contracts/members';
 import { limits } from '@shared/limits';
-import { and, arrayContains, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { lockMember, saveStateChange } from '../availability/state-changes';
-import type { Queries } from '../database/database';
 import { found } from '../http/refusals';
 import { assertLicensedAdminRemains, handOver, setLicensed } from '../licences/assignment';
-import { isLicensed } from '../records/licence';
-import { toMember } from '../records/member';
 import type { SetupChange } from '../setup/change-setup';
 import { assertVersion, changesIn } from '../setup/edits';
 import { assertUnused } from '../setup/usages';
 import { checkedEdit, checkedMobile } from './checked-edit';
+import { readMembers } from './read-members';
 import { emailTaken } from './refusals';
-
-/** All of the organisation's members, or the one with this id. */
-export async function readMembers(db: Queries, { id: orgId, timezone }: OrganisationRow, now: number, id?: string) {
-  const rows = await db
-    .select({
-      ...getTableColumns(members),
-      licence: { suspended: licences.suspended, validUntil: licences.validUntil },
-    })
-    .from(members)
-    .leftJoin(licences, eq(licences.memberId, members.id))
-    .where(and(eq(members.orgId, orgId), isNull(members.removedAt), id ? eq(members.id, id) : undefined));
-  return rows.map((row) => toMember(row, isLicensed(row.licence, timezone, now), timezone, now));
-}
 
 const readBack = async ({ tx, organisation, now }: SetupChange, id: string) =>
   found((await readMembers(tx, organisation, now, id))[0]);

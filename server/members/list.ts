@@ -5,7 +5,7 @@ import { and, eq, lte } from 'drizzle-orm';
 import { rowVersions } from '../database/row-versions';
 import type { List } from '../http/kept-list';
 import { listByName } from '../setup/setup-records';
-import { readMembers } from './changes';
+import { readMembers } from './read-members';
 
 export const memberList: List<typeof memberEndpoints.list> = {
   // Working hours and licences turn only on the minute, but a return time can pass at any moment.

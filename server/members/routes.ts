@@ -9,9 +9,10 @@ import { found } from '../http/refusals';
 import { route, type Actor } from '../http/route';
 import type { Services } from '../services';
 import { changeSetup } from '../setup/change-setup';
-import { addMember, editMember, readMembers, removeMember } from './changes';
+import { addMember, editMember, removeMember } from './changes';
 import { invitationMail } from './invitation-mail';
 import { memberList } from './list';
+import { readMembers } from './read-members';
 
 /** A phone gets the pushes of whoever signed in on it last. */
 async function setDeviceToken(tx: Queries, { signIn }: Actor, deviceToken: string | null) {

@@ -8,7 +8,7 @@ import { sendAudioFile } from '../audio/send-audio';
 import { unlessSilent } from '../database/unless-silent';
 import { found } from '../http/refusals';
 import { route } from '../http/route';
-import { readMembers } from '../members/changes';
+import { readMembers } from '../members/read-members';
 import type { Services } from '../services';
 import { linkSigner, linkTo } from './links';
 import { auditRecording, deleteRecording, findRecordings, type FoundRecording } from './store';

@@ -10,8 +10,9 @@ import { createLink } from './link';
 import { createNewCalls } from './new-calls';
 import { withinPatience, type Order } from './orders';
 import type { Parts, Persist } from './parts';
+import { createReceipts } from './receipts';
 import { linesDown } from './refusals';
-import { createReceipts, unfinishedCallsOn } from './saved-calls';
+import { unfinishedCallsOn } from './saved-calls';
 
 const outageRetryMs = 100;
 const drainMs = 2000;

@@ -8,11 +8,11 @@ import { perform } from './effects';
 import { identify, readCaller } from './identify-caller';
 import type { DialOrder } from './orders';
 import { tooManyCalls } from './refusals';
-import type { Arrival } from './telephony';
+import { patienceSec, type Arrival } from './telephony';
 
 // While the database is down a caller fares as when the server is: ringing, and then the outage number.
 const ringAfterMs = 500;
-const handBackAfterMs = 15_000;
+const handBackAfterMs = patienceSec * 1000;
 
 /** The two ways in which a call begins. */
 export function createNewCalls(context: RunnerContext, numbers: CompanyNumbers) {

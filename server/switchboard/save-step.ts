@@ -4,14 +4,13 @@ import type { OrganisationEvent } from '@shared/contracts/events';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import { outsideNumberOf } from '@shared/log/call-facts';
 import { and, eq } from 'drizzle-orm';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { isDeepStrictEqual } from 'node:util';
 import type { PoolClient } from 'pg';
 import type { Call } from '../call-flow/call';
 import type { Step } from '../call-flow/events';
 import { hasEnded, recordingsOf, reservationsOf } from '../call-flow/holdings';
 import { liveCallOf, partsOf } from '../call-flow/views';
-import type { Queries } from '../database/database';
+import { queriesOn, type Queries } from '../database/database';
 import { isDatabaseDown } from '../database/failures';
 import { notificationPayloads } from '../events/bus';
 import { organisationEvents, publish } from '../events/topics';
@@ -96,7 +95,7 @@ export function createSaveStep({ db, log, hooks, processId }: Basics) {
     const work = hookWork(toSave, write);
     if (work.length === 0) return writeStep(db.$client, write);
     const client = await db.$client.connect();
-    const connection = onConnection.get(client) ?? drizzle(client, { casing: 'snake_case' });
+    const connection = onConnection.get(client) ?? queriesOn(client);
     onConnection.set(client, connection);
     try {
       const committed = await connection.transaction(async (tx) => {

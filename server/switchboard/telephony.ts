@@ -1,5 +1,8 @@
 import type { LineCommand, LineEvent, Sound } from '../call-flow/lines';
 
+/** How long a line waits for a server. */
+export const patienceSec = 15;
+
 export interface Arrival {
   lineId: string;
   /** As the trunk spelled it. Null when withheld or absent. */

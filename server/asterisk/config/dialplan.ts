@@ -1,4 +1,5 @@
-import { application, contexts, outageFamily, patienceSec, trunkEndpoint } from '../names';
+import { patienceSec } from '../../switchboard/telephony';
+import { application, contexts, outageFamily, trunkEndpoint } from '../names';
 
 /** A trunk that sends calls to the registered contact names the dialled number only in To. */
 export const registeredContact = 'luuri';
