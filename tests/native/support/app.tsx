@@ -3,11 +3,12 @@ import { Root } from '@/app/root';
 import { startMemoryApi } from '@/dev/memory-api/memory-api';
 import { loadDevice } from '@/lib/device/load-device';
 import { createServices } from '@/lib/services';
-import { afterEach, beforeEach, jest } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { resetPhone } from './phone';
+import { viewsAround } from './system';
 
 /** The in-memory server of the running test. */
 export let server;
@@ -54,8 +55,14 @@ export function openAt(path) {
   return openApp();
 }
 
-export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+/** Waits as a person would, since some controls take no touch just after they appear. */
+export async function press(name, role = 'button') {
+  const control = () => screen.getByRole(role, { name, disabled: false });
+  await waitFor(() =>
+    expect(viewsAround(control()).map(({ props }) => props.style?.pointerEvents)).not.toContain('none'),
+  );
+  fireEvent.press(control());
+}
 
 export function ringOfMe() {
   const { id, name } = server.records.me;
