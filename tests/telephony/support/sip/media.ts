@@ -31,7 +31,9 @@ export async function openMedia(voiceHz: number, codecName: CodecName = 'alaw') 
   let framesSent = 0;
   let timer: NodeJS.Timeout;
 
-  socket.on('message', (packet) => {
+  socket.on('message', (packet, { port }) => {
+    // Asterisk may still be sending an ended call to this port.
+    if (port !== remotePort) return;
     const [type, payload] = [packet[1] & 0x7f, packet.subarray(12)];
     if (type === keyType) keysReceived.set(packet.readUInt32BE(4), keys[payload[0]]);
     if (type !== codec.type || !listeners.length) return;
