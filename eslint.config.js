@@ -13,7 +13,6 @@ const belowSwitchboard = [
   'records',
   'database',
   'phone',
-  'push',
   'clock.ts',
   'share-runs.ts',
   'events/bus.ts',
