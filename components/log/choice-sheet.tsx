@@ -1,4 +1,5 @@
 import { SearchedList } from '@/components/routing/searched-list';
+import { Afterwards } from '@/components/ui/afterwards';
 import { Avatar } from '@/components/ui/avatar';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -9,6 +10,7 @@ import type { Tone } from '@/components/ui/tones';
 import { useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
 import { commonTexts } from '@/locales/common';
+import { View } from 'react-native';
 
 export interface Choice {
   id: string;
@@ -57,13 +59,17 @@ export function ChoiceSheet({ title, choices, value, onChoose, onClose }: Props)
     );
   }
   return (
-    <Sheet title={title} onClose={onClose} size="tall" scroll={false}>
-      <SearchedList
-        items={choices}
-        textOf={({ label, detail = '' }) => `${label} ${detail}`}
-        row={row}
-        autoFocus={wide}
-      />
+    <Sheet title={title} onClose={onClose} scroll={false}>
+      <View className="h-[660px] shrink">
+        <Afterwards>
+          <SearchedList
+            items={choices}
+            textOf={({ label, detail = '' }) => `${label} ${detail}`}
+            row={row}
+            autoFocus={wide}
+          />
+        </Afterwards>
+      </View>
     </Sheet>
   );
 }

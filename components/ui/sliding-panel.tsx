@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
+import { FittedPanel } from './fitted-panel';
 
 export type SheetSize = 'fit' | 'tall' | 'full';
 
@@ -46,44 +47,53 @@ export function SlidingPanel({ size, backdrop, onClose, children }: Props) {
     onClose();
   }
 
+  const content = (
+    <View
+      className="bg-background"
+      style={{
+        [size === 'fit' ? 'maxHeight' : 'height']: most,
+        paddingTop: full ? insets.top : 0,
+        paddingBottom: typing ? 0 : insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      {children}
+    </View>
+  );
+
   return (
     <GestureHandlerRootView
       style={StyleSheet.absoluteFill}
       onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
     >
       {backdrop}
-      <BottomSheet
-        ref={sheet}
-        // Otherwise a browser scrolls the sheet's clipped container to the focused control while it slides in.
-        detached={Platform.OS === 'web'}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={motion}
-        // A height that is known need not be measured before the slide can start.
-        {...(size !== 'fit' && { enableDynamicSizing: false, snapPoints: [full ? most : most + handleHeight] })}
-        backgroundComponent={null}
-        handleComponent={full ? null : Handle}
-        enablePanDownToClose={!full}
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        onClose={draggedAway}
-      >
-        <BottomSheetView>
-          <View
-            className="bg-background"
-            style={{
-              [size === 'fit' ? 'maxHeight' : 'height']: most,
-              paddingTop: full ? insets.top : 0,
-              paddingBottom: typing ? 0 : insets.bottom,
-              paddingLeft: insets.left,
-              paddingRight: insets.right,
-            }}
-          >
-            {children}
-          </View>
-        </BottomSheetView>
-      </BottomSheet>
+      {size === 'fit' ? (
+        <FittedPanel handle={<Handle />} motion={motion} onClose={onClose}>
+          {content}
+        </FittedPanel>
+      ) : (
+        <BottomSheet
+          ref={sheet}
+          // Otherwise a browser scrolls the sheet's clipped container to the focused control while it slides in.
+          detached={Platform.OS === 'web'}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={motion}
+          // A height that is known need not be measured before the slide can start.
+          enableDynamicSizing={false}
+          snapPoints={[full ? most : most + handleHeight]}
+          backgroundComponent={null}
+          handleComponent={full ? null : Handle}
+          enablePanDownToClose={!full}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          onClose={draggedAway}
+        >
+          <BottomSheetView>{content}</BottomSheetView>
+        </BottomSheet>
+      )}
     </GestureHandlerRootView>
   );
 }
