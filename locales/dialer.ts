@@ -39,9 +39,9 @@ export const dialerTexts = defineTexts({
   },
   microphoneDenied: { en: 'Calling is turned off', fi: 'Soittaminen ei ole käytössä', sv: 'Det går inte att ringa' },
   microphoneHint: {
-    en: 'Allow Luuri to use the microphone in the system settings to call from the app.',
-    fi: 'Salli Luurille mikrofonin käyttö järjestelmän asetuksista, niin voit soittaa sovelluksesta.',
-    sv: 'Låt Luuri använda mikrofonen i systeminställningarna för att ringa från appen.',
+    en: 'Allow Luuri to use the microphone.',
+    fi: 'Salli Luurille mikrofonin käyttö.',
+    sv: 'Ge Luuri åtkomst till mikrofonen.',
   },
   colleagues: { en: 'Colleagues', fi: 'Kollegat', sv: 'Kollegor' },
   shared: { en: 'Shared contacts', fi: 'Yhteiset yhteystiedot', sv: 'Gemensamma kontakter' },

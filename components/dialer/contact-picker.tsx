@@ -3,6 +3,7 @@ import { MemberRow } from '@/components/presence/member-row';
 import { morePages } from '@/components/ui/more-pages';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { Loading } from '@/components/ui/loading';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { SearchField } from '@/components/ui/search-field';
@@ -121,7 +122,17 @@ export function ContactPicker(actions: NumberActions) {
         }
         ListEmptyComponent={
           <QueryView query={shared.query}>
-            {() => <EmptyState icon="search-off" tone="muted" message={t(search ? 'noMatches' : 'noContacts')} />}
+            {() =>
+              shared.query.isPlaceholderData ? (
+                <Loading />
+              ) : (
+                <EmptyState
+                  icon={search ? 'search-off' : 'contacts'}
+                  tone="muted"
+                  message={t(search ? 'noMatches' : 'noContacts')}
+                />
+              )
+            }
           </QueryView>
         }
       />

@@ -1,6 +1,6 @@
 import { cn } from '@/components/ui/cn';
 import { IconButton } from '@/components/ui/icon-button';
-import { Keypad } from '@/components/ui/keypad';
+import { flatKeyWidth, Keypad } from '@/components/ui/keypad';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/components/ui/theme-scope';
 import { useMe } from '@/hooks/use-me';
@@ -13,6 +13,7 @@ import { editEntry, formatEntry } from '@/lib/calls/pad-entry';
 import { dialerTexts } from '@/locales/dialer';
 import { isShortNumber, numberProblems, readPhoneNumber } from '@shared/phone/phone-number';
 import { getStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 
@@ -30,9 +31,16 @@ interface Props {
   onCall: (to: string) => unknown;
 }
 
-/** The header, the selectors, the entry and the gaps between five rows of keys. */
-const heightBesideKeys = 380;
-const smallestKey = 44;
+/** The header and the selectors, until the pad has been measured. */
+const usualHeightAbove = 218;
+
+/** Five rows of keys share what the entry and the gaps leave over. */
+function keysFor(room: number) {
+  const round = Math.min(80, Math.floor((room - 162) / 5));
+  return round > 56
+    ? { size: round, flat: false }
+    : { size: Math.max(44, Math.min(56, Math.floor((room - 100) / 5))), flat: true };
+}
 
 export function DialPad({ entry, busy, onCall }: Props) {
   const { digits, name, problem } = useStore(entry);
@@ -43,8 +51,8 @@ export function DialPad({ entry, busy, onCall }: Props) {
   const online = useOnline();
   const microphone = usePermission('microphone');
   const { width, height } = useWindowDimensions();
-  const keySize = Math.max(smallestKey, Math.min(80, Math.floor((height - heightBesideKeys) / 5)));
-  const cramped = keySize === smallestKey;
+  const [room, setRoom] = useState(height - usualHeightAbove);
+  const { size, flat } = keysFor(room);
   const text = formatEntry(digits, country);
   const short = isShortNumber(digits);
   const canCall = short || (digits !== '' && online && microphone.state !== 'denied');
@@ -66,39 +74,54 @@ export function DialPad({ entry, busy, onCall }: Props) {
   }
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName={cn('grow justify-center px-4', cramped ? 'gap-2 py-1.5' : 'gap-3 pb-3')}
+    <View
+      // A screen that lies behind another has no height.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoom(layout.height)}
+      className={cn('flex-1 justify-center', flat ? 'gap-1 pb-1' : 'gap-3 pb-3')}
     >
-      <View>
-        <TextInput
-          aria-label={t('number')}
-          aria-invalid={Boolean(problem)}
-          placeholder={t('number')}
-          placeholderTextColor={colors.muted}
-          value={text}
-          onChangeText={edit}
-          onSubmitEditing={call}
-          inputMode="none"
-          showSoftInputOnFocus={false}
-          autoComplete="off"
-          autoFocus={useWide()}
-          allowFontScaling={false}
-          className={cn('py-0 text-center font-light text-foreground web:outline-none', cramped ? 'h-11' : 'h-14')}
-          style={{ fontSize: text ? Math.min(36, (Math.min(width, 480) * 1.45) / text.length) : 22 }}
-        />
-        <Text role="status" variant="detail" tone={problem ? 'danger' : 'primary'} className="min-h-[18px] text-center">
-          {problem ?? name ?? (short ? t('shortNumber') : '')}
-        </Text>
-      </View>
-      <Keypad letters={keySize > 56} size={keySize} onPress={press} onLongPress={pressLong} />
-      <View className="flex-row items-center justify-between self-center" style={{ width: keySize * 3 + 24 }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className="grow-0"
+        contentContainerClassName={cn('px-4', flat ? 'gap-1' : 'gap-3')}
+      >
+        <View>
+          <TextInput
+            aria-label={t('number')}
+            aria-invalid={Boolean(problem)}
+            placeholder={t('number')}
+            placeholderTextColor={colors.muted}
+            value={text}
+            onChangeText={edit}
+            onSubmitEditing={call}
+            inputMode="none"
+            showSoftInputOnFocus={false}
+            autoComplete="off"
+            autoFocus={useWide()}
+            allowFontScaling={false}
+            className={cn('py-0 text-center font-light text-foreground web:outline-none', flat ? 'h-11' : 'h-14')}
+            style={{ fontSize: text ? Math.min(36, (Math.min(width, 480) * 1.45) / text.length) : 22 }}
+          />
+          <Text
+            role="status"
+            variant="detail"
+            tone={problem ? 'danger' : 'primary'}
+            className="min-h-[18px] text-center"
+          >
+            {problem ?? name ?? (short ? t('shortNumber') : '')}
+          </Text>
+        </View>
+        <Keypad letters={!flat} flat={flat} size={size} onPress={press} onLongPress={pressLong} />
+      </ScrollView>
+      <View
+        className="flex-row items-center justify-between self-center"
+        style={{ width: (flat ? flatKeyWidth : size) * 3 + 24 }}
+      >
         <IconButton icon="content-paste" tone="muted" label={t('paste')} onPress={paste} className="flex-1" />
         <IconButton
           icon="call"
           variant="solid"
           tone="success"
-          size={Math.min(72, keySize + 4)}
+          size={Math.min(72, size + 4)}
           label={t('call')}
           busy={busy}
           disabled={!canCall}
@@ -115,6 +138,6 @@ export function DialPad({ entry, busy, onCall }: Props) {
           className="flex-1"
         />
       </View>
-    </ScrollView>
+    </View>
   );
 }

@@ -16,6 +16,8 @@ type Key = (typeof rows)[number][number];
 
 const lettersByDigit = ['+', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
 
+export const flatKeyWidth = 80;
+
 interface KeyState {
   /** Under the key. */
   caption?: string;
@@ -29,13 +31,16 @@ interface Props {
   onPress: (key: Key) => unknown;
   onLongPress?: (key: Key) => unknown;
   size?: number;
+  /** For little height: the keys are wider than their size, and the rows close together. */
+  flat?: boolean;
   /** Shows a phone's letters, and the plus on 0. */
   letters?: boolean;
   keyState?: (key: Key) => KeyState | undefined;
 }
 
-export const Keypad = memo(function Keypad({ onPress, onLongPress, size = 80, letters, keyState }: Props) {
+export const Keypad = memo(function Keypad({ onPress, onLongPress, size = 80, flat, letters, keyState }: Props) {
   const captioned = rows.flat().some((key) => keyState?.(key)?.caption);
+  const fontSize = size * (flat ? 0.52 : 0.4);
 
   function drawKey(key: Key) {
     const { caption, tone, label = key, disabled } = keyState?.(key) ?? {};
@@ -47,7 +52,7 @@ export const Keypad = memo(function Keypad({ onPress, onLongPress, size = 80, le
           disabled={disabled}
           onPress={() => onPress(key)}
           onLongPress={onLongPress && (() => onLongPress(key))}
-          style={{ width: size, height: size }}
+          style={{ width: flat ? flatKeyWidth : size, height: size }}
           className={cn(
             'items-center justify-center rounded-full border',
             tone ? [tones[tone].tint, tones[tone].border] : 'border-border bg-surface',
@@ -57,7 +62,7 @@ export const Keypad = memo(function Keypad({ onPress, onLongPress, size = 80, le
             tone={tone}
             allowFontScaling={false}
             className={tone ? 'font-semibold' : 'font-light'}
-            style={{ fontSize: size * 0.4, lineHeight: size * 0.46 }}
+            style={{ fontSize, lineHeight: fontSize * 1.15 }}
           >
             {key}
           </Text>
@@ -81,7 +86,7 @@ export const Keypad = memo(function Keypad({ onPress, onLongPress, size = 80, le
   }
 
   return (
-    <View className={captioned ? 'gap-2' : 'gap-3'}>
+    <View className={flat ? 'gap-1' : captioned ? 'gap-2' : 'gap-3'}>
       {rows.map((row) => (
         <View key={row[0]} className="flex-row justify-center gap-3">
           {row.map(drawKey)}

@@ -81,11 +81,12 @@ test('colleagues, shared contacts and recent callers can be picked', async ({ se
 
 test('a denied microphone turns calling off, but not emergency calls', async ({ server, openAs }) => {
   const { a } = await createReception(server);
-  const page = await openAs(a, { path: 'dialer', permissions: [] });
+  const page = await openAs(a, { path: 'dialer', width: 320, permissions: [] });
   await expect(page.getByText('Calling is turned off')).toBeVisible();
   await expect(button(page, 'Open settings')).toBeVisible();
   await page.getByLabel('Phone number').fill('040 123 4567');
   await expect(button(page, 'Call')).toBeDisabled();
   await page.getByLabel('Phone number').fill('112');
   await expect(button(page, 'Call')).toBeEnabled();
+  for (const key of ['0', 'Call']) await expect(button(page, key)).toBeInViewport({ ratio: 1 });
 });
