@@ -24,7 +24,7 @@ export const connectionTexts = defineTexts({
   notLoaded: { en: "This couldn't be loaded", fi: 'Lataus ei onnistunut', sv: 'Det gick inte att läsa in' },
   stale: {
     en: 'May be out of date. Updated %{when}',
-    fi: 'Voi olla vanhentunut. Päivitetty %{when}',
+    fi: 'Ei ehkä ajan tasalla. Päivitetty %{when}',
     sv: 'Kan vara inaktuellt. Uppdaterat %{when}',
   },
   crashed: { en: 'Something went wrong', fi: 'Jokin meni vikaan', sv: 'Något gick fel' },

@@ -30,21 +30,21 @@ export const homeTexts = defineTexts({
     sv: 'Du får inga samtal tills vidare',
   },
   notUntil: { en: 'You get calls again %{when}', fi: 'Saat puheluita taas %{when}', sv: 'Du får samtal igen %{when}' },
-  still: { en: 'You are still %{state}', fi: 'Tilasi on yhä %{state}', sv: 'Du är fortfarande %{state}' },
+  still: { en: 'You are still %{state}', fi: 'Tilasi on yhä %{state}', sv: 'Din status är fortfarande %{state}' },
   linesDown: { en: 'The phone lines are down', fi: 'Puhelinlinjoissa on häiriö', sv: 'Telefonlinjerna ligger nere' },
   linesDownHint: {
     en: 'Calls may not reach you, whatever your state.',
-    fi: 'Puhelut eivät välttämättä tule perille tilastasi riippumatta.',
+    fi: 'Puhelut eivät ehkä tule perille, vaikka olisit tavoitettavissa.',
     sv: 'Samtalen kommer kanske inte fram, oavsett din status.',
   },
   inCall: {
     en: 'You are in a call, so you get no other calls',
     fi: 'Olet puhelussa, joten muut puhelut eivät hälytä',
-    sv: 'Du är i ett samtal, så du får inga andra samtal',
+    sv: 'Du sitter i samtal och får inga fler just nu',
   },
   outsideHours: {
     en: 'You get no calls outside your working hours, unless you tap Available',
-    fi: 'Et saa puheluita työaikasi ulkopuolella, ellet valitse Tavoitettavissa',
+    fi: 'Et saa puheluita työaikasi ulkopuolella, ellet valitse tilaa Tavoitettavissa',
     sv: 'Du får inga samtal utanför din arbetstid, om du inte väljer Tillgänglig',
   },
   noMobile: {
@@ -56,17 +56,17 @@ export const homeTexts = defineTexts({
   pending: { en: 'Waiting to be sent', fi: 'Odottaa lähetystä', sv: 'Väntar på att skickas' },
   lost: {
     en: 'Your change to %{state} was not saved',
-    fi: 'Tilaa %{state} ei tallennettu',
+    fi: 'Tila ”%{state}” jäi tallentamatta',
     sv: 'Din ändring till %{state} sparades inte',
   },
   overtaken: {
     en: 'A newer choice was made while this device was offline.',
-    fi: 'Tilaasi muutettiin myöhemmin muualla, kun tällä laitteella ei ollut yhteyttä.',
-    sv: 'Ett nyare val gjordes medan den här enheten var offline.',
+    fi: 'Tilaasi ehdittiin muuttaa muualla yhteyskatkon aikana.',
+    sv: 'Din status ändrades på annat håll medan du var offline.',
   },
   setBy: {
     en: '%{name} set you to %{state} %{when}.',
-    fi: '%{name} asetti tilaksesi %{state} %{when}.',
+    fi: '%{name} asetti %{when} tilaksesi ”%{state}”.',
     sv: '%{name} ändrade din status till %{state} %{when}.',
   },
   anAdministrator: { en: 'An administrator', fi: 'Pääkäyttäjä', sv: 'En administratör' },
@@ -113,7 +113,7 @@ export const homeTexts = defineTexts({
   },
 
   team: { en: 'Team', fi: 'Tiimi', sv: 'Teamet' },
-  findColleague: { en: 'Find or call a colleague', fi: 'Etsi kollega tai soita', sv: 'Sök eller ring en kollega' },
+  findColleague: { en: 'Find or call a colleague', fi: 'Etsi kollega ja soita', sv: 'Sök eller ring en kollega' },
   searchTeam: { en: 'Search colleagues', fi: 'Hae kollegaa', sv: 'Sök kollegor' },
   noColleagues: {
     en: 'Your colleagues show here once an administrator has added them.',
@@ -122,7 +122,7 @@ export const homeTexts = defineTexts({
   },
   setForColleague: {
     en: 'A tap saves at once, and they see that you set it.',
-    fi: 'Valinta tallentuu heti, ja hän näkee, että sinä teit sen.',
-    sv: 'Valet sparas direkt, och personen ser att det var du som gjorde det.',
+    fi: 'Tila vaihtuu heti, ja kollega näkee, kuka sen vaihtoi.',
+    sv: 'Statusen ändras direkt, och kollegan ser vem som ändrade den.',
   },
 });

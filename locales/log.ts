@@ -13,7 +13,7 @@ export const logTexts = defineTexts({
   empty: { en: 'No calls yet', fi: 'Ei vielä puheluita', sv: 'Inga samtal ännu' },
   emptyHint: {
     en: 'Every company call appears here as soon as it ends.',
-    fi: 'Jokainen yrityksen puhelu tulee tänne heti päätyttyään.',
+    fi: 'Yrityksen puhelut näkyvät tässä heti, kun ne päättyvät.',
     sv: 'Företagets alla samtal visas här så fort de har avslutats.',
   },
   makeCall: { en: 'Make a call', fi: 'Soita puhelu', sv: 'Ring ett samtal' },
@@ -40,7 +40,7 @@ export const logTexts = defineTexts({
   group: { en: 'Group', fi: 'Ryhmä', sv: 'Grupp' },
   direction: { en: 'Direction', fi: 'Suunta', sv: 'Riktning' },
   outcome: { en: 'Outcome', fi: 'Tulos', sv: 'Resultat' },
-  reason: { en: 'Why unanswered', fi: 'Miksi ei vastattu', sv: 'Varför obesvarat' },
+  reason: { en: 'Why unanswered', fi: 'Miksi ei vastattu', sv: 'Orsak' },
   hour: { en: 'Time of day', fi: 'Kellonaika', sv: 'Tid på dygnet' },
   formerMember: { en: 'Former member', fi: 'Entinen jäsen', sv: 'Tidigare medlem' },
 
@@ -74,17 +74,18 @@ export const periodTexts = defineTexts({
 
 export const callBackTexts = defineTexts({
   title: { en: 'To call back', fi: 'Soitettavat', sv: 'Att ringa upp' },
-  empty: { en: 'Nobody is waiting for a call', fi: 'Kukaan ei odota soittoa', sv: 'Ingen väntar på ett samtal' },
+  empty: { en: 'Nobody is waiting for a call', fi: 'Kukaan ei odota soittoa', sv: 'Ingen väntar på att bli uppringd' },
   emptyHint: {
     en: 'Missed calls and voicemails stay here until someone has reached the caller.',
     fi: 'Vastaamattomat puhelut ja vastaajaviestit pysyvät täällä, kunnes soittaja on tavoitettu.',
     sv: 'Missade samtal och röstmeddelanden ligger kvar här tills någon har nått den som ringde.',
   },
   times: { en: '%{count} calls', fi: '%{count} puhelua', sv: '%{count} samtal' },
-  callBack: { en: 'Call back', fi: 'Soita takaisin', sv: 'Ring upp' },
+  callBack: { en: 'Call back', fi: 'Soita', sv: 'Ring upp' },
   take: { en: 'Take', fi: 'Varaa', sv: 'Ta hand om' },
   release: { en: 'Release', fi: 'Vapauta', sv: 'Släpp' },
   clear: { en: 'Mark as handled', fi: 'Merkitse hoidetuksi', sv: 'Markera som hanterat' },
+  clearTitle: { en: 'Mark as handled?', fi: 'Merkitäänkö hoidetuksi?', sv: 'Vill du markera som hanterat?' },
   clearMessage: {
     en: '%{name} leaves the list for everyone. The calls stay in the log.',
     fi: '%{name} poistuu kaikkien listalta. Puhelut jäävät lokiin.',
@@ -95,7 +96,7 @@ export const callBackTexts = defineTexts({
   callAnyway: { en: 'Call anyway', fi: 'Soita silti', sv: 'Ring ändå' },
   callAnywayMessage: {
     en: 'The caller may get two calls.',
-    fi: 'Soittaja voi saada kaksi puhelua.',
-    sv: 'Den som ringde kan få två samtal.',
+    fi: 'Samaan numeroon saatetaan soittaa kahdesti.',
+    sv: 'Personen kan bli uppringd två gånger.',
   },
 });

@@ -9,11 +9,11 @@ export const stateTexts = defineTexts({
   in_call: { en: 'In a call', fi: 'Puhelussa', sv: 'I samtal' },
   noLicence: { en: 'No licence', fi: 'Ei lisenssiä', sv: 'Ingen licens' },
   noMobile: { en: 'No mobile number', fi: 'Ei numeroa', sv: 'Inget mobilnummer' },
-  back: { en: 'Back %{when}', fi: 'Palaa %{when}', sv: 'Tillbaka %{when}' },
+  back: { en: 'Back %{when}', fi: 'Palaa %{when}', sv: 'Åter %{when}' },
 
-  returnTime: { en: 'Return time', fi: 'Paluuaika', sv: 'Tillbaka' },
+  returnTime: { en: 'Return time', fi: 'Paluuaika', sv: 'Åter' },
   tomorrowMorning: { en: 'Tomorrow morning', fi: 'Huomenaamulla', sv: 'I morgon bitti' },
-  otherTime: { en: 'Date and time', fi: 'Muu aika', sv: 'Datum och tid' },
+  otherTime: { en: 'Date and time', fi: 'Muu aika', sv: 'Annan tid' },
   date: { en: 'Date', fi: 'Päivä', sv: 'Datum' },
   time: { en: 'Time', fi: 'Kellonaika', sv: 'Tid' },
   timePassed: {

@@ -44,10 +44,14 @@ export const timelineTexts = defineTexts({
     fi: 'Muita kohteita ei ollut jäljellä',
     sv: 'Det fanns inget annat att prova',
   },
-  digit: { en: 'The caller pressed %{digit}.', fi: 'Soittaja valitsi %{digit}.', sv: 'Uppringaren tryckte %{digit}.' },
+  digit: {
+    en: 'The caller pressed %{digit}.',
+    fi: 'Soittaja painoi näppäintä %{digit}.',
+    sv: 'Uppringaren tryckte %{digit}.',
+  },
   wrongDigit: {
     en: 'The caller pressed %{digit}, which leads nowhere.',
-    fi: 'Soittaja valitsi %{digit}, joka ei ole käytössä.',
+    fi: 'Soittaja painoi näppäintä %{digit}, joka ei ole käytössä.',
     sv: 'Uppringaren tryckte %{digit}, som inte används.',
   },
   noDigit: {
@@ -128,7 +132,7 @@ export const timelineTexts = defineTexts({
   announced: {
     en: '%{name} began an announced transfer %{to}.',
     fi: '%{name} soitti välipuhelun %{to}.',
-    sv: '%{name} började koppla med förfrågan %{to}.',
+    sv: '%{name} gjorde en förfrågan %{to}.',
   },
   takenOver: {
     en: '%{name} took over the call from %{from}.',
@@ -148,7 +152,7 @@ export const timelineTexts = defineTexts({
   },
   quoted: { en: '“%{text}”', fi: '”%{text}”', sv: '”%{text}”' },
   record_start: { en: 'Recording started.', fi: 'Tallennus alkoi.', sv: 'Inspelningen började.' },
-  record_stop: { en: 'Recording stopped.', fi: 'Tallennus päättyi.', sv: 'Inspelningen slutade.' },
+  record_stop: { en: 'Recording stopped.', fi: 'Tallennus päättyi.', sv: 'Inspelningen avslutades.' },
   record_start_by: {
     en: '%{name} turned recording on.',
     fi: '%{name} käynnisti tallennuksen.',

@@ -48,6 +48,12 @@ export function ActiveCallScreen() {
     if (over) leave();
   }, [over]);
 
-  if (!call) return <AlwaysDark>{!fetched && <Loading />}</AlwaysDark>;
+  if (!call)
+    return (
+      <AlwaysDark>
+        <CallScreenHeader />
+        {!fetched && <Loading />}
+      </AlwaysDark>
+    );
   return <ActiveCall key={call.id} call={call} header={<CallScreenHeader />} />;
 }

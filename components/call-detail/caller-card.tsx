@@ -40,7 +40,7 @@ export function CallerCard({ call }: { call: CallDetail }) {
       <View className="flex-row items-center gap-3.5">
         <Avatar size={60} name={known ? name : null} tone={status === 'answered' ? 'primary' : tone} />
         <View className="flex-1 gap-1">
-          <Text variant="subtitle" selectable>
+          <Text variant={name.length > 24 ? 'heading' : 'subtitle'} selectable>
             {name}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -36,9 +36,9 @@ const Identity = memo(function Identity({ name, number, known, avatarSize, halo 
       )}
       <View className="w-full items-center gap-1">
         <Text
-          variant={name.length > 18 ? 'figure' : 'display'}
+          variant={name.length > 32 ? 'subtitle' : name.length > 18 ? 'figure' : 'display'}
           level={2}
-          numberOfLines={2}
+          numberOfLines={3}
           className="max-w-full text-center"
         >
           {name}

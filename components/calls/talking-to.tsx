@@ -9,7 +9,7 @@ import { useCallWords } from './use-call-words';
 function Conversation({ call, memberId }: { call: LiveCall; memberId: string }) {
   const { name } = useCallWords(call, memberId);
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="max-w-full flex-row items-center gap-1.5">
       <Icon name={call.fromMemberId === memberId ? 'call-made' : 'call-received'} tone="primary" size={14} />
       <Text variant="detail" tone="primary" numberOfLines={1} className="shrink">
         {name}

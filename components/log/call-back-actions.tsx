@@ -23,7 +23,7 @@ export function CallBackActions({ entry }: { entry: CallBack }) {
   const toggle = takenBy ? 'release' : 'take';
 
   async function clear() {
-    const question = { title: `${t('clear')}?`, message: t('clearMessage', { name }), confirmLabel: t('clear') };
+    const question = { title: t('clearTitle'), message: t('clearMessage', { name }), confirmLabel: t('clear') };
     if (await confirm(question)) changing.mutate({ id, change: 'clear' });
   }
 

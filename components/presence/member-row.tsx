@@ -2,6 +2,7 @@ import { TalkingTo } from '@/components/calls/talking-to';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
@@ -10,6 +11,7 @@ import { stateTexts } from '@/locales/states';
 import { backAt } from '@shared/availability/member-state';
 import type { Member } from '@shared/contracts/members';
 import { memo, type ComponentProps } from 'react';
+import { View } from 'react-native';
 import { stateLooks } from './state-looks';
 
 type Props = { member: Member } & Partial<ComponentProps<typeof ListRow>>;
@@ -27,8 +29,18 @@ export const MemberRow = memo(function MemberRow({ member, ...row }: Props) {
     <ListRow
       leading={<Avatar name={name} dot={look.tone} />}
       title={name}
-      badge={<Badge {...look} label={t(standing)} />}
-      detail={state === 'in_call' ? <TalkingTo memberId={id} /> : detail || undefined}
+      detail={
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <Badge {...look} label={t(standing)} />
+          {state === 'in_call' ? (
+            <TalkingTo memberId={id} />
+          ) : detail ? (
+            <Text variant="detail" numberOfLines={2} className="max-w-full">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+      }
       {...row}
     />
   );
