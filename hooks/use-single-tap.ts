@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useStableCallback } from './use-stable-callback';
 
 /** A second tap this soon is part of a double tap, and would land on whatever the first one put in its place. */
-const doubleTapMs = 350;
+export const doubleTapMs = 350;
 
 /** Wraps a toggle, whose double tap would otherwise undo itself. */
 export function useSingleTap(onPress: () => unknown) {

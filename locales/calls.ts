@@ -16,11 +16,11 @@ export const callTexts = defineTexts({
   offlineTitle: {
     en: 'Live calls need a connection',
     fi: 'Puheluiden seuranta vaatii yhteyden',
-    sv: 'Pågående samtal kräver anslutning',
+    sv: 'Samtalen visas när du är online',
   },
   offlineMessage: {
     en: 'Your phone still rings. Pick up and press 1 to take a call.',
-    fi: 'Puhelimesi soi silti. Ota puhelu vastaamalla ja painamalla 1.',
+    fi: 'Puhelimesi soi silti. Saat puhelun, kun vastaat ja painat 1.',
     sv: 'Din telefon ringer ändå. Svara och tryck 1 för att ta samtalet.',
   },
 
@@ -29,7 +29,7 @@ export const callTexts = defineTexts({
   outboundLine: { en: 'From %{line}', fi: 'Linja: %{line}', sv: 'Från %{line}' },
   internalLine: { en: 'Internal call', fi: 'Sisäpuhelu', sv: 'Internt samtal' },
   pressed: { en: 'Pressed %{digit}: %{name}', fi: 'Valinta %{digit}: %{name}', sv: 'Val %{digit}: %{name}' },
-  arriving: { en: 'Arriving', fi: 'Saapuu', sv: 'Kommer in' },
+  arriving: { en: 'Arriving', fi: 'Saapuu', sv: 'På väg in' },
   inMenu: { en: 'In the menu %{name}', fi: 'Valikossa %{name}', sv: 'I menyn %{name}' },
   atMessage: {
     en: 'Hearing the message %{name}',
@@ -39,8 +39,8 @@ export const callTexts = defineTexts({
   waitingFor: { en: 'Waiting for %{name}', fi: 'Jonossa: %{name}', sv: 'Väntar på %{name}' },
   ringing: { en: 'Ringing %{name}', fi: 'Hälyttää – %{name}', sv: 'Ringer hos %{name}' },
   people: { en: '%{count} people', fi: '%{count} henkilöä', sv: '%{count} personer' },
-  with: { en: 'With %{name}', fi: '%{name} puhuu', sv: 'Hos %{name}' },
-  withYou: { en: 'With you', fi: 'Sinä puhut', sv: 'Hos dig' },
+  with: { en: 'With %{name}', fi: '%{name} palvelee', sv: 'Hos %{name}' },
+  withYou: { en: 'With you', fi: 'Puhuu kanssasi', sv: 'Hos dig' },
   placedBy: { en: '%{name} is calling', fi: '%{name} soittaa', sv: '%{name} ringer' },
   heldBy: { en: 'On hold with %{name}', fi: 'Pidossa – %{name}', sv: 'Parkerat hos %{name}' },
   heldByYou: { en: 'On hold with you', fi: 'Sinulla pidossa', sv: 'Parkerat hos dig' },
@@ -54,6 +54,8 @@ export const callTexts = defineTexts({
 
   pickUp: { en: 'Pick up', fi: 'Poimi', sv: 'Hämta' },
   forward: { en: 'Forward', fi: 'Ohjaa', sv: 'Styr vidare' },
+  pickUpNext: { en: 'Pick up next', fi: 'Poimi seuraava', sv: 'Hämta nästa' },
+  forwardNext: { en: 'Forward next', fi: 'Ohjaa seuraava', sv: 'Styr nästa vidare' },
   transfer: { en: 'Transfer', fi: 'Siirrä', sv: 'Koppla' },
   openCall: { en: 'Open call', fi: 'Avaa puhelu', sv: 'Öppna samtalet' },
   end: { en: 'End', fi: 'Lopeta', sv: 'Avsluta' },
@@ -73,7 +75,7 @@ export const callTexts = defineTexts({
   answer: { en: 'Answer', fi: 'Vastaa', sv: 'Svara' },
   decline: { en: 'Decline', fi: 'Hylkää', sv: 'Avvisa' },
   silence: { en: 'Silence', fi: 'Vaimenna', sv: 'Tysta' },
-  moreWaiting: { en: '%{count} more waiting', fi: 'Lisäksi %{count} odottaa', sv: '%{count} till väntar' },
+  moreWaiting: { en: '%{count} more waiting', fi: 'Jonossa vielä %{count}', sv: '%{count} till väntar' },
   pickUpPhone: { en: 'Pick up your phone', fi: 'Vastaa puhelimeesi', sv: 'Svara i telefonen' },
   callIsYours: {
     en: 'The call is yours and connects at once.',
@@ -83,7 +85,7 @@ export const callTexts = defineTexts({
   acceptHint: {
     en: 'Tap Answer, or press 1 on your phone, to take the call.',
     fi: 'Ota puhelu napauttamalla Vastaa tai painamalla puhelimesta 1.',
-    sv: 'Ta samtalet genom att trycka på Svara, eller på 1 i telefonen.',
+    sv: 'Tryck på Svara här eller på 1 i telefonen för att ta samtalet.',
   },
   blindFrom: { en: 'Transferred by %{name}', fi: '%{name} siirsi puhelun', sv: 'Kopplat av %{name}' },
   announcedFrom: {
@@ -93,8 +95,8 @@ export const callTexts = defineTexts({
   },
   returned: {
     en: 'Returned: %{name} did not take the call',
-    fi: 'Palautui: %{name} ei ottanut puhelua',
-    sv: 'I retur: %{name} tog inte samtalet',
+    fi: 'Puhelu palasi: %{name} ei vastannut',
+    sv: 'Återanrop: %{name} tog inte samtalet',
   },
   lastHandled: {
     en: 'Last handled by %{name} · %{when}',
@@ -117,10 +119,40 @@ export const callTexts = defineTexts({
     sv: 'Tryck 1 i telefonen eller välj Koppla upp.',
   },
   connect: { en: 'Connect', fi: 'Yhdistä', sv: 'Koppla upp' },
-  goesOnOffline: {
-    en: 'The call goes on. Hang up on your phone.',
+  offlineRinging: {
+    en: 'If your phone rings, pick up and press 1.',
+    fi: 'Jos puhelimesi soi, vastaa ja paina 1.',
+    sv: 'Om telefonen ringer, svara och tryck 1.',
+  },
+  offlineTalking: {
+    en: 'You can go on talking, and end the call on your phone.',
     fi: 'Voit jatkaa puhelua ja lopettaa sen puhelimellasi.',
     sv: 'Du kan fortsätta samtalet och lägga på i telefonen.',
+  },
+  offlineHeld: {
+    en: 'The call stays on hold. You can resume it once you are online.',
+    fi: 'Puhelu pysyy pidossa. Voit jatkaa sitä, kun yhteys palaa.',
+    sv: 'Samtalet är parkerat. Du kan återuppta det när du är online igen.',
+  },
+  offlineMuted: {
+    en: 'You stay muted. You can unmute once you are online.',
+    fi: 'Äänesi ei kuulu. Voit poistaa mykistyksen, kun yhteys palaa.',
+    sv: 'Du hörs inte. Du kan slå på ljudet när du är online igen.',
+  },
+  offlineTransferring: {
+    en: 'To complete the transfer, hang up on your phone.',
+    fi: 'Puhelu siirtyy kollegallesi, kun lopetat sen puhelimellasi.',
+    sv: 'Lägg på i telefonen för att slutföra kopplingen.',
+  },
+  offlineConsulted: {
+    en: 'Stay on the line to take the call, or hang up to decline it.',
+    fi: 'Saat puhelun, kun pysyt linjalla. Jos lopetat, se jää kollegallesi.',
+    sv: 'Stanna kvar för att ta samtalet, eller lägg på för att avvisa det.',
+  },
+  unconfirmed: {
+    en: 'Connection lost. This may not have gone through.',
+    fi: 'Yhteys katkesi. Toiminto ei ehkä onnistunut.',
+    sv: 'Anslutningen bröts. Det gick kanske inte igenom.',
   },
   onHold: { en: 'On hold', fi: 'Pidossa', sv: 'Parkerat' },
   hold: { en: 'Hold', fi: 'Pitoon', sv: 'Parkera' },
@@ -153,7 +185,7 @@ export const noticeTexts = defineTexts({
   transfer_declined: {
     en: '%{name} declined the transfer.',
     fi: '%{name} hylkäsi siirron.',
-    sv: '%{name} avböjde kopplingen.',
+    sv: '%{name} avvisade samtalet.',
   },
   transfer_busy: { en: '%{name} is busy.', fi: '%{name} on varattu.', sv: '%{name} är upptagen.' },
   transfer_no_answer: { en: '%{name} did not answer.', fi: '%{name} ei vastannut.', sv: '%{name} svarade inte.' },

@@ -16,7 +16,7 @@ export const transferTexts = defineTexts({
     fi: 'Puhut ensin kollegan kanssa, ja soittaja odottaa pidossa.',
     sv: 'Du talar med kollegan först, medan samtalet är parkerat.',
   },
-  search: { en: 'Search people and groups', fi: 'Henkilö tai ryhmä', sv: 'Person eller grupp' },
+  search: { en: 'Person or group', fi: 'Henkilö tai ryhmä', sv: 'Person eller grupp' },
   addNote: { en: 'Add a note', fi: 'Lisää saate', sv: 'Lägg till en kommentar' },
   note: { en: 'Note for your colleague', fi: 'Saate kollegalle', sv: 'Kommentar till kollegan' },
   availableCount: {
@@ -42,7 +42,7 @@ export const transferTexts = defineTexts({
   targetHint: {
     en: 'Accept to take the call over. If you decline, it stays with your colleague.',
     fi: 'Hyväksy, niin puhelu siirtyy sinulle. Jos hylkäät, se jää kollegallesi.',
-    sv: 'Ta emot för att ta över samtalet. Om du avvisar stannar det hos kollegan.',
+    sv: 'Om du tar emot blir samtalet ditt. Annars stannar det hos kollegan.',
   },
   talking: { en: 'Talking with you', fi: 'Puhuu kanssasi', sv: 'Talar med dig' },
   held: { en: 'On hold', fi: 'Pidossa', sv: 'Parkerad' },

@@ -44,6 +44,15 @@ function Progress({ call, muted }: { call: LiveCall; muted: boolean }) {
   );
 }
 
+/** What the member can still do with only their phone. */
+function offlineHint(call: LiveCall, memberId: string) {
+  const transfer = consultationOf(call);
+  if (transfer && transfer.stage !== 'caller_left')
+    return transfer.from.id === memberId ? 'offlineTransferring' : 'offlineConsulted';
+  if (call.heldSince && !transfer) return 'offlineHeld';
+  return call.mutedMemberIds.includes(memberId) ? 'offlineMuted' : 'offlineTalking';
+}
+
 /** The member's own call, on the call screen or beside the list on a desk. */
 export function ActiveCall({ call, header }: { call: LiveCall; header?: ReactNode }) {
   const t = useTexts(callTexts);
@@ -59,7 +68,7 @@ export function ActiveCall({ call, header }: { call: LiveCall; header?: ReactNod
 
   const controls = (
     <>
-      {!online && <Notice icon="phone-in-talk" message={t('goesOnOffline')} />}
+      {!online && !ring && <Notice icon="phone-in-talk" message={t(offlineHint(call, id))} />}
       {notice && online && <Notice tone="warning" message={notices(notice.kind, { name: notice.name ?? '' })} />}
       {ring ? (
         <>
@@ -83,11 +92,11 @@ export function ActiveCall({ call, header }: { call: LiveCall; header?: ReactNod
   return (
     <AlwaysDark>
       {header}
-      <CallLayout controls={controls}>
+      <CallLayout key={transfer ? 'consultation' : 'call'} controls={controls}>
         {transfer ? (
           <ConsultationParties call={call} transfer={transfer} />
         ) : (
-          <CallerHeading call={call} avatarSize={low ? 0 : 96}>
+          <CallerHeading call={call} avatarSize={low || notice || !online ? 0 : 96}>
             <Progress call={call} muted={call.mutedMemberIds.includes(id)} />
           </CallerHeading>
         )}

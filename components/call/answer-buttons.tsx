@@ -1,3 +1,4 @@
+import type { Action } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useCallControl } from '@/hooks/use-call-control';
 import { useTexts } from '@/hooks/use-texts';
@@ -11,11 +12,12 @@ interface Props {
   answered: boolean;
   /** Another sheet lies over these. */
   covered: boolean;
+  forward?: Action;
 }
 
 const round = { caption: true, variant: 'solid', size: 72 } as const;
 
-export function AnswerButtons({ callId, answered, covered }: Props) {
+export function AnswerButtons({ callId, answered, covered, forward }: Props) {
   const t = useTexts(callTexts);
   const { control, acting } = useCallControl(callId);
   const action = (name: 'decline' | 'answer') => ({
@@ -29,7 +31,7 @@ export function AnswerButtons({ callId, answered, covered }: Props) {
         <IconButton {...round} {...action('decline')} tone="danger" icon="call-end" />
         <IconButton {...round} {...action('answer')} tone="success" icon="call" disabled={answered} />
       </View>
-      <Shortcuts actions={{ A: action('answer') }} disabled={answered || covered} />
+      <Shortcuts actions={{ A: action('answer'), ...(forward && { O: forward }) }} disabled={answered || covered} />
     </>
   );
 }

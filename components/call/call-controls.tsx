@@ -9,7 +9,7 @@ import type { LiveCall } from '@shared/contracts/live-calls';
 import { useCallback, useState } from 'react';
 import { ControlButton, ControlGrid } from './control-button';
 import { HangUpButton } from './hang-up-button';
-import { Shortcuts } from './shortcuts';
+import { ScreenShortcuts } from './shortcuts';
 import { ToneSheet } from './tone-sheet';
 import { TransferSheet } from './transfer-sheet';
 
@@ -66,7 +66,7 @@ export function CallControls({ call }: { call: LiveCall }) {
         <ControlButton icon="edit-note" label={t('details')} onPress={() => nav.open('CallDetail', { id: call.id })} />
       </ControlGrid>
       <HangUpButton callId={call.id} />
-      <Shortcuts actions={{ M: mute, H: hold, T: transfer }} disabled={disabled || !inView || sheet !== null} />
+      <ScreenShortcuts actions={{ M: mute, H: hold, T: transfer }} disabled={disabled} />
       {sheet === 'keypad' && <ToneSheet callId={call.id} onClose={close} />}
       {inView && (
         <Afterwards>

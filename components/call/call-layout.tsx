@@ -1,4 +1,5 @@
 import { cn } from '@/components/ui/cn';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -23,7 +24,7 @@ export function CallLayout({ controls, panelHeader, children }: Props) {
           {children}
         </ScrollView>
       </View>
-      <View className={low ? 'gap-3 px-4 pb-4 pt-2' : 'gap-7 px-5 pb-9 pt-5'}>{controls}</View>
+      <DoubleTapGuard className={low ? 'gap-3 px-4 pb-4 pt-2' : 'gap-7 px-5 pb-9 pt-5'}>{controls}</DoubleTapGuard>
     </View>
   );
 }

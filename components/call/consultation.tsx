@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import { useLowWindow } from './call-layout';
 import { ControlButton, ControlGrid } from './control-button';
 import { HangUpButton } from './hang-up-button';
+import { ScreenShortcuts } from './shortcuts';
 
 interface Props {
   call: LiveCall;
@@ -93,43 +94,37 @@ export function ConsultationControls({ call, transfer }: Props) {
   const toast = useToast();
   if (transfer.stage === 'caller_left') return <HangUpButton callId={call.id} />;
 
-  async function complete() {
+  async function handOver() {
     const done = await control('completeTransfer');
     if (done && isAgent) toast(t('sent', transfer.consultingWith ?? transfer.to));
   }
+
+  const cancel = { label: t(isAgent ? 'cancel' : 'decline'), onPress: () => control('cancelTransfer') };
+  const swap = { label: t('swap'), onPress: () => control('swapTransfer') };
+  const complete = { label: t(isAgent ? 'complete' : 'accept'), onPress: handOver };
 
   return (
     <>
       <ControlGrid>
         <ControlButton
+          {...cancel}
           icon={isAgent ? 'undo' : 'close'}
-          label={t(isAgent ? 'cancel' : 'decline')}
           tone={!isAgent && 'danger'}
           busy={acting === 'cancelTransfer'}
-          onPress={() => control('cancelTransfer')}
         />
-        {isAgent ? (
+        {isAgent && (
           <ControlButton
+            {...swap}
             icon="swap-calls"
-            label={t('swap')}
             busy={acting === 'swapTransfer'}
             disabled={transfer.stage === 'ringing'}
-            onPress={() => control('swapTransfer')}
           />
-        ) : (
-          // Hang up will stand here, where a double tap on Accept must not reach it.
-          <View className="w-1/4" />
         )}
-        <ControlButton
-          icon="check"
-          label={t(isAgent ? 'complete' : 'accept')}
-          tone="success"
-          busy={acting === 'completeTransfer'}
-          onPress={complete}
-        />
+        <ControlButton {...complete} icon="check" tone="success" busy={acting === 'completeTransfer'} />
       </ControlGrid>
       {/* The target's Decline already is their way out. */}
       {isAgent && <HangUpButton callId={call.id} />}
+      <ScreenShortcuts actions={{ C: cancel, ...(isAgent && { S: swap }), T: complete }} />
     </>
   );
 }

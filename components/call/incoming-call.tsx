@@ -7,7 +7,7 @@ import { useLiveCall, useLiveCalls } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
 import { startRinging } from '@/lib/calls/ringer';
-import { ringOf } from '@/lib/calls/roles';
+import { canForward, ringOf } from '@/lib/calls/roles';
 import { callTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import { useEffect, useState } from 'react';
@@ -39,11 +39,14 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
   const f = useFormat();
   const low = useLowWindow();
   const [forwarding, setForwarding] = useState(false);
-  const { claimed = false, pickedUp = false } = ringOf(call, useMe().member.id) ?? {};
+  const { id } = useMe().member;
+  const { claimed = false, pickedUp = false } = ringOf(call, id) ?? {};
   const { transfer, lastHandled } = call;
   const untouched = !claimed && !pickedUp;
   const awaitsHandset = claimed && !pickedUp;
   const sounding = untouched && !forwarding;
+  const forward =
+    canForward(call, id) && !claimed ? { label: t('forward'), onPress: () => setForwarding(true) } : undefined;
   // A low window has room for the avatar or for a notice.
   const avatarSize = !low ? 110 : untouched && !transfer ? 72 : 0;
 
@@ -55,16 +58,14 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
         <Notice tone="success" icon="phonelink-ring" title={t('pickUpPhone')} message={t('callIsYours')} />
       )}
       {pickedUp && <Notice icon="touch-app" message={t('acceptHint')} />}
-      <AnswerButtons callId={call.id} answered={awaitsHandset} covered={forwarding} />
+      <AnswerButtons callId={call.id} answered={awaitsHandset} covered={forwarding} forward={forward} />
     </>
   );
 
   const header = (
     <View className="flex-row items-center justify-between p-2">
       <Button {...quiet} icon="notifications-off" label={t('silence')} onPress={onSilence} />
-      {call.waitingSince && !transfer && !claimed && (
-        <Button {...quiet} icon="phone-forwarded" label={t('forward')} onPress={() => setForwarding(true)} />
-      )}
+      {forward && <Button {...quiet} {...forward} icon="phone-forwarded" />}
     </View>
   );
 

@@ -1,4 +1,6 @@
+import { OfflineBanner } from '@/components/frame/offline-banner';
 import { Afterwards } from '@/components/ui/afterwards';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { SearchField } from '@/components/ui/search-field';
@@ -15,11 +17,11 @@ import { useTexts } from '@/hooks/use-texts';
 import { useTransferTargets } from '@/hooks/use-transfer-targets';
 import { useTransferUses } from '@/hooks/use-transfer-uses';
 import { useWide } from '@/hooks/use-wide';
-import { bestMatch, type TransferTarget } from '@/lib/calls/transfer-targets';
+import { searchTargets, type TransferTarget } from '@/lib/calls/transfer-targets';
 import { transferTexts } from '@/locales/transfer';
 import type { TransferMode } from '@shared/contracts/live-calls';
 import { limits } from '@shared/limits';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { TransferTargetList } from './transfer-target-list';
 
@@ -64,9 +66,7 @@ export const TransferPicker = memo(function TransferPicker({ callId, onSent }: P
     setNote(null);
     setMode('blind');
   }
-  // The list follows the typing as fast as it can, and never holds up a key.
-  const listedSearch = useDeferredValue(search);
-  const drawsAhead = useDeferredValue(inUse);
+  const { found, best } = useMemo(() => searchTargets(targets, search, mode), [targets, search, mode]);
 
   const send = useStableCallback(async ({ type, id, name }: TransferTarget) => {
     setChosenId(id);
@@ -76,15 +76,11 @@ export const TransferPicker = memo(function TransferPicker({ callId, onSent }: P
     onSent();
   });
 
-  function sendToBestMatch() {
-    const target = bestMatch(targets, search, mode);
-    if (target) send(target);
-  }
   // A phone's Search key is pressed just to put the keyboard away.
-  const onEnter = atDesk ? sendToBestMatch : undefined;
+  const onEnter = atDesk ? () => best && send(best) : undefined;
 
   return (
-    <>
+    <DoubleTapGuard shown={inUse} className="flex-1">
       <View className="gap-2.5 px-4 pb-2 pt-3">
         {connectedIds?.includes(myId) && <ModeSwitch value={mode} onChange={setMode} />}
         <View className="flex-row items-center gap-2">
@@ -121,17 +117,18 @@ export const TransferPicker = memo(function TransferPicker({ callId, onSent }: P
         <QueryView query={query}>
           {() => (
             <TransferTargetList
-              targets={targets}
-              search={listedSearch}
+              found={found}
+              search={search}
               mode={mode}
-              marksBestMatch={atDesk}
-              drawsAhead={drawsAhead}
+              marked={atDesk ? best : undefined}
               busyId={acting ? chosenId : undefined}
               onChoose={send}
             />
           )}
         </QueryView>
       </Afterwards>
-    </>
+      {/* Last, so that its coming and going moves no row. */}
+      {inUse && <OfflineBanner />}
+    </DoubleTapGuard>
   );
 });

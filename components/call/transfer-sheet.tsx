@@ -1,3 +1,4 @@
+import { Afterwards } from '@/components/ui/afterwards';
 import { Sheet } from '@/components/ui/sheet';
 import { useHeld } from '@/hooks/use-held';
 import { useLiveCallPart } from '@/hooks/use-live-calls';
@@ -24,8 +25,16 @@ export const TransferSheet = memo(function TransferSheet({ callId, open, onClose
     if (moot) onClose();
   }, [moot, onClose]);
 
-  // The same element each time, so that opening does not redraw the sheet around it.
-  const picker = useMemo(() => <TransferPicker callId={callId} onSent={onClose} />, [callId, onClose]);
+  // The same element each time, so that opening does not redraw the sheet around it. It comes after the sheet, so that
+  // one underneath has let go of the focus by the time the search asks for it.
+  const picker = useMemo(
+    () => (
+      <Afterwards>
+        <TransferPicker callId={callId} onSent={onClose} />
+      </Afterwards>
+    ),
+    [callId, onClose],
+  );
   if (moot) return null;
   return (
     <Sheet size="tall" scroll={false} title={t(waiting ? 'forwardTitle' : 'title')} open={open} onClose={onClose}>

@@ -1,41 +1,46 @@
 import { EmptyState } from '@/components/ui/empty-state';
 import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useTexts } from '@/hooks/use-texts';
-import { bestMatch, canTake, matching, type TransferTarget } from '@/lib/calls/transfer-targets';
+import { canTake, type TransferTarget } from '@/lib/calls/transfer-targets';
 import { commonTexts } from '@/locales/common';
 import { transferTexts } from '@/locales/transfer';
 import type { TransferMode } from '@shared/contracts/live-calls';
-import { memo } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { TransferTargetCard } from './transfer-target-card';
 
 interface Props {
-  targets: TransferTarget[];
+  found: TransferTarget[];
   search: string;
   mode: TransferMode;
-  /** Shows whom Enter would choose. */
-  marksBestMatch: boolean;
-  /** Off until the sheet has opened, which each row out of view would slow. */
-  drawsAhead: boolean;
+  /** The one that Enter chooses. */
+  marked?: TransferTarget;
   busyId?: string;
   onChoose: (target: TransferTarget) => unknown;
 }
 
+/** A search then rewrites the rows in view, which takes half the time of mounting new ones. */
+const byPlace = (_target: TransferTarget, place: number) => `${place}`;
+
 export const TransferTargetList = memo(function TransferTargetList(props: Props) {
-  const { targets, search, mode, marksBestMatch, drawsAhead, busyId, onChoose } = props;
+  const { found, search, mode, marked, busyId, onChoose } = props;
   const t = useTexts(transferTexts);
   const common = useTexts(commonTexts);
-  const found = matching(targets, search);
-  const marked = marksBestMatch && bestMatch(found, search, mode);
+  const list = useRef<FlatList<TransferTarget>>(null);
+  // Until it is, rows out of view would only slow the opening and each letter.
+  const [scrolled, setScrolled] = useState(false);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   return (
     <FlatList
-      // Each search starts from the top, with only the rows in view.
-      key={search}
+      ref={list}
+      keyExtractor={byPlace}
       data={found}
       tabIndex={0}
       initialNumToRender={7}
       maxToRenderPerBatch={3}
-      windowSize={drawsAhead ? 3 : 1}
+      updateCellsBatchingPeriod={10}
+      windowSize={scrolled ? 5 : 1.2}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       contentContainerClassName="grow gap-2 px-4 pb-4 pt-1"
       renderItem={({ item }) => (
         <TransferTargetCard

@@ -1,13 +1,13 @@
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { useCallControl } from '@/hooks/use-call-control';
 import { useConfirm } from '@/hooks/use-feedback';
 import { useLiveCalls } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
-import { useOnline } from '@/hooks/use-online';
 import { useOpenOwnCall } from '@/hooks/use-own-call-screen';
 import { useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
-import { isOwnCall } from '@/lib/calls/roles';
+import { canForward, canPickUp, isOwnCall } from '@/lib/calls/roles';
 import { callTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import type { ComponentProps } from 'react';
@@ -23,12 +23,11 @@ interface Props {
 export function LiveCallActions({ call, name, onTransfer }: Props) {
   const t = useTexts(callTexts);
   const me = useMe().member;
-  const online = useOnline();
   const confirm = useConfirm();
   const openOwnCall = useOpenOwnCall();
   const wide = useWide();
   const { control, acting } = useCallControl(call.id);
-  const inACall = useLiveCalls((calls) => calls.some((other) => isOwnCall(other, me.id)));
+  const free = useLiveCalls((calls) => canPickUp(call, calls, me.id));
   const own = isOwnCall(call, me.id);
   const oversees = me.role === 'admin' && !own;
 
@@ -39,24 +38,32 @@ export function LiveCallActions({ call, name, onTransfer }: Props) {
 
   const actions: ComponentProps<typeof Button>[] = [];
   if (own && !wide) actions.push({ label: t('openCall'), icon: 'open-in-full', onPress: openOwnCall });
-  if (call.waitingSince && !inACall) {
+  if (free) {
     const onPress = () => control('answer');
     actions.push({ label: t('pickUp'), icon: 'call', tone: 'success', busy: acting === 'answer', onPress });
   }
-  if (call.waitingSince && !own && !call.transfer)
-    actions.push({ label: t('forward'), icon: 'phone-forwarded', onPress: onTransfer });
+  if (canForward(call, me.id)) actions.push({ label: t('forward'), icon: 'phone-forwarded', onPress: onTransfer });
   if (oversees && !call.waitingSince && call.answeredAt && !call.transfer) {
     actions.push({ label: t('transfer'), icon: 'phone-forwarded', onPress: onTransfer });
   }
-  if (oversees)
-    actions.push({ label: t('end'), icon: 'call-end', tone: 'danger', busy: acting === 'hangUp', onPress: end });
 
-  if (actions.length === 0) return null;
+  if (actions.length === 0 && !oversees) return null;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row justify-end gap-2">
       {actions.map((action) => (
-        <Button key={action.label} compact variant="tinted" disabled={!online} className="grow px-2.5" {...action} />
+        <Button key={action.label} compact variant="tinted" className="shrink grow px-2" {...action} />
       ))}
+      {oversees && (
+        <IconButton
+          variant="tinted"
+          tone="danger"
+          size={44}
+          icon="call-end"
+          label={t('end')}
+          busy={acting === 'hangUp'}
+          onPress={end}
+        />
+      )}
     </View>
   );
 }

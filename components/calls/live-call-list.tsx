@@ -9,18 +9,19 @@ import { useTexts } from '@/hooks/use-texts';
 import { byUrgency } from '@/lib/calls/roles';
 import { callTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { LiveCallCard } from './live-call-card';
+import { QueueShortcuts } from './queue-shortcuts';
 
 const sectionOf = (call: LiveCall) => (call.waitingSince ? 'waiting' : 'inProgress');
 
 /** Call ids, with a heading before each section's first. */
 const rowsOf = (calls: LiveCall[]) => [...new Set(calls.sort(byUrgency).flatMap((call) => [sectionOf(call), call.id]))];
 
-export function LiveCallList({ whenEmpty }: { whenEmpty?: Action }) {
+function Cards({ whenEmpty, onTransfer }: { whenEmpty?: Action; onTransfer: (id: string) => void }) {
   const t = useTexts(callTexts);
   const online = useOnline();
   const { store, refresh } = useLiveCallService();
@@ -29,7 +30,6 @@ export function LiveCallList({ whenEmpty }: { whenEmpty?: Action }) {
     useShallow(({ calls, error, fetching }) => ({ data: calls && true, error, isFetching: fetching })),
   );
   const rows = useLiveCalls(rowsOf);
-  const [transferId, setTransferId] = useState<string | null>(null);
 
   if (!online)
     return <EmptyState icon="cloud-off" tone="muted" title={t('offlineTitle')} message={t('offlineMessage')} />;
@@ -46,16 +46,28 @@ export function LiveCallList({ whenEmpty }: { whenEmpty?: Action }) {
               item === 'waiting' || item === 'inProgress' ? (
                 <SectionLabel>{t(item)}</SectionLabel>
               ) : (
-                <LiveCallCard id={item} onTransfer={setTransferId} />
+                <LiveCallCard id={item} onTransfer={onTransfer} />
               )
             }
             ListEmptyComponent={
               <EmptyState icon="phone-in-talk" title={t('emptyTitle')} message={t('emptyMessage')} action={whenEmpty} />
             }
           />
-          {transferId && <TransferSheet callId={transferId} onClose={() => setTransferId(null)} />}
+          <QueueShortcuts onForward={onTransfer} />
         </>
       )}
     </QueryView>
+  );
+}
+
+/** The picker stands apart from the cards, so that what was typed in it outlasts a lost connection. */
+export function LiveCallList({ whenEmpty }: { whenEmpty?: Action }) {
+  const [transferId, setTransferId] = useState<string | null>(null);
+  const close = useCallback(() => setTransferId(null), []);
+  return (
+    <>
+      <Cards whenEmpty={whenEmpty} onTransfer={setTransferId} />
+      {transferId && <TransferSheet callId={transferId} onClose={close} />}
+    </>
   );
 }

@@ -1,4 +1,8 @@
 import { CountBadge } from '@/components/ui/badge';
 import { useLiveCallCounts } from '@/hooks/use-live-calls';
+import { useOnline } from '@/hooks/use-online';
 
-export const WaitingBadge = () => <CountBadge count={useLiveCallCounts().waiting} tone="success" />;
+export function WaitingBadge() {
+  const { waiting } = useLiveCallCounts();
+  return useOnline() && <CountBadge count={waiting} tone="success" />;
+}

@@ -34,8 +34,6 @@ function BrowserDialog({ open, label, scheme, onRequestClose, children }: Props)
       ref={element}
       aria-label={label}
       onCancel={onRequestClose}
-      // It opens so fast that the second half of a double tap would choose whatever has come under the finger.
-      onClickCapture={(click) => click.detail > 1 && click.stopPropagation()}
       className={cn(
         'invisible fixed inset-0 flex size-full max-h-none max-w-none overflow-clip bg-transparent backdrop:hidden open:visible',
         !wide && 'translate-y-1/4 open:translate-y-0 motion-safe:open:transition-transform motion-safe:open:ease-out',

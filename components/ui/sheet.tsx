@@ -6,6 +6,7 @@ import { useWide } from '@/hooks/use-wide';
 import { commonTexts } from '@/locales/common';
 import { Backdrop } from './backdrop';
 import { cn } from './cn';
+import { DoubleTapGuard } from './double-tap-guard';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { ReadyOverlay } from './ready-overlay';
@@ -34,6 +35,14 @@ const OpenContext = createContext(true);
 /** False inside a sheet that is built ahead and still closed. */
 export const useSheetOpen = () => useContext(OpenContext);
 
+function SheetBackdrop({ onPress }: { onPress: () => void }) {
+  return (
+    <DoubleTapGuard shown={useSheetOpen()} className="absolute inset-0">
+      <Backdrop onPress={onPress} />
+    </DoubleTapGuard>
+  );
+}
+
 type PanelProps = Omit<Props, 'open' | 'dark'> & Pick<ReturnType<typeof useLateParts>, 'SlidingPanel'>;
 
 const Panel = memo(function Panel(props: PanelProps) {
@@ -42,12 +51,14 @@ const Panel = memo(function Panel(props: PanelProps) {
   const full = size === 'full';
   const centred = (useWide() && !full) || !SlidingPanel;
   const close = () => void onClose();
-  const backdrop = <Backdrop onPress={close} />;
+  const backdrop = <SheetBackdrop onPress={close} />;
 
   const content = (
     <>
       {!full && (
-        <View className={cn('flex-row items-center gap-2 border-b border-border pb-1.5 pl-5 pr-2', centred && 'py-2')}>
+        <View
+          className={cn('flex-row items-center gap-2 border-b border-border pb-1 pl-5 pr-2 pt-0.5', centred && 'py-2')}
+        >
           <Text variant="heading" level={2} numberOfLines={2} className="flex-1">
             {title}
           </Text>

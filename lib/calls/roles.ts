@@ -12,6 +12,14 @@ export const isOwnCall = (call: LiveCall, memberId: string) =>
 export const isIncoming = (call: LiveCall, memberId: string) =>
   Boolean(ringOf(call, memberId)) && !isPlacing(call, memberId);
 
+/** A phone takes one call at a time, so no other one may have the member or be ringing them. */
+export const canPickUp = (call: LiveCall, calls: LiveCall[], memberId: string) =>
+  Boolean(call.waitingSince) &&
+  !calls.some((other) => isOwnCall(other, memberId) || (other.id !== call.id && ringOf(other, memberId)));
+
+export const canForward = (call: LiveCall, memberId: string) =>
+  Boolean(call.waitingSince) && !call.transfer && !isOwnCall(call, memberId);
+
 /** Tells one ring from a later one by the same call. */
 export const ringKey = (call: LiveCall, memberId: string) => `${call.id} ${ringOf(call, memberId)?.since}`;
 

@@ -2,7 +2,7 @@ import { canBeRung } from '@shared/availability/can-be-rung';
 import type { Group } from '@shared/contracts/groups';
 import type { TransferMode } from '@shared/contracts/live-calls';
 import type { Member } from '@shared/contracts/members';
-import { matchesSearch, searchText } from '@shared/search-text';
+import { searchText } from '@shared/search-text';
 
 export interface TransferTarget {
   type: 'member' | 'group';
@@ -18,7 +18,7 @@ interface Choices {
   members: Member[];
   groups: Group[];
   uses: { targetId: string; count: number }[];
-  /** Those who are in the call already. */
+  /** The member who sends the call, and those who are in it already. */
   exceptIds: string[];
 }
 
@@ -52,28 +52,30 @@ export function inSameOrder(targets: TransferTarget[], earlier: TransferTarget[]
 export const canTake = ({ type, available }: TransferTarget, mode: TransferMode) =>
   available > 0 || (type === 'group' && mode === 'blind');
 
-const wordsOf = (text: string) => searchText(text).split(/[\s-]+/);
+const betweenWords = /[\s-]+/;
 
-/** 3 for the very name, 2 for whole words of it, 1 for their beginnings, and otherwise 0. */
+/** 4 for the very name, 3 for whole words of it, 2 for their beginnings, 1 for other parts, and otherwise 0. */
 function closeness(name: string, typed: string[]) {
-  const words = wordsOf(name);
-  if (typed.every((word) => words.includes(word))) return typed.length === words.length ? 3 : 2;
-  return typed.every((start) => words.some((word) => word.startsWith(start))) ? 1 : 0;
+  if (!typed.every((part) => name.includes(part))) return 0;
+  const words = name.split(betweenWords);
+  if (typed.every((word) => words.includes(word))) return typed.length === words.length ? 4 : 3;
+  return typed.every((start) => words.some((word) => word.startsWith(start))) ? 2 : 1;
 }
 
 /** The closest first, available or not: "anna" means Anna before Annamari, and both before Johanna. */
-export function matching(targets: TransferTarget[], search: string) {
+function matching(targets: TransferTarget[], search: string) {
   if (!search.trim()) return targets;
-  const typed = wordsOf(search);
+  const typed = searchText(search).split(betweenWords);
   return targets
-    .filter(({ name }) => matchesSearch(name, search))
-    .map((target) => ({ target, score: closeness(target.name, typed) }))
+    .map((target) => ({ target, score: closeness(searchText(target.name), typed) }))
+    .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)
     .map(({ target }) => target);
 }
 
-/** The first that the search finds, if they can take the call. Never the next one instead, who was not asked for. */
-export function bestMatch(targets: TransferTarget[], search: string, mode: TransferMode) {
-  const [first] = matching(targets, search);
-  return search.trim() && first && canTake(first, mode) ? first : undefined;
+/** `best` is the first one found, if they can take the call. Never the next one instead, who was not asked for. */
+export function searchTargets(targets: TransferTarget[], search: string, mode: TransferMode) {
+  const found = matching(targets, search);
+  const [first] = found;
+  return { found, best: search.trim() && first && canTake(first, mode) ? first : undefined };
 }

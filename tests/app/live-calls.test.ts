@@ -1,6 +1,7 @@
 import { createLiveCalls } from '@/lib/calls/live-calls';
 import { editEntry, formatEntry } from '@/lib/calls/pad-entry';
-import { bestMatch, transferTargets } from '@/lib/calls/transfer-targets';
+import { canForward, canPickUp } from '@/lib/calls/roles';
+import { searchTargets, transferTargets } from '@/lib/calls/transfer-targets';
 import { expect, test } from 'vitest';
 
 function withHeldFetches() {
@@ -67,7 +68,7 @@ test('Enter chooses the name that was typed, and nobody when that person is not 
     { type: 'member', name: 'Hanna Öhman', available: 1 },
     { type: 'member', name: 'Anna Virta', available: 0 },
   ];
-  const chosenBy = (search) => bestMatch(targets, search, 'blind')?.name;
+  const chosenBy = (search) => searchTargets(targets, search, 'blind').best?.name;
   expect(['hanna', 'OHM', 'anna', ' '].map(chosenBy)).toEqual(['Hanna Öhman', 'Hanna Öhman', undefined, undefined]);
 });
 
@@ -79,8 +80,17 @@ test('Enter never passes over a closer match for one that is free or more used',
     { type: 'member', name: 'Anna Virta', available: 0 },
   ];
   for (const search of ['anna virta', 'virta anna', 'virta'])
-    expect(bestMatch(targets, search, 'blind')).toBeUndefined();
-  expect(bestMatch(targets, 'virtan', 'blind').name).toBe('Anna Virtanen');
-  expect(bestMatch(targets, 'sales', 'blind').name).toBe('Sales');
-  expect(bestMatch(targets, 'sales', 'announced')).toBeUndefined();
+    expect(searchTargets(targets, search, 'blind').best).toBeUndefined();
+  expect(searchTargets(targets, 'virtan', 'blind').best.name).toBe('Anna Virtanen');
+  expect(searchTargets(targets, 'sales', 'blind').best.name).toBe('Sales');
+  expect(searchTargets(targets, 'sales', 'announced').best).toBeUndefined();
+});
+
+test('a member who is rung or talking can forward another waiting call, but not pick it up', () => {
+  const queued = { id: 'queued', waitingSince: 'then', rings: [], connectedMemberIds: [] };
+  const ringing = { ...queued, id: 'ringing', rings: [{ member: { id: 'me' } }] };
+  const own = { ...queued, id: 'own', waitingSince: null, connectedMemberIds: ['me'] };
+  const toPickUp = (...calls) => calls.filter((each) => canPickUp(each, calls, 'me'));
+  expect([toPickUp(queued), toPickUp(queued, ringing), toPickUp(queued, own)]).toEqual([[queued], [ringing], []]);
+  expect([queued, ringing, own].map((each) => canForward(each, 'me'))).toEqual([true, true, false]);
 });
