@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import express from 'express';
 import { once } from 'node:events';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { apiClient } from '../support/api-client';
 import { createReception } from '../support/reception';
 import { startTestServer } from '../support/test-server';
 
@@ -100,4 +101,18 @@ it('connects the call while the push service hangs', async () => {
   server.network.press(phoneOf(a), '1');
   await expect.poll(() => voicesHeardBy(x)).toEqual([a.mobileNumber]);
   recover();
+});
+
+it('stops at a sign-out, also one that is sent twice, and only for that device', async () => {
+  const { a, ring } = await createReception(server);
+  const stillSignedIn = await withDevice(a);
+  const { accessToken, refreshToken } = await a.signIn();
+  const [phone, deviceToken] = [apiClient(server.url, () => accessToken), 'ExponentPushToken[signed-out]'];
+  await phone.patch('/members/me', { deviceToken });
+  await phone.post('/auth/signout', { refreshToken });
+  await phone.post('/auth/signout', { refreshToken });
+
+  await ring();
+  await expect.poll(() => pushesTo(stillSignedIn)).toHaveLength(1);
+  expect(pushesTo(deviceToken)).toEqual([]);
 });
