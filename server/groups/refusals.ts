@@ -8,7 +8,7 @@ export const ownOverflow = () =>
     {
       en: 'A group cannot be its own overflow target.',
       fi: 'Ryhmä ei voi olla oma ylivuotokohteensa.',
-      sv: 'En grupp kan inte vara sitt eget överflöde.',
+      sv: 'En grupp kan inte koppla vidare till sig själv.',
     },
     'own_overflow',
   );

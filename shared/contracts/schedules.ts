@@ -31,9 +31,9 @@ const openingTime = timeOfDay.refine(
 const hasLength = ({ open, close }: { open?: string; close?: string }) => !open || open !== close || open === '00:00';
 const withoutLength = because(
   {
-    en: 'It opens and closes at the same time. For the whole day, give 00:00–00:00.',
-    fi: 'Alkamis- ja päättymisaika ovat samat. Koko vuorokausi on 00:00–00:00.',
-    sv: 'Start- och sluttiden är samma. Ange 00:00–00:00 för hela dygnet.',
+    en: 'It opens and closes at the same time.',
+    fi: 'Alkamis- ja päättymisaika ovat samat.',
+    sv: 'Start- och sluttiden är samma.',
   },
   ['close'],
 );

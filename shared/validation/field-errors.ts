@@ -4,7 +4,7 @@ import type { Language, Wording } from '../language';
 /** Options for a zod refinement that explain it in every language. */
 export const because = (wording: Wording, path: PropertyKey[] = []) => ({ params: { wording }, path });
 
-export const required: Wording = { en: 'This is required.', fi: 'Tämä tieto vaaditaan.', sv: 'Det här måste anges.' };
+export const required: Wording = { en: 'This is required.', fi: 'Pakollinen tieto.', sv: 'Obligatorisk uppgift.' };
 const notValid: Wording = { en: 'This is not valid.', fi: 'Tämä arvo ei kelpaa.', sv: 'Värdet är ogiltigt.' };
 
 const formats: Partial<Record<string, Wording>> = {

@@ -48,11 +48,17 @@ test.each(paths)(
 
 test('a call is answered and transferred with a silent console', async () => {
   ringMe();
-  await openAt('calls');
-  for (const button of ['Answer', 'Transfer', /Aino Aalto/]) await press(button);
-  await screen.findByRole('tab', { name: /Calls/ });
+  await openAt('team');
+  await screen.findByText('Aino Aalto');
+  for (const button of ['Answer', 'Transfer']) await press(button);
+  // The second half of a double tap on Transfer would send the call without its note.
+  fireEvent.press(screen.getByRole('button', { name: /Aino Aalto/ }));
+  await press('Add a note');
+  fireEvent.changeText(screen.getByLabelText('Note for your colleague'), 'Invoice');
+  await press(/Aino Aalto/);
+  await screen.findByRole('heading', { name: 'Team' });
   expect(server.requestsTo(callEndpoints.transfer)).toMatchObject([
-    { body: { targetId: server.records.members[1].id } },
+    { body: { targetId: server.records.members[1].id, note: 'Invoice' } },
   ]);
 });
 
