@@ -1,4 +1,5 @@
 import type { DeviceContact } from '@/lib/device/device';
+import { contactTexts } from '@/locales/contacts';
 import { byName } from '@shared/by-name';
 import type { Organisation } from '@shared/contracts/organisation';
 import { readPhoneNumber } from '@shared/phone/phone-number';
@@ -6,6 +7,7 @@ import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { useMe } from './use-me';
 import { usePermission } from './use-permission';
 import { useServices } from './use-services';
+import { useTexts } from './use-texts';
 
 const queryKey = ['device-contacts'];
 
@@ -25,14 +27,14 @@ function inE164(asTyped: DeviceContact[], { country, language }: Organisation) {
 }
 
 /** The phone's own contacts, if the member has allowed it. They are kept in memory only, and never sent anywhere. */
-export function useDeviceContacts() {
+export function useDeviceContactsQuery(allowed: boolean) {
+  const t = useTexts(contactTexts);
   const { device, queryClient } = useServices();
   const { organisation } = useMe();
-  const allowed = usePermission('contacts').state === 'granted';
-  const { data } = useQuery({
+  return useQuery({
     queryKey,
     async queryFn() {
-      const asTyped = await device.contacts.list();
+      const asTyped = await device.contacts.list().catch(() => Promise.reject(new Error(t('notRead'))));
       // They are listed each time the app comes to the front, often for a ringing call, and reading numbers is slow.
       const known = queryClient.getQueryData<ReturnType<typeof inE164>>(queryKey);
       return known && replaceEqualDeep(known.asTyped, asTyped) === known.asTyped
@@ -43,5 +45,10 @@ export function useDeviceContacts() {
     staleTime: Infinity,
     meta: { persist: false },
   });
+}
+
+export function useDeviceContacts() {
+  const allowed = usePermission('contacts').state === 'granted';
+  const { data } = useDeviceContactsQuery(allowed);
   return allowed ? data : undefined;
 }

@@ -18,6 +18,8 @@ import { useConfirmDiscard } from './use-unsaved-changes';
 
 export interface FormOptions<Values extends FieldValues, Checked, Saved> {
   schema: z.ZodType<Checked, Values>;
+  /** What the schema cannot know, by field. They are shown together with its findings, so one Save shows them all. */
+  problemsOf?: (values: NoInfer<Values>) => Record<string, string | false | undefined>;
   /** What it starts from. An untouched form starts again when `version` changes. */
   values: NoInfer<Values>;
   /** Of the record being edited. It is sent along, so that a save never replaces someone else's unasked. */
@@ -33,6 +35,7 @@ interface Problems {
 
 const none: Problems = { fields: {} };
 const isWithin = (path: string, parent: string) => `${path}.`.startsWith(`${parent}.`);
+const firstSentence = (text: string) => text.replace(/\. .*/, '.');
 
 export type Form<Values extends FieldValues> = ReturnType<typeof useForm<Values, object, unknown>>;
 
@@ -90,7 +93,7 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
   function refuse(fields: Problems['fields'], failure?: string) {
     const input = [...inputs].find(([name]) => name in fields)?.[1];
     const unseen = input ? undefined : Object.values(fields).find((problem) => problem !== required[language]);
-    setProblems({ fields, failure: failure ?? unseen ?? t('checkFields') });
+    setProblems({ fields, failure: failure ?? (unseen && firstSentence(unseen)) ?? t('checkFields') });
     input?.focus();
   }
 
@@ -119,7 +122,10 @@ export function useForm<Values extends FieldValues, Checked extends object, Save
   async function save() {
     if (now.current.saving) return;
     const checked = check(options.schema, form.getValues());
-    if (checked.problems) return refuse(fieldErrors(checked.problems, language));
+    const fields = fieldErrors(checked.problems ?? {}, language);
+    for (const [name, problem] of Object.entries(options.problemsOf?.(form.getValues()) ?? {}))
+      if (problem) fields[name] = problem;
+    if (checked.problems || Object.keys(fields).length > 0) return refuse(fields);
     setProblems(none);
     setSaving((now.current.saving = true));
     await send(checked.value, now.current.version).finally(() => setSaving((now.current.saving = false)));

@@ -4,6 +4,7 @@ import { memberEndpoints } from '@shared/contracts/members';
 import { useToast } from './use-feedback';
 import { useMe } from './use-me';
 import { useNavigate } from './use-navigate';
+import { usePhoneProblem } from './use-phone-problem';
 import { useScreenForm } from './use-screen-form';
 import { useTexts } from './use-texts';
 import { useUpdateMe } from './use-update-me';
@@ -13,8 +14,10 @@ export function useOwnSettingsForm(values: InputOf<typeof memberEndpoints.update
   const t = useTexts(commonTexts);
   const toast = useToast();
   const { back } = useNavigate();
+  const phoneProblem = usePhoneProblem();
   const form = useScreenForm({
     schema: memberEndpoints.updateMe.body,
+    problemsOf: ({ mobileNumber }) => ({ mobileNumber: phoneProblem(mobileNumber) }),
     values,
     version: useMe().member.version,
     submit: useUpdateMe(),

@@ -75,6 +75,16 @@ export const adminTexts = defineTexts({
     sv: 'Samtalen börjar komma så snart ett nummer leder till en person, en grupp eller en meny.',
   },
   checklist: { en: 'To get phones ringing', fi: 'Näin saat puhelimet soimaan', sv: 'Så får du telefonerna att ringa' },
+  promptLanguage: {
+    en: 'Check the switchboard’s language',
+    fi: 'Tarkista vaihteen kieli',
+    sv: 'Kontrollera växelns språk',
+  },
+  promptLanguageHint: {
+    en: 'Callers now hear: %{language}',
+    fi: 'Soittajien kuulema kieli on nyt %{language}.',
+    sv: 'Språket som de som ringer hör är nu %{language}.',
+  },
   ownMobile: { en: 'Give your mobile number', fi: 'Anna matkapuhelinnumerosi', sv: 'Ange ditt mobilnummer' },
   ownMobileHint: {
     en: 'Calls ring on your ordinary SIM.',

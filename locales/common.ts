@@ -25,15 +25,16 @@ export const commonTexts = defineTexts({
   yesterday: { en: 'Yesterday', fi: 'Eilen', sv: 'I går' },
   tomorrow: { en: 'Tomorrow', fi: 'Huomenna', sv: 'I morgon' },
   atTime: { en: 'at %{time}', fi: 'klo\u00a0%{time}', sv: 'kl.\u00a0%{time}' },
+  clockTime: { en: '%{time}', fi: 'klo\u00a0%{time}', sv: 'kl.\u00a0%{time}' },
   onDay: { en: 'on %{day}', fi: '%{day}', sv: 'den %{day}' },
   and: { en: 'and', fi: 'ja', sv: 'och' },
   decrease: { en: 'Decrease: %{name}', fi: 'Vähennä: %{name}', sv: 'Minska: %{name}' },
   increase: { en: 'Increase: %{name}', fi: 'Lisää: %{name}', sv: 'Öka: %{name}' },
   openSettings: { en: 'Open settings', fi: 'Avaa asetukset', sv: 'Öppna inställningar' },
-  browserSettings: { en: 'Allow it in the browser', fi: 'Salli käyttö selaimessa', sv: 'Tillåt i webbläsaren' },
+  browserSettings: { en: 'Change it in the browser', fi: 'Muuta lupaa selaimessa', sv: 'Ändra i webbläsaren' },
   browserSettingsHow: {
     en: 'Press the icon at the start of the address bar, open the site settings and change the permission there.',
-    fi: 'Paina osoiterivin alussa olevaa kuvaketta, avaa sivuston asetukset ja muuta lupa siellä.',
+    fi: 'Paina osoiterivin alussa olevaa kuvaketta, avaa sivuston asetukset ja muuta lupaa siellä.',
     sv: 'Tryck på ikonen i början av adressfältet, öppna webbplatsinställningarna och ändra behörigheten där.',
   },
 });

@@ -5,8 +5,9 @@ export const contactTexts = defineTexts({
   newContact: { en: 'New contact', fi: 'Uusi yhteystieto', sv: 'Ny kontakt' },
   addContact: { en: 'Add a contact', fi: 'Lisää yhteystieto', sv: 'Lägg till en kontakt' },
   search: { en: 'Search name or number', fi: 'Hae nimellä tai numerolla', sv: 'Sök namn eller nummer' },
-  importFile: { en: 'Import a file', fi: 'Tuo tiedostosta', sv: 'Importera en fil' },
+  importFile: { en: 'Import a file', fi: 'Tuo tiedosto', sv: 'Importera fil' },
   fromDevice: { en: 'Share from this phone', fi: 'Jaa tästä puhelimesta', sv: 'Dela från telefonen' },
+  fromDeviceShort: { en: 'From this phone', fi: 'Puhelimesta', sv: 'Från telefonen' },
   emptyTitle: {
     en: 'No shared contacts yet',
     fi: 'Ei vielä yhteisiä yhteystietoja',
@@ -42,6 +43,23 @@ export const contactTexts = defineTexts({
     sv: '%{name} är nu en gemensam kontakt',
   },
   allow: { en: 'Allow contacts', fi: 'Salli yhteystiedot', sv: 'Tillåt kontakter' },
+  allowTitle: { en: 'Luuri needs your permission', fi: 'Luuri tarvitsee luvan', sv: 'Luuri behöver din tillåtelse' },
+  deniedTitle: {
+    en: 'Contact access is turned off',
+    fi: 'Yhteystietojen käyttö on estetty',
+    sv: 'Åtkomsten till kontakter är avstängd',
+  },
+  noneTitle: { en: 'No contacts to share', fi: 'Ei jaettavia yhteystietoja', sv: 'Inga kontakter att dela' },
+  noneMessage: {
+    en: 'Luuri sees no contact with a phone number on this phone. Add one, or give Luuri access to more.',
+    fi: 'Luuri ei näe puhelimessa yhtään yhteystietoa, jossa on numero. Lisää sellainen tai salli Luurille useampia.',
+    sv: 'Luuri ser ingen kontakt med telefonnummer i telefonen. Lägg till en, eller ge Luuri åtkomst till fler.',
+  },
+  notRead: {
+    en: 'The phone’s contacts could not be read.',
+    fi: 'Puhelimen yhteystietoja ei voitu lukea.',
+    sv: 'Telefonens kontakter kunde inte läsas.',
+  },
   allowHint: {
     en: 'Your phone’s contacts stay on this phone, unless you choose to share one.',
     fi: 'Puhelimesi yhteystiedot pysyvät puhelimessa, ellet itse jaa jotakin niistä.',

@@ -22,6 +22,9 @@ export const editingTexts = defineTexts({
     fi: '”%{text}” ei ole kellonaika. Kirjoita esimerkiksi %{example}.',
     sv: '”%{text}” är inget klockslag. Skriv till exempel %{example}.',
   },
+  calendar: { en: 'Choose from a calendar', fi: 'Valitse kalenterista', sv: 'Välj i kalendern' },
+  previousMonth: { en: 'Previous month', fi: 'Edellinen kuukausi', sv: 'Föregående månad' },
+  nextMonth: { en: 'Next month', fi: 'Seuraava kuukausi', sv: 'Nästa månad' },
   savedNamed: { en: '%{name} was saved', fi: '%{name} tallennettiin', sv: '%{name} har sparats' },
   invited: {
     en: 'An invitation is on its way to %{email}',
@@ -71,7 +74,7 @@ export const usageTexts = defineTexts({
   },
   schedule: { en: 'Schedule', fi: 'Aukioloajat', sv: 'Öppettider' },
   announcement: { en: 'Recording announcement', fi: 'Tallennusilmoitus', sv: 'Meddelande om inspelning' },
-  overflow: { en: 'The group’s overflow', fi: 'Ryhmän ylivuoto', sv: 'Gruppens överflöde' },
+  overflow: { en: 'The group’s overflow', fi: 'Ryhmän ylivuoto', sv: 'Gruppens vidarekoppling' },
   greeting: { en: 'The menu’s greeting', fi: 'Valikon tervehdys', sv: 'Menyns hälsning' },
   key: { en: 'Menu key %{digit}', fi: 'Valikon näppäin %{digit}', sv: 'Knapp %{digit} i menyn' },
   timeout: { en: 'When no key is pressed', fi: 'Kun mitään ei paineta', sv: 'När inget val görs' },

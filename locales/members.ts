@@ -12,10 +12,15 @@ export const memberTexts = defineTexts({
     fi: 'Hän saa kutsun ja kirjautuu tällä osoitteella.',
     sv: 'Personen får en inbjudan och loggar in med den här adressen.',
   },
+  nameHint: {
+    en: 'Left empty, it is taken from the address.',
+    fi: 'Jos jätät nimen tyhjäksi, se päätellään osoitteesta.',
+    sv: 'Lämnas namnet tomt tas det från adressen.',
+  },
   mobile: { en: 'Mobile number', fi: 'Matkapuhelinnumero', sv: 'Mobilnummer' },
   mobileHint: {
     en: 'Calls ring on this SIM, from any operator.',
-    fi: 'Puhelut hälyttävät tässä liittymässä operaattorista riippumatta.',
+    fi: 'Puhelut ohjataan tähän numeroon. Minkä tahansa operaattorin liittymä käy.',
     sv: 'Samtalen kommer till det här numret, oavsett operatör.',
   },
   role: { en: 'Role', fi: 'Rooli', sv: 'Roll' },
@@ -42,8 +47,8 @@ export const memberTexts = defineTexts({
   noLicence: { en: 'No licence', fi: 'Ei lisenssiä', sv: 'Ingen licens' },
   usedAndFree: {
     en: '%{used} in use, %{free} free',
-    fi: '%{used} käytössä, %{free} vapaana',
-    sv: '%{used} används, %{free} lediga',
+    fi: '%{used} käytössä, %{free}\u00a0vapaana',
+    sv: '%{used} används, %{free}\u00a0lediga',
   },
   until: { en: 'Valid until %{day}', fi: 'Voimassa %{day} asti', sv: 'Gäller till %{day}' },
   validUntil: {
@@ -51,13 +56,23 @@ export const memberTexts = defineTexts({
     fi: 'Voimassa %{day} asti. Operaattorisi voi jatkaa sitä.',
     sv: 'Gäller till %{day}. Din operatör förnyar den.',
   },
+  expired: {
+    en: 'Their licence ended on %{day}.',
+    fi: 'Jäsenen lisenssi päättyi %{day}.',
+    sv: 'Medlemmens licens gick ut %{day}.',
+  },
+  suspended: {
+    en: 'Your operator has suspended their licence.',
+    fi: 'Operaattori on keskeyttänyt jäsenen lisenssin.',
+    sv: 'Operatören har spärrat medlemmens licens.',
+  },
   freeCount: {
-    en: { one: 'Needed to use Luuri. 1 is free.', other: 'Needed to use Luuri. %{count} are free.' },
+    en: { one: 'Using Luuri takes a licence. 1 is free.', other: 'Using Luuri takes a licence. %{count} are free.' },
     fi: {
       one: 'Luurin käyttö vaatii lisenssin. Vapaana on 1.',
       other: 'Luurin käyttö vaatii lisenssin. Vapaana on %{count}.',
     },
-    sv: { one: 'Krävs för att använda Luuri. 1 är ledig.', other: 'Krävs för att använda Luuri. %{count} är lediga.' },
+    sv: { one: 'Luuri kräver en licens. 1 är ledig.', other: 'Luuri kräver en licens. %{count} är lediga.' },
   },
   noneFree: {
     en: 'None is free. Take one back from another member, or ask your operator for more.',

@@ -22,12 +22,12 @@ export const menuTexts = defineTexts({
   },
   key: { en: 'Key %{digit}', fi: 'Näppäin %{digit}', sv: 'Knapp %{digit}' },
   unused: { en: 'Not in use', fi: 'Ei käytössä', sv: 'Används inte' },
-  repeat: { en: 'Repeat', fi: 'Toista', sv: 'Upprepa' },
+  repeat: { en: 'Repeat', fi: 'Toista valikko', sv: 'Upprepa' },
   back: { en: 'Back', fi: 'Takaisin', sv: 'Tillbaka' },
   needsKey: {
     en: 'Give at least one key a target.',
     fi: 'Anna kohde ainakin yhdelle näppäimelle.',
-    sv: 'Välj vart minst en knapp leder.',
+    sv: 'Minst en knapp måste leda någonstans.',
   },
   greeting: { en: 'Greeting', fi: 'Tervehdys', sv: 'Hälsning' },
   greetingPlaceholder: { en: 'For Sales, press 1.', fi: 'Myynti, paina 1.', sv: 'För Försäljning, tryck 1.' },
@@ -69,7 +69,7 @@ export const menuTexts = defineTexts({
   },
   invalidTarget: {
     en: 'After the last try, calls go to',
-    fi: 'Kohde viimeisen yrityksen jälkeen',
+    fi: 'Kohde viimeisen toiston jälkeen',
     sv: 'Efter sista försöket går samtal till',
   },
   inUse: { en: 'In use', fi: 'Käytössä', sv: 'Används' },
@@ -79,7 +79,7 @@ export const menuTexts = defineTexts({
     fi: 'Soittajat kuulevat valikon, kun jokin numero tai käytössä olevan valikon näppäin ohjaa siihen.',
     sv: 'De som ringer hör menyn när ett nummer, eller en knapp i en meny som används, leder till den.',
   },
-  openNumbers: { en: 'Open Numbers', fi: 'Avaa numerot', sv: 'Öppna Nummer' },
+  openNumbers: { en: 'Open Numbers', fi: 'Avaa numerot', sv: 'Visa numren' },
   usage: { en: 'The last 30 days', fi: 'Viimeiset 30 päivää', sv: 'De senaste 30 dagarna' },
   visits: {
     en: { one: 'Heard once', other: 'Heard %{count} times' },

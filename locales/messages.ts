@@ -69,7 +69,7 @@ export const messageTexts = defineTexts({
     sv: 'Avsluta inspelningen först.',
   },
   afterwards: { en: 'Afterwards', fi: 'Tiedotteen jälkeen', sv: 'Efteråt' },
-  takesVoicemail: { en: 'Takes voicemail', fi: 'Voi jättää viestin', sv: 'Tar emot röstmeddelande' },
+  takesVoicemail: { en: 'Takes voicemail', fi: 'Toimii vastaajana', sv: 'Tar emot röstmeddelande' },
   endsCall: { en: 'Ends the call', fi: 'Päättää puhelun', sv: 'Avslutar samtalet' },
   voicemailOn: {
     en: 'A caller who is sent here can leave a message after the tone.',
@@ -87,7 +87,7 @@ export const messageTexts = defineTexts({
   missing_text: {
     en: 'Callers cannot hear this message. Save it to have it spoken again.',
     fi: 'Soittajat eivät kuule tätä tiedotetta. Tallenna se, niin puhe luodaan uudelleen.',
-    sv: 'De som ringer hör inte meddelandet. Spara det så läses det in på nytt.',
+    sv: 'De som ringer hör inte meddelandet. Spara det, så skapas ljudet på nytt.',
   },
   missing_recording: {
     en: 'Callers cannot hear this message. Record it again.',

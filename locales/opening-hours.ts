@@ -19,5 +19,6 @@ export const hoursTexts = defineTexts({
     sv: 'Fortsätter över midnatt till kl. %{time} nästa dag.',
   },
   addHours: { en: 'Add more hours', fi: 'Lisää aikaväli', sv: 'Lägg till fler tider' },
+  weekdays: { en: 'Mon–Fri', fi: 'Ma–pe', sv: 'Mån–fre' },
   copyTo: { en: 'Copy to other days', fi: 'Kopioi muille päiville', sv: 'Kopiera till andra dagar' },
 });

@@ -18,7 +18,7 @@ export const organisationTexts = defineTexts({
   handsetShows: { en: 'Members’ handsets show', fi: 'Jäsenten puhelimissa näkyy', sv: 'Medlemmarnas telefoner visar' },
   company_number: {
     en: 'The dialled company number',
-    fi: 'Yrityksen numero, johon soitettiin',
+    fi: 'Numero, johon soitettiin',
     sv: 'Det uppringda företagsnumret',
   },
   caller_number: { en: 'The caller’s number', fi: 'Soittajan numero', sv: 'Uppringarens nummer' },
@@ -33,7 +33,7 @@ export const organisationTexts = defineTexts({
     fi: 'Puhelut ohjataan suoraan tähän puhelimeen, jos Luuri ei toimi. Jos jätät kentän tyhjäksi, käytetään operaattorin omaa soitonsiirtoa.',
     sv: 'Samtalen går direkt till den här telefonen om Luuri ligger nere. Lämnas fältet tomt gäller operatörens egen vidarekoppling.',
   },
-  barred: { en: 'Barred numbers', fi: 'Estetyt numerot', sv: 'Spärrade nummer' },
+  barred: { en: 'Call barring', fi: 'Soittorajoitukset', sv: 'Samtalsspärrar' },
   allowForeign: { en: 'Allow foreign numbers', fi: 'Salli ulkomaiset numerot', sv: 'Tillåt utländska nummer' },
   foreignHint: {
     en: 'For calls out, and as members’ mobile numbers.',
@@ -53,7 +53,7 @@ export const organisationTexts = defineTexts({
     fi: 'Vanhemmat tallenteet ja vastaajaviestit poistetaan. Loki säilyy.',
     sv: 'Äldre inspelningar och röstmeddelanden raderas. Loggen finns kvar.',
   },
-  untilDeleted: { en: 'Until deleted', fi: 'Kunnes poistetaan', sv: 'Tills de raderas' },
+  untilDeleted: { en: 'Until deleted', fi: 'Toistaiseksi', sv: 'Tills vidare' },
   days: {
     en: { one: '1 day', other: '%{count} days' },
     fi: { one: '1 päivä', other: '%{count} päivää' },

@@ -19,7 +19,7 @@ export const routeMapTexts = defineTexts({
   repeated: {
     en: 'Goes on as elsewhere on this map',
     fi: 'Jatko näkyy muualla kartalla',
-    sv: 'Fortsättningen visas på annat håll i kartan',
+    sv: 'Fortsätter på annat håll i kartan',
   },
   deeper: { en: 'Follow on from here', fi: 'Jatka tästä', sv: 'Fortsätt härifrån' },
   higher: { en: 'Back up the map', fi: 'Takaisin ylemmäs', sv: 'Tillbaka uppåt i kartan' },

@@ -34,8 +34,8 @@ export const scheduleTexts = defineTexts({
   addException: { en: 'Add an exception', fi: 'Lisää poikkeus', sv: 'Lägg till undantag' },
   exceptionDetail: {
     en: 'A date or a range, closed or with other hours',
-    fi: 'Päivä tai jakso, suljettu tai eri ajat',
-    sv: 'En dag eller period, stängt eller andra tider',
+    fi: 'Esimerkiksi loma tai lyhyempi päivä',
+    sv: 'Till exempel semester eller en kortare dag',
   },
   addHolidays: { en: 'Add public holidays', fi: 'Lisää pyhäpäivät', sv: 'Lägg till helgdagar' },
   holidayCount: {

@@ -36,7 +36,7 @@ export const settingsTexts = defineTexts({
   },
   connectWarning: {
     en: 'Use this only if your SIM has no voicemail. When your phone is off, the voicemail would take the call from your colleagues.',
-    fi: 'Käytä tätä vain, jos liittymässäsi ei ole vastaajaa. Jos puhelin olisi suljettuna, vastaaja veisi puhelun kollegoiltasi.',
+    fi: 'Käytä tätä vain, jos liittymässäsi ei ole vastaajaa. Muuten vastaaja vie puhelun kollegoiltasi, kun puhelimesi on kiinni.',
     sv: 'Använd det här bara om ditt abonnemang saknar mobilsvar. När telefonen är avstängd skulle mobilsvaret ta samtalet från dina kollegor.',
   },
   fallback: {
@@ -56,7 +56,7 @@ export const settingsTexts = defineTexts({
     fi: 'Puhelut hälyttävät kellon ympäri',
     sv: 'Samtal kan komma dygnet runt',
   },
-  useHours: { en: 'Ring only in my working hours', fi: 'Hälytä vain työaikanani', sv: 'Ring bara under min arbetstid' },
+  useHours: { en: 'Ring only in my working hours', fi: 'Puhelut vain työaikana', sv: 'Samtal bara under arbetstid' },
   useHoursHint: {
     en: 'Outside them you are Off duty, unless you tap Available.',
     fi: 'Muulloin tilasi on Ei töissä, ellet valitse Tavoitettavissa.',

@@ -24,7 +24,7 @@ export const signInTexts = defineTexts({
   notMember: {
     en: 'Not a member of any organisation',
     fi: 'Et ole minkään organisaation jäsen',
-    sv: 'Inte medlem i någon organisation',
+    sv: 'Du tillhör ingen organisation',
   },
   notMemberHelp: {
     en: 'Ask your company’s administrator to add %{email}, or sign in with another address.',
@@ -43,7 +43,7 @@ export const signInTexts = defineTexts({
     sv: 'Be operatören eller en annan administratör om en giltig licens och försök sedan igen.',
   },
   licence: { en: 'Licence', fi: 'Lisenssi', sv: 'Licens' },
-  lastDay: { en: 'Last day %{day}', fi: 'Viimeinen päivä %{day}', sv: 'Sista dagen %{day}' },
+  lastDay: { en: 'Last day %{day}', fi: 'Päättyi %{day}', sv: 'Gällde till %{day}' },
   active: { en: 'Being checked', fi: 'Tarkistetaan', sv: 'Kontrolleras' },
   expired: { en: 'Expired', fi: 'Vanhentunut', sv: 'Har gått ut' },
   suspended: { en: 'Suspended', fi: 'Keskeytetty', sv: 'Spärrad' },

@@ -27,6 +27,6 @@ export const targetTexts = defineTexts({
     fi: { one: '1 valinta', other: '%{count} valintaa' },
     sv: { one: '1 val', other: '%{count} val' },
   },
-  takesVoicemail: { en: 'takes voicemail', fi: 'voi jättää viestin', sv: 'tar emot röstmeddelande' },
+  takesVoicemail: { en: 'takes voicemail', fi: 'toimii vastaajana', sv: 'tar emot röstmeddelande' },
   endsCall: { en: 'ends the call', fi: 'päättää puhelun', sv: 'avslutar samtalet' },
 });

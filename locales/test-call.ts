@@ -3,8 +3,8 @@ import { defineTexts } from '@/lib/i18n/define-texts';
 export const testCallTexts = defineTexts({
   harmless: {
     en: 'Rings nobody, logs nothing',
-    fi: 'Ei soi kenellekään, ei näy lokissa',
-    sv: 'Ringer inte hos någon och loggas inte',
+    fi: 'Ei hälytä eikä näy lokissa',
+    sv: 'Stör ingen och loggas inte',
   },
   intro: {
     en: 'Be your own caller: hear the greetings, press keys and see whose phone would ring.',
@@ -56,7 +56,7 @@ export const testCallTexts = defineTexts({
   },
   answered: {
     en: 'You would be talking to %{name}',
-    fi: 'Puhelu yhdistyisi: %{name}',
+    fi: '%{name} vastaisi puheluusi',
     sv: 'Du skulle tala med %{name}',
   },
   recorded: { en: 'The call would be recorded', fi: 'Puhelu tallennettaisiin', sv: 'Samtalet skulle spelas in' },

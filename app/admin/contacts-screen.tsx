@@ -46,16 +46,17 @@ export default function ContactsScreen() {
             icon="upload-file"
             label={t('importFile')}
             onPress={() => nav.open('ContactImport')}
-            className="flex-1"
+            className="shrink grow px-2"
           />
           {hasContacts && (
             <Button
               compact
               variant="tinted"
               icon="smartphone"
-              label={t('fromDevice')}
+              label={t('fromDeviceShort')}
+              spokenLabel={t('fromDevice')}
               onPress={() => setSharing(true)}
-              className="flex-1"
+              className="shrink grow px-2"
             />
           )}
         </View>
@@ -75,7 +76,12 @@ export default function ContactsScreen() {
               search ? (
                 <EmptyState icon="search-off" tone="muted" title={common('noMatches')} />
               ) : (
-                <EmptyState icon="contacts" title={t('emptyTitle')} message={t('emptyMessage')} />
+                <EmptyState
+                  icon="contacts"
+                  title={t('emptyTitle')}
+                  message={t('emptyMessage')}
+                  action={{ ...add, label: t('newContact'), icon: 'add' }}
+                />
               )
             }
           />
@@ -85,5 +91,7 @@ export default function ContactsScreen() {
     </Screen>
   );
 
-  return <SplitView list={list} detail={editor} hint={t('chooseHint')} icon="contacts" />;
+  return (
+    <SplitView list={list} detail={editor} hint={items.length > 0 ? t('chooseHint') : undefined} icon="contacts" />
+  );
 }

@@ -63,5 +63,5 @@ export default function MembersScreen() {
     </Screen>
   );
 
-  return <SplitView list={list} detail={editor} hint={t('chooseHint')} icon="person" />;
+  return <SplitView list={list} detail={editor} hint={members.data && t('chooseHint')} icon="person" />;
 }

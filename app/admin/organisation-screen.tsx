@@ -8,6 +8,7 @@ import { useConfirm, useToast } from '@/hooks/use-feedback';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
 import { useNavigate } from '@/hooks/use-navigate';
+import { usePhoneProblem } from '@/hooks/use-phone-problem';
 import { useScreenForm } from '@/hooks/use-screen-form';
 import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
@@ -28,6 +29,7 @@ export default function OrganisationScreen() {
   const nav = useNavigate();
   const toast = useToast();
   const confirm = useConfirm();
+  const phoneProblem = usePhoneProblem();
   const { api, queryClient } = useServices();
   const { version, ...stored } = useMe().organisation;
   const timezones = useQuery({
@@ -38,6 +40,7 @@ export default function OrganisationScreen() {
 
   const form = useScreenForm({
     schema: organisationEndpoints.update.body,
+    problemsOf: ({ outageNumber }) => ({ outageNumber: phoneProblem(outageNumber) }),
     values: { ...stored, outageNumber: f.phone(stored.outageNumber ?? '') },
     version,
     submit: (body) => api.call(organisationEndpoints.update, { body }),

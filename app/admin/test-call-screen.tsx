@@ -41,7 +41,7 @@ export default function TestCallScreen() {
     return (
       <Screen
         {...header}
-        subtitle={[chosen?.label, at ? f.when(at) : map('now')].join(' · ')}
+        subtitle={[at ? f.when(at) : map('now'), chosen?.label].join(' · ')}
         scroll={false}
         actions={
           <IconButton
@@ -64,11 +64,7 @@ export default function TestCallScreen() {
       <MomentFields moment={moment} onChange={setMoment} />
     </>
   );
-  const addNumber = {
-    label: numbers('addFirst'),
-    icon: 'add',
-    onPress: () => navigate.open('Number', { id: newId }),
-  } as const;
+  const addNumber = { label: numbers('addFirst'), onPress: () => navigate.open('Number', { id: newId }) };
 
   return (
     <Screen

@@ -26,7 +26,7 @@ export function LicenceRequiredScreen({ licence: { state, validUntil } }: { lice
           tone={tone}
           title={t('licence')}
           detail={state === 'expired' && validUntil ? t('lastDay', { day: format.day(validUntil) }) : undefined}
-          trailing={<Badge tone={tone} label={t(state)} />}
+          badge={<Badge tone={tone} label={t(state)} />}
         />
       </RowGroup>
       <RetryOrSignOut />

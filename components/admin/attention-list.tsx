@@ -19,7 +19,8 @@ const looks = {
   licenceEnding: { icon: 'event-busy', tone: 'warning' },
 } as const;
 
-const shownAtFirst = 4;
+/** More would push a phone's launcher far out of sight. */
+const shownAtFirst = 2;
 
 export function AttentionList() {
   const t = useTexts(adminTexts);

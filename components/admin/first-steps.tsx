@@ -5,11 +5,12 @@ import { SettingsRow } from '@/components/ui/settings-row';
 import { useMe } from '@/hooks/use-me';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useResourceList } from '@/hooks/use-resource';
-import { useTexts } from '@/hooks/use-texts';
+import { useLanguage, useTexts } from '@/hooks/use-texts';
 import { newId } from '@/lib/navigation/routes';
 import { adminTexts } from '@/locales/admin';
 import { commonTexts } from '@/locales/common';
 import { numberTexts } from '@/locales/numbers';
+import { languageNames } from '@shared/language';
 
 /** What an organisation without numbers sees. */
 export function FirstSteps() {
@@ -17,7 +18,8 @@ export function FirstSteps() {
   const common = useTexts(commonTexts);
   const numbers = useTexts(numberTexts);
   const nav = useNavigate();
-  const { member } = useMe();
+  const { member, organisation } = useMe();
+  const language = useLanguage();
   const members = useResourceList('members').data ?? [];
   const groups = useResourceList('groups').data ?? [];
   const steps = [
@@ -32,10 +34,18 @@ export function FirstSteps() {
         <EmptyState
           icon="add-call"
           message={t('firstNumberHint')}
-          action={{ label: numbers('addFirst'), icon: 'add', onPress: () => nav.open('Number', { id: newId }) }}
+          action={{ label: numbers('addFirst'), onPress: () => nav.open('Number', { id: newId }) }}
         />
       </Card>
       <RowGroup label={t('checklist')}>
+        {organisation.language !== language && (
+          <SettingsRow
+            icon="translate"
+            title={t('promptLanguage')}
+            detail={t('promptLanguageHint', { language: languageNames[organisation.language] })}
+            onPress={() => nav.open('Organisation')}
+          />
+        )}
         {steps.map(({ name, icon, page, id, done }) => (
           <SettingsRow
             key={name}

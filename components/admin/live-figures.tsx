@@ -6,7 +6,6 @@ import { useNavigate } from '@/hooks/use-navigate';
 import { useReport } from '@/hooks/use-report';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
-import { useWide } from '@/hooks/use-wide';
 import { adminTexts } from '@/locales/admin';
 import { canBeRung } from '@shared/availability/can-be-rung';
 
@@ -21,7 +20,7 @@ export function LiveFigures() {
   const today = { from: f.today(), to: f.today() };
   const totals = useReport(today).data?.totals;
   return (
-    <TileGrid columns={useWide() ? 4 : 2}>
+    <TileGrid>
       <StatTile
         icon="phone-in-talk"
         label={t('liveCalls')}

@@ -5,17 +5,14 @@ import { useSaveResource } from '@/hooks/use-resource';
 import { useScreenForm } from '@/hooks/use-screen-form';
 import { useTexts } from '@/hooks/use-texts';
 import { contactTexts } from '@/locales/contacts';
-import { contactEndpoints } from '@shared/contracts/contacts';
-import { ContactFields, useContactValues } from './contact-fields';
+import { ContactFields, useContactDraft } from './contact-fields';
 
 export function ContactEditor({ record, onSaved, onClose }: EditorProps<'contacts'>) {
   const t = useTexts(contactTexts);
   const remove = useRemoveResource('contacts');
   const save = useSaveResource('contacts', record?.id);
-  const values = useContactValues(record ?? {});
   const form = useScreenForm({
-    schema: contactEndpoints.create.body,
-    values,
+    ...useContactDraft(record ?? {}),
     version: record?.version,
     submit: save,
     onSaved,

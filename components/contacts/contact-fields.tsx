@@ -3,19 +3,27 @@ import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import type { Form } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-format';
+import { usePhoneProblem } from '@/hooks/use-phone-problem';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import { contactTexts } from '@/locales/contacts';
-import type { Contact, contactEndpoints } from '@shared/contracts/contacts';
+import { contactEndpoints, type Contact } from '@shared/contracts/contacts';
 import type { InputOf } from '@shared/contracts/endpoint';
 import { limits } from '@shared/limits';
 import { View } from 'react-native';
 
 type ContactValues = InputOf<typeof contactEndpoints.create, 'body'>;
 
-export function useContactValues({ name = '', company = '', numbers = [''], source }: Partial<Contact>): ContactValues {
+/** What a contact's form starts from and is checked by. */
+export function useContactDraft({ name = '', company = '', numbers = [''], source }: Partial<Contact>) {
   const f = useFormat();
-  return { name, company: company ?? '', numbers: numbers.map((number) => f.phone(number)), source };
+  const phoneProblem = usePhoneProblem();
+  return {
+    schema: contactEndpoints.create.body,
+    problemsOf: (draft: ContactValues) =>
+      Object.fromEntries(draft.numbers.map((typed, index) => [`numbers.${index}`, phoneProblem(typed)])),
+    values: { name, company: company ?? '', numbers: numbers.map((number) => f.phone(number)), source },
+  };
 }
 
 export function ContactFields({ form }: { form: Form<ContactValues> }) {

@@ -8,8 +8,8 @@ import { useSaveResource } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import { contactTexts } from '@/locales/contacts';
-import { contactEndpoints, type Contact } from '@shared/contracts/contacts';
-import { ContactFields, useContactValues } from './contact-fields';
+import type { Contact } from '@shared/contracts/contacts';
+import { ContactFields, useContactDraft } from './contact-fields';
 
 /** Lets any member make a caller or one of their phone's contacts known to everyone. */
 export function ContactSheet({ initial, onClose }: { initial: Partial<Contact>; onClose: () => void }) {
@@ -18,8 +18,7 @@ export function ContactSheet({ initial, onClose }: { initial: Partial<Contact>; 
   const toast = useToast();
   const save = useSaveResource('contacts');
   const form = useForm({
-    schema: contactEndpoints.create.body,
-    values: useContactValues(initial),
+    ...useContactDraft(initial),
     submit: save,
     onSaved({ name }) {
       toast(t('shared', { name }));
@@ -31,11 +30,15 @@ export function ContactSheet({ initial, onClose }: { initial: Partial<Contact>; 
     <Sheet
       title={t('share')}
       onClose={() => form.leave(onClose)}
-      footer={<Button label={common('save')} busy={form.saving} onPress={form.save} />}
+      footer={
+        <>
+          <FieldError error={form.failure} />
+          <Button label={common('save')} busy={form.saving} onPress={form.save} />
+        </>
+      }
     >
       <Text variant="detail">{t('shareHint')}</Text>
       <ContactFields form={form} />
-      <FieldError error={form.failure} />
     </Sheet>
   );
 }

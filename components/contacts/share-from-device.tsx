@@ -1,9 +1,9 @@
 import { EmptyState } from '@/components/ui/empty-state';
-import { Loading } from '@/components/ui/loading';
+import { QueryView } from '@/components/ui/query-view';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { withKeyboard } from '@/components/ui/with-keyboard';
-import { useDeviceContacts } from '@/hooks/use-device-contacts';
+import { useDeviceContactsQuery } from '@/hooks/use-device-contacts';
 import { usePermission } from '@/hooks/use-permission';
 import { useTexts } from '@/hooks/use-texts';
 import type { DeviceContact } from '@/lib/device/device';
@@ -15,16 +15,16 @@ import { FlatList } from 'react-native';
 import { ContactRow } from './contact-row';
 import { ContactSheet } from './contact-sheet';
 
-/** Picks one of the phone's contacts to share. The others never leave the phone. */
+/** Picks the phone's contacts to share, one after another. The others never leave the phone. */
 export function ShareFromDevice({ onClose }: { onClose: () => void }) {
   const t = useTexts(contactTexts);
   const common = useTexts(commonTexts);
   const { state, request, openSettings } = usePermission('contacts');
-  const contacts = useDeviceContacts();
+  const query = useDeviceContactsQuery(state === 'granted');
   const [search, setSearch] = useState('');
   const [picked, setPicked] = useState<DeviceContact>();
 
-  if (picked) return <ContactSheet initial={{ ...picked, source: 'device' }} onClose={onClose} />;
+  if (picked) return <ContactSheet initial={{ ...picked, source: 'device' }} onClose={() => setPicked(undefined)} />;
   const allow =
     state === 'denied'
       ? { label: common('openSettings'), onPress: openSettings }
@@ -32,20 +32,31 @@ export function ShareFromDevice({ onClose }: { onClose: () => void }) {
   return (
     <Sheet size="tall" scroll={false} title={t('fromDevice')} onClose={onClose}>
       {state !== 'granted' ? (
-        <EmptyState icon="contacts" message={t('allowHint')} action={allow} />
+        <EmptyState
+          icon="contacts"
+          title={t(state === 'denied' ? 'deniedTitle' : 'allowTitle')}
+          message={t('allowHint')}
+          action={allow}
+        />
       ) : (
-        <>
-          <SearchField label={t('search')} value={search} onChange={setSearch} className="m-4 mb-1" />
-          <FlatList
-            data={contacts?.all.filter((contact) => matchesContact(contact, search))}
-            {...withKeyboard}
-            contentContainerClassName="grow"
-            renderItem={({ item }) => <ContactRow contact={item} onPress={() => setPicked(item)} />}
-            ListEmptyComponent={
-              contacts ? <EmptyState icon="search-off" tone="muted" title={common('noMatches')} /> : <Loading />
-            }
-          />
-        </>
+        <QueryView query={query}>
+          {({ all }) =>
+            all.length === 0 ? (
+              <EmptyState icon="contacts" tone="muted" title={t('noneTitle')} message={t('noneMessage')} />
+            ) : (
+              <>
+                <SearchField label={t('search')} value={search} onChange={setSearch} className="m-4 mb-1" />
+                <FlatList
+                  data={all.filter((contact) => matchesContact(contact, search))}
+                  {...withKeyboard}
+                  contentContainerClassName="grow"
+                  renderItem={({ item }) => <ContactRow contact={item} onPress={() => setPicked(item)} />}
+                  ListEmptyComponent={<EmptyState icon="search-off" tone="muted" title={common('noMatches')} />}
+                />
+              </>
+            )
+          }
+        </QueryView>
       )}
     </Sheet>
   );

@@ -21,21 +21,25 @@ export function LicenceSwitch({ member, possible, value, onChange }: Props) {
   const t = useTexts(memberTexts);
   const f = useFormat();
   const { api, queryClient } = useServices();
-  const { active, free } = useLicences();
-  const held = active.find(({ memberId }) => memberId === member?.id);
+  const { all, free } = useLicences();
+  const own = all.find(({ memberId }) => memberId === member?.id);
+  const held = own?.state === 'active' ? own : undefined;
+  const lapse = own && own.state !== 'active' ? `${t(own.state, { day: f.day(own.validUntil) })} ` : '';
   const longest = free.at(-1);
   const { mutate: swap } = useMutation({
     mutationFn: (id: string) => api.call(licenceEndpoints.assign, { id, body: { memberId: member?.id ?? null } }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['licences'] }),
   });
 
-  const detail = held ? t('validUntil', { day: f.day(held.validUntil) }) : t('freeCount', { count: free.length });
+  const detail = held
+    ? t('validUntil', { day: f.day(held.validUntil) })
+    : lapse + t('freeCount', { count: free.length });
   return (
     <RowGroup>
       {possible ? (
         <SwitchRow icon="key" tone="success" title={t('licence')} detail={detail} value={value} onChange={onChange} />
       ) : (
-        <SettingsRow icon="key-off" tone="warning" title={t('noLicence')} detail={t('noneFree')} />
+        <SettingsRow icon="key-off" tone="warning" title={t('noLicence')} detail={lapse + t('noneFree')} />
       )}
       {held && longest && longest.validUntil > held.validUntil && (
         <SettingsRow

@@ -6,6 +6,7 @@ import { Segmented } from '@/components/ui/segmented';
 import { TextField } from '@/components/ui/text-field';
 import { useFormat } from '@/hooks/use-format';
 import { useLicences } from '@/hooks/use-licences';
+import { usePhoneProblem } from '@/hooks/use-phone-problem';
 import { useRemoveResource } from '@/hooks/use-remove-resource';
 import { useSaveResource } from '@/hooks/use-resource';
 import { useScreenForm } from '@/hooks/use-screen-form';
@@ -26,11 +27,13 @@ export function MemberEditor({ record, onSaved, onClose }: EditorProps<'members'
   const f = useFormat();
   const save = useSaveResource('members', record?.id);
   const remove = useRemoveResource('members');
+  const phoneProblem = usePhoneProblem();
   const { free } = useLicences();
   // A new member gets a licence if there is one, and can be added all the same if not.
   const canBeLicensed = Boolean(record?.licensed) || free.length > 0;
   const form = useScreenForm({
     schema,
+    problemsOf: ({ mobileNumber }) => ({ mobileNumber: phoneProblem(mobileNumber) }),
     values: { ...(record ?? blank), mobileNumber: f.phone(record?.mobileNumber ?? '') },
     version: record?.version,
     submit: (body) => save({ ...body, licensed: body.licensed && canBeLicensed }),
@@ -57,6 +60,7 @@ export function MemberEditor({ record, onSaved, onClose }: EditorProps<'members'
       )}
       <TextField
         label={common('name')}
+        hint={record ? undefined : t('nameHint')}
         autoCapitalize="words"
         {...form.field('name')}
         onChange={(name) => form.set('name', name || (record ? '' : undefined))}

@@ -8,7 +8,12 @@ export function KeyCap({ digit, tone }: { digit: string; tone: Tone }) {
     <View
       className={cn('h-6 w-6 items-center justify-center rounded-full border', tones[tone].tint, tones[tone].border)}
     >
-      <Text variant="label" tone={tone} allowFontScaling={false}>
+      <Text
+        variant="label"
+        tone={tone}
+        allowFontScaling={false}
+        className={cn(digit === '*' && 'top-1 text-[20px] leading-[22px]')}
+      >
         {digit}
       </Text>
     </View>

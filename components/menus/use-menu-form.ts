@@ -4,42 +4,49 @@ import { useMe } from '@/hooks/use-me';
 import { useResourceList, useSaveResource } from '@/hooks/use-resource';
 import { useScreenForm } from '@/hooks/use-screen-form';
 import { useServices } from '@/hooks/use-services';
+import { useLanguage, useTexts } from '@/hooks/use-texts';
 import { menuTexts } from '@/locales/menus';
 import { messageTexts } from '@/locales/messages';
 import { menuEndpoints } from '@shared/contracts/menus';
 import { keysOf } from '@shared/routing/greeting';
 import { findMenuCycle } from '@shared/routing/menu-cycle';
-import { because } from '@shared/validation/field-errors';
 import { draftOf, newMenu, type GreetingDraft, type MenuDraft } from './menu-draft';
 import { useGreeting } from './use-greeting';
 
 const { body } = menuEndpoints.create;
-const needsKey = because(menuTexts.phrases.needsKey, ['options']);
-const atGreeting = (key: 'recordFirst' | 'stopFirst') => because(messageTexts.phrases[key], ['greeting']);
 
 export type MenuForm = ReturnType<typeof useMenuForm>;
 
 export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onClose'>) {
+  const t = useTexts(menuTexts);
+  const messages = useTexts(messageTexts);
+  const ownLanguage = useLanguage();
   const { queryClient } = useServices();
   const { voicemailMessageId } = useMe().organisation;
   const { data: menus = [] } = useResourceList('menus');
   const greetingOf = useGreeting(record?.id);
   const save = useSaveResource('menus', record?.id);
 
+  const needsKey = (draft: MenuDraft) => draft.options.length === 0 && greetingOf(draft).followsKeys;
+
+  function problemsOf(draft: MenuDraft) {
+    const cycle = record && findMenuCycle({ ...record, ...draft }, menus);
+    return {
+      options: needsKey(draft) && t('needsKey'),
+      greeting: draft.greeting.isRecording
+        ? messages('stopFirst')
+        : greetingOf(draft).needsTake && messages('recordFirst'),
+      ...(cycle && { [cycle.field]: cycle.wording[ownLanguage] }),
+    };
+  }
+
   const schema = z
     .custom<MenuDraft>()
-    .refine((draft) => draft.options.length > 0 || !greetingOf(draft).followsKeys, needsKey)
-    .refine((draft) => !draft.greeting.isRecording, atGreeting('stopFirst'))
-    .refine((draft) => !greetingOf(draft).needsTake, atGreeting('recordFirst'))
-    .superRefine((draft, context) => {
-      const cycle = record && findMenuCycle({ ...record, ...draft }, menus);
-      if (cycle) context.addIssue({ code: 'custom', ...because(cycle.wording, [cycle.field]) });
-    })
     .transform((draft): z.input<typeof body> => {
       const { message, text, language, keys, isEdited, needsCopy } = greetingOf(draft);
       const { messageId, take, basedOn } = draft.greeting;
       const menu = { ...draft, greeting: undefined, greetingKeys: keys };
-      if (!isEdited) return { ...menu, greetingMessageId: messageId ?? undefined };
+      if (!isEdited || needsKey(draft)) return { ...menu, greetingMessageId: messageId ?? undefined };
       const content = text === null ? { audioToken: take?.audioToken } : { text };
       const replaced = message && !needsCopy && { messageId: message.id, version: basedOn };
       return { ...menu, greeting: { language, ...content, ...replaced } };

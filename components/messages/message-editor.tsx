@@ -17,7 +17,6 @@ import { messageTexts } from '@/locales/messages';
 import { targetTexts } from '@/locales/targets';
 import { messageEndpoints, type PreparedAudio, type VoiceMessage } from '@shared/contracts/messages';
 import { limits } from '@shared/limits';
-import { because } from '@shared/validation/field-errors';
 import { Recorder } from './recorder';
 import { SourceSwitch } from './source-switch';
 import { SpeechPreview, SpokenLanguage } from './speech-preview';
@@ -30,19 +29,14 @@ interface Draft extends Pick<VoiceMessage, 'name' | 'source' | 'language' | 'tak
 }
 
 const { body } = messageEndpoints.create;
-/** Starting or stopping the recorder is what clears these. */
-const atRecorder = (key: 'recordFirst' | 'stopFirst') => because(messageTexts.phrases[key], ['isRecording']);
 
 /** The draft keeps both the text and the take, and only the chosen one is sent. */
-const draftSchema = (hasAudio: boolean) =>
-  z
-    .custom<Draft>()
-    .refine(({ isRecording }) => !isRecording, atRecorder('stopFirst'))
-    .refine(({ source, take }) => source === 'text' || take || hasAudio, atRecorder('recordFirst'))
-    .transform(({ text, take, ...rest }): z.input<typeof body> =>
-      rest.source === 'text' ? { ...rest, text } : { ...rest, audioToken: take?.audioToken },
-    )
-    .pipe(body);
+const schema = z
+  .custom<Draft>()
+  .transform(({ text, take, ...rest }): z.input<typeof body> =>
+    rest.source === 'text' ? { ...rest, text } : { ...rest, audioToken: take?.audioToken },
+  )
+  .pipe(body);
 
 export function MessageEditor({ record, onSaved, onClose }: EditorProps<'messages'>) {
   const t = useTexts(messageTexts);
@@ -53,7 +47,13 @@ export function MessageEditor({ record, onSaved, onClose }: EditorProps<'message
   const remove = useRemoveResource('messages');
   const savedRecording = record?.source === 'recording' && record.audioUrl ? record : null;
   const form = useScreenForm({
-    schema: draftSchema(savedRecording !== null),
+    schema,
+    // Starting or stopping the recorder is what clears these.
+    problemsOf: ({ source, take, isRecording }) => ({
+      isRecording: isRecording
+        ? t('stopFirst')
+        : source === 'recording' && !take && !savedRecording && t('recordFirst'),
+    }),
     values: {
       name: record?.name ?? '',
       source: record?.source ?? 'text',

@@ -1,6 +1,7 @@
 import { EditorFrame } from '@/components/routing/editor-frame';
 import type { EditorProps } from '@/components/routing/editor-page';
 import { TargetField, targetFieldOf } from '@/components/routing/target-field';
+import { Field } from '@/components/ui/field';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Segmented } from '@/components/ui/segmented';
@@ -8,15 +9,18 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
+import { usePhoneProblem } from '@/hooks/use-phone-problem';
 import { useRemoveResource } from '@/hooks/use-remove-resource';
 import { useSaveResource } from '@/hooks/use-resource';
 import { useScreenForm } from '@/hooks/use-screen-form';
-import { useTexts } from '@/hooks/use-texts';
+import { useLanguage, useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import { numberTexts } from '@/locales/numbers';
 import { hoursTexts } from '@/locales/opening-hours';
 import { targetTexts } from '@/locales/targets';
 import { numberDefaults, numberEndpoints, numberKinds } from '@shared/contracts/numbers';
+import { allotmentProblem } from '@shared/phone/allotment';
+import { readPhoneNumber } from '@shared/phone/phone-number';
 import { RouteButtons } from './route-buttons';
 
 export function NumberEditor({ record, onSaved, onClose }: EditorProps<'numbers'>) {
@@ -25,12 +29,23 @@ export function NumberEditor({ record, onSaved, onClose }: EditorProps<'numbers'
   const hours = useTexts(hoursTexts);
   const target = useTexts(targetTexts);
   const f = useFormat();
-  const { voicemailMessageId, numberPrefixes } = useMe().organisation;
+  const language = useLanguage();
+  const { voicemailMessageId, numberPrefixes, country } = useMe().organisation;
   const remove = useRemoveResource('numbers');
+  const phoneProblem = usePhoneProblem();
   const phone = record ? f.phone(record.e164) : '';
   const title = record?.label || phone || t('newNumber');
+  const prefixes = numberPrefixes.includes('+') ? '' : numberPrefixes.join(', ');
+
+  function numberProblem(typed: string) {
+    const { e164 } = readPhoneNumber(typed, country);
+    if (!e164) return phoneProblem(typed);
+    return e164 !== record?.e164 && allotmentProblem(e164, numberPrefixes)?.[language];
+  }
+
   const form = useScreenForm({
     schema: numberEndpoints.create.body,
+    problemsOf: ({ e164 }) => ({ e164: numberProblem(e164) }),
     values: {
       ...numberDefaults,
       entryTargetType: 'group',
@@ -44,7 +59,6 @@ export function NumberEditor({ record, onSaved, onClose }: EditorProps<'numbers'
     submit: useSaveResource('numbers', record?.id),
     onSaved,
   });
-  const prefixes = numberPrefixes.includes('+') ? '' : numberPrefixes.join(', ');
 
   const optional = (name: 'scheduleId' | 'announcementMessageId', label: string) => ({
     ...form.field(name),
@@ -71,11 +85,13 @@ export function NumberEditor({ record, onSaved, onClose }: EditorProps<'numbers'
         {...form.field('e164')}
       />
       <TextField label={common('name')} placeholder={t('labelPlaceholder')} {...form.field('label')} />
-      <Segmented
-        label={t('kind')}
-        options={numberKinds.map((value) => ({ value, label: t(value) }))}
-        {...form.field('kind')}
-      />
+      <Field label={t('kind')}>
+        <Segmented
+          label={t('kind')}
+          options={numberKinds.map((value) => ({ value, label: t(value) }))}
+          {...form.field('kind')}
+        />
+      </Field>
 
       <SectionLabel>{t('routing')}</SectionLabel>
       <TargetField label={t('entry')} types={['group', 'menu', 'member']} {...targetFieldOf(form, 'entry')} />

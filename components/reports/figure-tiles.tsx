@@ -45,6 +45,7 @@ export function FigureTiles({ report, onOpen }: { report: Report; onOpen: (filte
   };
 
   function changeOf({ name, unit, better, basis }: Figure): { text: string; tone: Tone; icon?: IconName } | undefined {
+    if (totals.calls + previous.totals.calls === 0) return undefined;
     if (basis && !(totals[basis] && previous.totals[basis])) return undefined;
     const shown = (value: number) => (unit === 'seconds' ? Math.round(value) : value);
     const difference = shown(totals[name]) - shown(previous.totals[name]);

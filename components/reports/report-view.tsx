@@ -34,49 +34,52 @@ export function ReportView({ report }: { report: Report }) {
   const { until } = report.previous;
   const period = periodText(report.previous, f);
   const openLog = (filter: LogFilter) => nav.open('Log', paramsOf({ from: report.from, to: report.to, ...filter }));
+  const isEmpty = report.totals.calls === 0;
 
   return (
     <>
-      {report.totals.calls === 0 && <Notice message={t('empty')} />}
+      {isEmpty && <Notice message={t('empty')} />}
       <FigureTiles report={report} onOpen={openLog} />
       <Text variant="caption" className="px-1">
         {until ? t('comparedUntil', { period, time: f.clock(until) }) : t('comparedWith', { period })}
       </Text>
-      <TileGrid columns={wide ? 2 : 1}>
-        <Section label={t('byHour')}>
-          <HourChart report={report} onOpen={openLog} />
-        </Section>
-        <Section label={t('unanswered')}>
-          <UnansweredReasons report={report} onOpen={openLog} />
-        </Section>
-        <Section label={t('byMember')}>
-          <SortableTable
-            nameLabel={t('member')}
-            rows={report.byMember}
-            columns={[
-              { key: 'answered', label: t('calls'), write: f.number },
-              { key: 'talkSec', label: t('talkSec'), write: f.timer },
-              { key: 'averageTalkSec', label: t('average'), write: (seconds) => f.timer(Math.round(seconds)) },
-            ]}
-            idOf={({ memberId }) => memberId}
-            onOpen={(id) => openLog(rowFilters.member(id))}
-          />
-        </Section>
-        <Section label={t('byGroup')}>
-          <SortableTable
-            nameLabel={t('group')}
-            rows={report.byGroup.map((group) => ({ ...group, unanswered: group.missed + group.voicemail }))}
-            columns={[
-              { key: 'inbound', label: t('calls'), write: f.number },
-              { key: 'answeredPercent', label: t('percentColumn'), write: (percent) => f.percent(percent, 1) },
-              { key: 'unanswered', label: t('unansweredColumn'), write: f.number },
-              { key: 'averageWaitSec', label: t('waitColumn'), write: (seconds) => f.timer(Math.round(seconds)) },
-            ]}
-            idOf={({ groupId }) => groupId}
-            onOpen={(id) => openLog(rowFilters.group(id))}
-          />
-        </Section>
-      </TileGrid>
+      {!isEmpty && (
+        <TileGrid columns={wide ? 2 : 1}>
+          <Section label={t('byHour')}>
+            <HourChart report={report} onOpen={openLog} />
+          </Section>
+          <Section label={t('unanswered')}>
+            <UnansweredReasons report={report} onOpen={openLog} />
+          </Section>
+          <Section label={t('byMember')}>
+            <SortableTable
+              nameLabel={t('member')}
+              rows={report.byMember}
+              columns={[
+                { key: 'answered', label: t('calls'), write: f.number },
+                { key: 'talkSec', label: t('talkSec'), write: f.timer },
+                { key: 'averageTalkSec', label: t('average'), write: (seconds) => f.timer(Math.round(seconds)) },
+              ]}
+              idOf={({ memberId }) => memberId}
+              onOpen={(id) => openLog(rowFilters.member(id))}
+            />
+          </Section>
+          <Section label={t('byGroup')}>
+            <SortableTable
+              nameLabel={t('group')}
+              rows={report.byGroup.map((group) => ({ ...group, unanswered: group.missed + group.voicemail }))}
+              columns={[
+                { key: 'inbound', label: t('calls'), write: f.number },
+                { key: 'answeredPercent', label: t('percentColumn'), write: (percent) => f.percent(percent, 1) },
+                { key: 'unanswered', label: t('unansweredColumn'), write: f.number },
+                { key: 'averageWaitSec', label: t('waitColumn'), write: (seconds) => f.timer(Math.round(seconds)) },
+              ]}
+              idOf={({ groupId }) => groupId}
+              onOpen={(id) => openLog(rowFilters.group(id))}
+            />
+          </Section>
+        </TileGrid>
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tones';
+import { useCramped } from '@/hooks/use-cramped';
 
 interface Props {
   icon: IconName;
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function CardHeading({ icon, tone, title, detail, children }: Props) {
+  const cramped = useCramped();
   return (
     <View className="flex-row items-center gap-3">
       <IconTile icon={icon} tone={tone} size={42} />
@@ -24,7 +26,7 @@ export function CardHeading({ icon, tone, title, detail, children }: Props) {
         {detail ? <Text variant="detail">{detail}</Text> : null}
         {children}
       </View>
-      <Icon name="chevron-right" tone="muted" />
+      {!cramped && <Icon name="chevron-right" tone="muted" />}
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import { createContext, useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import type { Form } from '@/hooks/use-form';
 import { useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
 import { commonTexts } from '@/locales/common';
 import { editingTexts } from '@/locales/editing';
 
@@ -25,6 +27,7 @@ export function EditorFrame({ form, onClose, onDelete, children, title, subtitle
   const t = useTexts(commonTexts);
   const editing = useTexts(editingTexts);
   const field = useContext(MadeForContext);
+  const wide = useWide();
 
   async function remove() {
     if (!(await onDelete?.())) return;
@@ -39,10 +42,10 @@ export function EditorFrame({ form, onClose, onDelete, children, title, subtitle
       onBack={() => form.leave(onClose)}
       actions={onDelete && <IconButton icon="delete-outline" tone="danger" label={t('delete')} onPress={remove} />}
       footer={
-        <>
-          <FieldError error={form.failure} />
-          <Button label={t('save')} busy={form.saving} onPress={form.save} />
-        </>
+        <View className={wide ? 'flex-row items-center justify-end gap-4' : 'gap-2'}>
+          <FieldError error={form.failure} className={wide ? 'flex-1' : undefined} />
+          <Button label={t('save')} busy={form.saving} onPress={form.save} className="min-w-44" />
+        </View>
       }
     >
       {children}

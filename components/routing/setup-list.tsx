@@ -49,7 +49,7 @@ export function SetupList<Name extends SetupName>(props: Props<Name>) {
   return (
     <SplitView
       icon={icon}
-      hint={hint}
+      hint={query.data?.length ? hint : undefined}
       list={
         <Screen title={title} onBack={navigate.back} add={query.data?.length ? add : undefined} scroll={false}>
           <QueryView query={query} markStale>

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { editorPages, useCreateInPlace } from '@/hooks/use-in-place';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
+import { commonTexts } from '@/locales/common';
 import { targetTexts } from '@/locales/targets';
 import type { TargetType } from '@shared/contracts/targets';
 import type { ReferenceType } from '@shared/routing/references';
@@ -26,6 +27,7 @@ interface Props<Type> extends FieldProps {
 export function TargetField<Type extends ReferenceType = TargetType>(props: Props<Type>) {
   const { types, value, onChange, none, exceptId, label, hint, error } = props;
   const t = useTexts(targetTexts);
+  const common = useTexts(commonTexts);
   const navigate = useNavigate();
   const createInPlace = useCreateInPlace();
   const targets = useTargets(types);
@@ -55,6 +57,7 @@ export function TargetField<Type extends ReferenceType = TargetType>(props: Prop
           error={error}
           options={[...actions, ...targets.options.filter(({ id }) => id !== exceptId)]}
           value={value ?? null}
+          placeholder={value && targets.loading ? common('loading') : undefined}
           onChange={choose}
           className="flex-1"
         />

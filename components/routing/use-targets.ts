@@ -18,10 +18,10 @@ export function useTargets<Type extends ReferenceType = TargetType>(types = ever
   const hours = useHoursWording();
   const reach = useReachability();
   const wanted = (type: ReferenceType) => ({ enabled: types.some((each) => each === type) });
-  const { data: groups = [] } = useResourceList('groups', wanted('group'));
-  const { data: menus = [] } = useResourceList('menus', wanted('menu'));
-  const { data: messages = [] } = useResourceList('messages', wanted('message'));
-  const { data: schedules = [] } = useResourceList('schedules', wanted('schedule'));
+  const groups = useResourceList('groups', wanted('group'));
+  const menus = useResourceList('menus', wanted('menu'));
+  const messages = useResourceList('messages', wanted('message'));
+  const schedules = useResourceList('schedules', wanted('schedule'));
 
   const described =
     <Item extends Named>(items: Item[], factOf: (item: Item) => string) =>
@@ -40,15 +40,16 @@ export function useTargets<Type extends ReferenceType = TargetType>(types = ever
 
   const optionsOf = {
     member: described(reach.members, (member) => reach.ofMember(member).text),
-    group: described(groups, (group) => reach.ofGroup(group).text),
-    menu: described(menus, (menu) => t('keys', { count: menu.options.length })),
-    message: described(messages, (message) => t(message.takesVoicemail ? 'takesVoicemail' : 'endsCall')),
-    schedule: described(schedules, (schedule) => hours.week(schedule.weekly)),
+    group: described(groups.data ?? [], (group) => reach.ofGroup(group).text),
+    menu: described(menus.data ?? [], (menu) => t('keys', { count: menu.options.length })),
+    message: described(messages.data ?? [], (message) => t(message.takesVoicemail ? 'takesVoicemail' : 'endsCall')),
+    schedule: described(schedules.data ?? [], (schedule) => hours.week(schedule.weekly)),
   };
   const options = types.flatMap((type) => optionsOf[type](type));
 
   return {
     options,
+    loading: [reach.query, groups, menus, messages, schedules].some((query) => !query.data && query.isFetching),
     find: (id: string | null | undefined) => options.find((option) => option.id === id),
     creatable: types
       .filter((type): type is Type & MadeInPlace => type !== 'member')

@@ -33,6 +33,9 @@ export function DaySheet({ weekly, day, closedLabel, onChange, onClose }: Props)
     onSaved: onClose,
   });
   const { copyTo } = form.values;
+  const otherWeekdays = daysFromMonday.slice(0, 5).filter((other) => other !== day);
+  const toWeekdays = otherWeekdays.every((other) => copyTo.includes(other));
+  const weekend = copyTo.filter((other) => !otherWeekdays.includes(other));
   const toggle = (other: number) =>
     form.set('copyTo', copyTo.includes(other) ? copyTo.filter((each) => each !== other) : [...copyTo, other]);
 
@@ -55,6 +58,11 @@ export function DaySheet({ weekly, day, closedLabel, onChange, onClose }: Props)
                 onPress={() => toggle(other)}
               />
             ))}
+          <Chip
+            label={t('weekdays')}
+            selected={toWeekdays}
+            onPress={() => form.set('copyTo', toWeekdays ? weekend : [...otherWeekdays, ...weekend])}
+          />
         </ChipRow>
       </Field>
     </Sheet>

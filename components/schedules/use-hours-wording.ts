@@ -2,6 +2,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useMe } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
 import { useLanguage, useTexts } from '@/hooks/use-texts';
+import { commonTexts } from '@/locales/common';
 import { hoursTexts } from '@/locales/opening-hours';
 import type { WeeklySpan } from '@shared/contracts/schedules';
 import { isOpenAt, nextChange, type OpeningHours } from '@shared/schedule/opening-hours';
@@ -14,6 +15,7 @@ const refreshMs = 10_000;
 /** Opening hours in words, in the organisation's timezone. */
 export function useHoursWording() {
   const t = useTexts(hoursTexts);
+  const common = useTexts(commonTexts);
   const f = useFormat();
   const language = useLanguage();
   const { timezone } = useMe().organisation;
@@ -29,10 +31,12 @@ export function useHoursWording() {
 
   function when(change: number, closing: boolean) {
     const [today, date] = [f.dayOf(now), f.dayOf(change)];
-    if (date === today || date > addDays(today, 6)) return f.when(change);
-    if (closing && f.dayOf(change - 1) === today) return f.clock('24:00');
+    const at = (time: string) => common('clockTime', { time });
+    if (date === today) return at(f.time(change));
+    if (date > addDays(today, 6)) return f.dateTime(change);
+    if (closing && f.dayOf(change - 1) === today) return at(f.clock('24:00'));
     const day = date === addDays(today, 1) ? t('tomorrow') : dayInSentence(new Date(date).getUTCDay());
-    return `${day} ${f.time(change)}`;
+    return `${day} ${at(f.time(change))}`;
   }
 
   return {

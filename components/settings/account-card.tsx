@@ -23,7 +23,7 @@ export function AccountCard() {
         <Icon name="person" tone="on-solid" size={26} />
       </View>
       <View className="flex-1">
-        <Text variant="heading" tone="on-solid" numberOfLines={2}>
+        <Text variant="heading" tone="on-solid" numberOfLines={3}>
           {name}
         </Text>
         {[email, mobileNumber ? f.phone(mobileNumber) : t('noMobile')].map((line) => (

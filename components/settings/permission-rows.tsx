@@ -18,7 +18,7 @@ function PermissionRow({ kind }: { kind: keyof typeof icons }) {
       {...row}
       tone={stateTones[state]}
       detail={t(state === 'denied' ? `${kind}Denied` : `${kind}Use`)}
-      trailing={<Badge tone={stateTones[state]} label={t(state)} />}
+      badge={<Badge tone={stateTones[state]} label={t(state)} />}
       onPress={state === 'undetermined' ? request : openSettings}
     />
   );

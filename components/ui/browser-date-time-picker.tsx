@@ -5,34 +5,40 @@ import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
 import { readDay, readTime } from '@/lib/format/typed-date-time';
 import { editingTexts } from '@/locales/editing';
+import { Calendar } from './calendar';
 import { cn } from './cn';
 import { inputFrame, inputText } from './field';
-import { Icon } from './icon';
+import { IconButton } from './icon-button';
 import type { PickerProps } from './phone-date-time-picker';
-import { useScheme } from './theme-scope';
+import { Sheet } from './sheet';
 
-/** Opens the browser's calendar, whose own field lies unseen over the icon. With a keyboard, the day is typed instead. */
-function CalendarButton({ value, onChange, min, max = '2199-12-31' }: PickerProps) {
-  const scheme = useScheme();
+function CalendarButton({ label, value, onChange, min, max }: PickerProps) {
+  const t = useTexts(editingTexts);
+  const [open, setOpen] = useState(false);
+
+  function choose(day: string) {
+    setOpen(false);
+    onChange(day);
+  }
+
   return (
-    <View aria-hidden className="absolute bottom-0 right-0 top-0 w-11 items-center justify-center">
-      <Icon name="event" tone="primary" />
-      <input
-        type="date"
-        tabIndex={-1}
-        value={value ?? ''}
-        min={min ?? '1970-01-01'}
-        max={max}
-        onClick={({ currentTarget }) => currentTarget.showPicker()}
-        onChange={({ target }) => target.value && target.validity.valid && onChange(target.value)}
-        style={{ colorScheme: scheme === 'light' ? 'light' : 'dark' }}
-        className="absolute inset-0 h-full w-full cursor-pointer opacity-0"
+    <>
+      <IconButton
+        icon="event"
+        label={t('calendar')}
+        onPress={() => setOpen(true)}
+        className="absolute bottom-0 right-0.5 top-0"
       />
-    </View>
+      {open && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <Calendar value={value} onChange={choose} min={min} max={max} />
+        </Sheet>
+      )}
+    </>
   );
 }
 
-/** A text field, since a browser writes its own date and time fields in its own language and not in the app's. */
+/** A text field and a calendar of the app's own, since a browser writes its own in its language and not in the app's. */
 export function BrowserDateTimePicker(props: PickerProps) {
   const { mode, label, error, value, onChange } = props;
   const t = useTexts(editingTexts);

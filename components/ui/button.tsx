@@ -25,7 +25,9 @@ interface Props extends Action {
 
 export function Button(props: Props) {
   const { label, onPress, icon, variant = 'solid', tone = 'primary', busy, disabled, compact, className } = props;
-  const ink = variant === 'solid' ? tones[tone].onSolid : tone;
+  // Grey words on grey would read as disabled.
+  const ink =
+    variant === 'solid' ? tones[tone].onSolid : variant === 'tinted' && tone === 'muted' ? 'foreground' : tone;
   return (
     <Touchable
       label={props.spokenLabel}

@@ -1,4 +1,4 @@
-import { FlatList } from 'react-native';
+import { FlatList, type ViewProps } from 'react-native';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import { OptionButton, type OptionRow } from './dropdown-option';
@@ -9,25 +9,32 @@ import { withKeyboard } from './with-keyboard';
 
 interface Props {
   title: string;
+  listbox: Pick<ViewProps, 'id' | 'role' | 'accessibilityLabel'>;
   rows: OptionRow[];
   search: { value: string; onChange: (text: string) => void } | false;
   onClose: () => void;
 }
 
 /** On a phone the library's list hides its options from VoiceOver, and the keyboard covers what a search finds. */
-export function DropdownSheet({ title, rows, search, onClose }: Props) {
+export function DropdownSheet({ title, listbox, rows, search, onClose }: Props) {
   const t = useTexts(commonTexts);
   return (
     <Sheet title={title} size="tall" scroll={false} onClose={onClose}>
       {search && <SearchField label={t('search')} {...search} className="mx-4 mt-3" />}
-      <FlatList
-        data={rows}
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({ item }) => <OptionButton {...item} />}
-        ListEmptyComponent={<EmptyState icon="search-off" tone="muted" message={t('noMatches')} />}
-        contentContainerClassName="grow py-2"
-        {...withKeyboard}
-      />
+      {rows.length === 0 ? (
+        <EmptyState icon="search-off" tone="muted" title={t('noMatches')} />
+      ) : (
+        <FlatList
+          {...listbox}
+          initialNumToRender={30}
+          data={rows}
+          keyExtractor={(_, index) => String(index)}
+          renderItem={({ item }) => <OptionButton {...item} />}
+
+          contentContainerClassName="py-2"
+          {...withKeyboard}
+        />
+      )}
     </Sheet>
   );
 }

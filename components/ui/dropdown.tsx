@@ -58,7 +58,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
   const [search, setSearch] = useState('');
   const searchable = options.length >= searchableFrom;
 
-  useListboxKeys(listId, open);
+  useListboxKeys(listId, open || inSheet);
   useEffect(() => list.current?.[open ? 'open' : 'close'](), [open, ElementDropdown]);
   // It gives way to a sheet that opens by itself, as an incoming call does.
   useEffect(
@@ -69,8 +69,9 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
   async function show() {
     Keyboard.dismiss();
     setSearch('');
-    if (Platform.OS !== 'web' && (searchable || (await AccessibilityInfo.isScreenReaderEnabled())))
-      return setInSheet(true);
+    const needsSheet =
+      Platform.OS === 'web' ? searchable && !wide : searchable || (await AccessibilityInfo.isScreenReaderEnabled());
+    if (needsSheet) return setInSheet(true);
     button.current?.measureInWindow((_, top) => setUpwards(top > window.height * 0.55));
     setOpen(true);
   }
@@ -82,6 +83,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
       requestAnimationFrame(() => document.activeElement === document.body && button.current?.focus());
   }
 
+  const listbox = { id: listId, role: listRole, accessibilityLabel: field.label };
   const chosen = options.find((option) => option.value === value);
   const rows = (open || inSheet ? options : [])
     .filter(({ label, detail = '' }) => matchesSearch(`${label} ${detail}`, search))
@@ -124,13 +126,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
                   )}
                 </ThemeScope>
               )}
-              flatListProps={{
-                id: listId,
-                role: listRole,
-                accessibilityLabel: field.label,
-                CellRendererComponent: OptionCell,
-                initialNumToRender: 30,
-              }}
+              flatListProps={{ ...listbox, CellRendererComponent: OptionCell, initialNumToRender: 30 }}
               style={StyleSheet.absoluteFill}
               containerStyle={{
                 overflow: 'hidden',
@@ -168,6 +164,7 @@ export function Dropdown<const Value>({ options, value, onChange, placeholder, d
         {inSheet && (
           <DropdownSheet
             title={field.label}
+            listbox={listbox}
             rows={rows}
             search={searchable && { value: search, onChange: setSearch }}
             onClose={() => setInSheet(false)}

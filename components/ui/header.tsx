@@ -1,5 +1,5 @@
 import { useContext, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTexts } from '@/hooks/use-texts';
 import { commonTexts } from '@/locales/common';
 import type { Action } from './button';
@@ -17,15 +17,20 @@ export interface HeaderProps {
   add?: Action;
 }
 
+const letterWidth = 11;
+const buttonsWidth = 130;
+
 export function Header({ title, subtitle, onBack, actions, add, className }: HeaderProps & { className?: string }) {
   const t = useTexts(commonTexts);
   const besideList = useContext(BesideListContext);
+  // A record's long name is set smaller, so that its words stay whole between the buttons.
+  const subpageTitle = title.length * letterWidth > useWindowDimensions().width - buttonsWidth ? 'heading' : 'subtitle';
   return (
     <View className="border-b border-border">
       <View className={cn('min-h-16 w-full flex-row items-center gap-1 self-center py-2 pl-5 pr-3.5', className)}>
         {onBack && !besideList && <IconButton icon="arrow-back" label={t('back')} onPress={onBack} className="-ml-3" />}
         <View className="flex-1">
-          <Text variant={onBack ? 'subtitle' : 'title'} level={besideList ? 2 : 1} numberOfLines={2}>
+          <Text variant={onBack ? subpageTitle : 'title'} level={besideList ? 2 : 1} numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (

@@ -13,6 +13,8 @@ export interface SettingsRowProps extends Pick<AccessibilityProps, 'role' | 'ari
   tone?: Tone;
   /** The present choice, at the end of the row. */
   value?: string;
+  /** At the end of the title's line, where it leaves the detail its whole width. */
+  badge?: ReactNode;
   /** Takes the chevron's place. */
   trailing?: ReactNode;
   onPress?: () => unknown;
@@ -23,12 +25,20 @@ export interface SettingsRowProps extends Pick<AccessibilityProps, 'role' | 'ari
 
 const layout = 'min-h-14 flex-row items-center gap-3 px-3.5 py-3';
 
-export function SettingsRow({ title, detail, icon, tone, value, trailing, ...press }: SettingsRowProps) {
+export function SettingsRow({ title, detail, icon, tone, value, badge, trailing, ...press }: SettingsRowProps) {
+  const name = <Text variant="name">{title}</Text>;
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="name">{title}</Text>
+        {badge ? (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            {name}
+            {badge}
+          </View>
+        ) : (
+          name
+        )}
         {detail ? <Text variant="detail">{detail}</Text> : null}
       </View>
       {value ? (
@@ -36,7 +46,7 @@ export function SettingsRow({ title, detail, icon, tone, value, trailing, ...pre
           {value}
         </Text>
       ) : null}
-      {trailing ?? (press.onPress && <Icon name="chevron-right" tone="muted" />)}
+      {trailing ?? (press.onPress && !badge && <Icon name="chevron-right" tone="muted" />)}
     </>
   );
   return press.onPress ? (

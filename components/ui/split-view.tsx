@@ -11,8 +11,8 @@ export const BesideListContext = createContext(false);
 interface Props {
   list: ReactNode;
   detail: ReactNode;
-  /** Fills the detail pane while nothing is chosen. */
-  hint: string;
+  /** Fills the detail pane while nothing is chosen. Left out while there is nothing to choose. */
+  hint?: string;
   icon: IconName;
 }
 
@@ -26,7 +26,9 @@ export function SplitView({ list, detail, hint, icon }: Props) {
       <View className={wide ? 'w-2/5 min-w-[360px] max-w-[460px] border-r border-border' : 'flex-1'}>{list}</View>
       {(wide || Boolean(pane)) && (
         <View className={wide ? 'flex-1' : 'hidden'}>
-          <BesideListContext value>{pane || <EmptyState icon={icon} tone="muted" message={hint} />}</BesideListContext>
+          <BesideListContext value>
+            {pane || (hint ? <EmptyState icon={icon} tone="muted" message={hint} /> : null)}
+          </BesideListContext>
         </View>
       )}
     </View>

@@ -1,4 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useCramped } from '@/hooks/use-cramped';
 import { cn } from './cn';
 import { FieldError } from './field';
 import { SettingsRow, type SettingsRowProps } from './settings-row';
@@ -11,9 +12,7 @@ interface Props extends Pick<SettingsRowProps, 'title' | 'detail' | 'icon' | 'to
 
 /** The whole row is the switch, so the knob is only drawn. */
 export function SwitchRow({ value = false, onChange, error, title, detail, icon, tone, disabled, label }: Props) {
-  const { width, fontScale } = useWindowDimensions();
-  // An icon, a sentence and a knob do not fit side by side on a small phone.
-  const cramped = width < 350 * fontScale;
+  const cramped = useCramped();
   const knob = (
     <View className={cn('h-7 w-12 rounded-full p-[3px]', value ? 'bg-primary-solid' : 'bg-muted/70')}>
       <View

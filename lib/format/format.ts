@@ -46,6 +46,7 @@ export function createFormat(language: Language, timeZone: string, country: stri
   const month = language === 'fi' ? 'numeric' : 'short';
   const day = dayWriter({ day: 'numeric', month, year: 'numeric' });
   const withoutYear = dayWriter({ day: 'numeric', month });
+  const monthAndYear = dayWriter({ month: 'long', year: 'numeric' });
   const weekdays = { short: dayWriter({ weekday: 'short' }), long: dayWriter({ weekday: 'long' }) };
   const phoneNumbers: Record<string, string> = Object.create(null);
   const numberFormats: Intl.NumberFormat[] = [];
@@ -83,7 +84,7 @@ export function createFormat(language: Language, timeZone: string, country: stri
     clock,
     time,
     date: (instant: Instant) => day(dayOf(instant)),
-    dateTime: (instant: Instant) => `${day(dayOf(instant))} ${time(instant)}`,
+    dateTime: (instant: Instant) => `${day(dayOf(instant))} ${t('clockTime', { time: time(instant) })}`,
     /** As short as it can be: "14:05", "Tomorrow 08:00", "3 May 08:00". */
     when(instant: Instant) {
       const on = dayOf(instant);
@@ -96,6 +97,8 @@ export function createFormat(language: Language, timeZone: string, country: stri
       return on === today() ? atTime : `${dayName(on)?.toLowerCase() ?? t('onDay', { day: shortDay(on) })} ${atTime}`;
     },
     dayHeading: (value: string) => dayName(value) ?? `${capitalised(weekdays.long(value))} ${shortDay(value)}`,
+    fullDay: dayWriter({ dateStyle: 'full' }),
+    month: (value: string) => capitalised(monthAndYear(value)),
     /** 0 is Sunday. */
     weekday: (index: number, length: 'short' | 'long' = 'long') =>
       capitalised(weekdays[length](addDays(aSunday, index))),

@@ -34,6 +34,9 @@ test('a member is added by e-mail, and a later edit of them is told so and loses
   await expectAccessible(page);
   await button(page, 'Members').click();
   await button(page, 'Add a member').click();
+  await page.getByLabel('Mobile number').fill('12');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(['This is required.', 'This number is too short.']);
   await page.getByLabel('E-mail').fill(`ville.virta@${firm.admin.email.split('@')[1]}`);
   await page.getByLabel('Mobile number').fill('044 765 4321');
   await button(page, 'Save').click();
@@ -76,6 +79,11 @@ test('contacts are previewed, imported, found and edited', async ({ firm, openAs
   await expect(page.getByRole('button', { name: 'Åsa Öhman' })).toHaveCount(0);
   await page.getByRole('button', { name: 'Päivi Mäki' }).click();
   await button(page, 'Add a number').click();
+  const firstNumber = page.getByRole('textbox', { name: 'Phone number', exact: true });
+  await firstNumber.fill('none');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(['This is not a phone number.', 'This is required.']);
+  await firstNumber.fill('040 123 4567');
   await page.getByRole('textbox', { name: 'Phone number 2' }).fill('09 123 4567');
   await expectAccessible(page);
   await button(page, 'Save').click();

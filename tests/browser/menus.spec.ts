@@ -19,10 +19,10 @@ test('in a menu built in the app, a third wrong key leads to the invalid target'
   await button(page, 'New voice menu').click();
   await button(page, 'Save').click();
   await expect(page.getByText('Give at least one key a target.').last()).toBeInViewport();
+  await expect(page.getByText('This is required.')).toHaveCount(1);
+  await expect(textbox(page, 'Name')).toBeFocused();
   await giveKey(page, '1', /^Sales/);
   await expect(greeting(page)).toHaveValue('For Sales, press 1.');
-  await button(page, 'Save').click();
-  await expect(textbox(page, 'Name')).toBeFocused();
   await textbox(page, 'Name').fill('Main');
   await expect(page.getByRole('group', { name: 'Play the greeting again' })).toContainText('Up to 2 times');
   await choose(page, 'After the last try, calls go to', c.name);

@@ -11,10 +11,11 @@ async function pickFile(page, file) {
 test('a message is recorded, survives a refused file, and is saved as it was previewed', async ({ firm, openAs }) => {
   const page = await openAs(firm.admin, { path: 'admin/messages' });
   await button(page, 'New voice message').click();
-  await textbox(page, 'Name').fill('Closed');
   await page.getByRole('radio', { name: 'Recording' }).click();
   await button(page, 'Save').click();
   await expect(page.getByText('Record the message or choose a file first.').last()).toBeInViewport();
+  await expect(page.getByText('This is required.')).toBeVisible();
+  await textbox(page, 'Name').fill('Closed');
 
   await button(page, 'Record').click();
   await expect(page.getByRole('meter', { name: 'Microphone level' })).toBeVisible();

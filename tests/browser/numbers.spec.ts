@@ -77,10 +77,9 @@ test('a refused number says why at its field, and the draft is dropped only on r
   await textbox(page, 'Phone number').fill('020 123 4567');
   await button(page, 'Save').click();
   await expect(page.getByText('This is required.')).toBeVisible();
-  await choose(page, 'Calls go to', firm.agents[0].name);
-  await button(page, 'Save').click();
   await expect(page.getByText('This number has not been allotted to your organisation.')).toBeVisible();
   await expectAccessible(page);
+  await choose(page, 'Calls go to', firm.agents[0].name);
 
   await button(page, 'Close').click();
   await button(page, 'Keep editing').click();

@@ -20,6 +20,7 @@ test('eight answered, one missed and one voicemail read 80.0, live, and each fig
   const percent = page.getByRole('button', { name: 'Answered %' });
   await expect(page.getByText('No calls in this period.')).toBeVisible();
   await expect(percent).toContainText('0.0%');
+  await expect(page.getByText(/No change|By member/)).toHaveCount(0);
   await expect(page.getByText(/^Compared with .*, up to \d\d:\d\d\.$/)).toBeVisible();
 
   for (const member of [a, a, a, b, b, b, b, b]) await hangUp((await talk(member)).x);

@@ -32,7 +32,14 @@ test('a week gets several and overnight spans, a copied day, a closed range and 
   await page.getByLabel('First day').fill('29.4.2099');
   await expect(page.getByLabel('Last day')).toHaveValue('29 Apr 2099');
   await expectAccessible(page);
-  await page.getByLabel('Last day').fill('2099-05-05');
+  await button(page, 'Choose from a calendar').press('Enter');
+  await expect(button(page, /29 April 2099/)).toBeFocused();
+  await expect(button(page, /28 April 2099/)).toBeDisabled();
+  await expectAccessible(page);
+  for (const key of ['ArrowDown', 'ArrowLeft']) await page.keyboard.press(key);
+  await expect(button(page, / 5 May 2099/)).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Choose from a calendar')).toBeFocused();
   await button(page, 'Done').click();
   await button(page, /^Add public holidays/).click();
   await expect(page.getByText('Public holidays are included')).toBeVisible();

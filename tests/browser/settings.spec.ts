@@ -12,8 +12,9 @@ test('a member sets their profile, answering, working hours and language, and si
 
   await button(page, `Profile: ${aino.name}`).click();
   await textbox(page, 'Mobile number').fill('12');
+  await textbox(page, 'Name').clear();
   await button(page, 'Save').click();
-  await expect(textbox(page, 'Mobile number')).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByRole('alert')).toContainText(['This is required.', 'This number is too short.']);
   await textbox(page, 'Mobile number').fill('+46 70 123 45 67');
   await button(page, 'Save').click();
   await expect(page.getByText('Foreign numbers are barred.')).toBeVisible();
