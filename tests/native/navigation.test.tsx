@@ -20,7 +20,7 @@ test('an incoming call covers an open sheet, which is still there afterwards', a
     Platform.OS === 'ios' ? [['RNSFullWindowOverlay'], true] : [['Modal'], false],
   );
 
-  fireEvent.press(decline);
+  await press('Decline');
   await untilGone('Decline');
   expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
 });
