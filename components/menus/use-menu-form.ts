@@ -63,6 +63,7 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
 
   const form = useScreenForm({
     schema,
+    problemsOf,
     values: record ? draftOf(record) : newMenu(voicemailMessageId),
     version: record?.version,
     submit,

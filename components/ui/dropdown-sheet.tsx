@@ -30,7 +30,6 @@ export function DropdownSheet({ title, listbox, rows, search, onClose }: Props) 
           data={rows}
           keyExtractor={(_, index) => String(index)}
           renderItem={({ item }) => <OptionButton {...item} />}
-
           contentContainerClassName="py-2"
           {...withKeyboard}
         />

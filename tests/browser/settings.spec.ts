@@ -15,11 +15,11 @@ test('a member sets their profile, answering, working hours and language, and si
   await textbox(page, 'Name').clear();
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText(['This is required.', 'This number is too short.']);
+  await textbox(page, 'Name').fill('Aino Alanen');
   await textbox(page, 'Mobile number').fill('+46 70 123 45 67');
   await button(page, 'Save').click();
   await expect(page.getByText('Foreign numbers are barred.')).toBeVisible();
   await textbox(page, 'Mobile number').fill('044 123 4567');
-  await textbox(page, 'Name').fill('Aino Alanen');
   await save();
 
   await button(page, /^Answering/).click();
