@@ -3,6 +3,7 @@ import { SpeechPreview, SpokenLanguage } from '@/components/messages/speech-prev
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import { useTexts } from '@/hooks/use-texts';
+import { openingOf } from '@/lib/admin/greeting-opening';
 import { menuTexts } from '@/locales/menus';
 import { messageTexts } from '@/locales/messages';
 import type { Language } from '@shared/language';
@@ -16,8 +17,13 @@ export function GreetingText({ form, greeting, text }: MenuForm & { text: string
   const [replaced, setReplaced] = useState<GreetingDraft | null>(null);
   const { message, language, writtenIn, change, revise } = greeting;
   const draft = form.values.greeting;
-  const isWritten = text === writtenIn(language);
-  const write = (next: Language) => revise({ language: next, text: draft.messageId && writtenIn(next) });
+  const opening = openingOf(text);
+  const isWritten = text.replace(opening, '').trim() === writtenIn(language);
+
+  function write(next: Language) {
+    const followsKeys = !opening && !draft.messageId;
+    revise({ language: next, text: followsKeys ? null : `${opening}\n${writtenIn(next)}`.trim() });
+  }
 
   function writeForMe() {
     setReplaced({ ...draft, text, language });

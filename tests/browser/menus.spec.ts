@@ -122,7 +122,7 @@ test('a cycle is named before anything is sent, and a shared greeting is not rew
   await button(page, 'Save').click();
   const textOf = async ({ id }) =>
     (await firm.admin.get(`/messages/${(await firm.admin.get(`/menus/${id}`)).greetingMessageId}`)).text;
-  await expect.poll(() => textOf(sales)).toBe('To go back, press 9.');
+  await expect.poll(() => textOf(sales)).toBe('This is Main.\nTo go back, press 9.');
   expect(await textOf(main)).toBe('This is Main.');
 });
 
