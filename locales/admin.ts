@@ -81,9 +81,9 @@ export const adminTexts = defineTexts({
     sv: 'Kontrollera växelns språk',
   },
   promptLanguageHint: {
-    en: 'Callers now hear: %{language}',
+    en: 'It now speaks %{language} to callers.',
     fi: 'Soittajien kuulema kieli on nyt %{language}.',
-    sv: 'Språket som de som ringer hör är nu %{language}.',
+    sv: 'Nu talar den %{language} med dem som ringer.',
   },
   ownMobile: { en: 'Give your mobile number', fi: 'Anna matkapuhelinnumerosi', sv: 'Ange ditt mobilnummer' },
   ownMobileHint: {

@@ -48,7 +48,7 @@ export const memberTexts = defineTexts({
   usedAndFree: {
     en: '%{used} in use, %{free} free',
     fi: '%{used} käytössä, %{free}\u00a0vapaana',
-    sv: '%{used} används, %{free}\u00a0lediga',
+    sv: '%{used} används, %{free}\u00a0kvar',
   },
   until: { en: 'Valid until %{day}', fi: 'Voimassa %{day} asti', sv: 'Gäller till %{day}' },
   validUntil: {

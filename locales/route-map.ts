@@ -19,10 +19,10 @@ export const routeMapTexts = defineTexts({
   repeated: {
     en: 'Goes on as elsewhere on this map',
     fi: 'Jatko näkyy muualla kartalla',
-    sv: 'Fortsätter på annat håll i kartan',
+    sv: 'Fortsätter på annat håll på kartan',
   },
   deeper: { en: 'Follow on from here', fi: 'Jatka tästä', sv: 'Fortsätt härifrån' },
-  higher: { en: 'Back up the map', fi: 'Takaisin ylemmäs', sv: 'Tillbaka uppåt i kartan' },
+  higher: { en: 'Back up the map', fi: 'Takaisin ylemmäs', sv: 'Tillbaka uppåt på kartan' },
   unreached: {
     en: 'Menus that no number leads to',
     fi: 'Valikot, joihin mikään numero ei ohjaa',

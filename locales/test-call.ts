@@ -27,7 +27,7 @@ export const testCallTexts = defineTexts({
   noAnswer: { en: 'Nobody answers', fi: 'Kukaan ei vastaa', sv: 'Ingen svarar' },
   soundOff: { en: 'Turn the sound off', fi: 'Mykistä ääni', sv: 'Stäng av ljudet' },
   soundOn: { en: 'Turn the sound on', fi: 'Palauta ääni', sv: 'Slå på ljudet' },
-  nothingTitle: { en: 'Nothing to call yet', fi: 'Ei vielä mitään, mihin soittaa', sv: 'Inget att ringa till ännu' },
+  nothingTitle: { en: 'Nothing to call yet', fi: 'Ei vielä testattavaa', sv: 'Inget att ringa till ännu' },
   nothingMessage: {
     en: 'Add a number or a voice menu, and try it here.',
     fi: 'Lisää numero tai äänivalikko ja kokeile sitä täällä.',

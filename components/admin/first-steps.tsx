@@ -8,9 +8,9 @@ import { useResourceList } from '@/hooks/use-resource';
 import { useLanguage, useTexts } from '@/hooks/use-texts';
 import { newId } from '@/lib/navigation/routes';
 import { adminTexts } from '@/locales/admin';
+import { auditValueTexts } from '@/locales/audit';
 import { commonTexts } from '@/locales/common';
 import { numberTexts } from '@/locales/numbers';
-import { languageNames } from '@shared/language';
 
 /** What an organisation without numbers sees. */
 export function FirstSteps() {
@@ -42,7 +42,7 @@ export function FirstSteps() {
           <SettingsRow
             icon="translate"
             title={t('promptLanguage')}
-            detail={t('promptLanguageHint', { language: languageNames[organisation.language] })}
+            detail={t('promptLanguageHint', { language: auditValueTexts[language](organisation.language) })}
             onPress={() => nav.open('Organisation')}
           />
         )}
