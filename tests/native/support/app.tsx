@@ -7,7 +7,7 @@ import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { resetPhone } from './phone';
+import { phone, resetPhone } from './phone';
 import { viewsAround } from './system';
 
 /** The in-memory server of the running test. */
@@ -25,9 +25,12 @@ beforeEach(async () => {
 
 afterEach(async () => {
   jest.useRealTimers();
+  server.setReachable(true);
   for (const { view, services } of running.splice(0)) {
     view?.unmount();
     await services.session.signOut();
+    // A sign-out that the server has not heard of would be sent again for as long as the worker lives.
+    await waitFor(() => expect(phone.keychain.size).toBe(0), { interval: 5 });
   }
   await server.stop();
 });
