@@ -15,7 +15,7 @@ const newTokens = () => ({ accessToken: randomUUID(), refreshToken: randomUUID()
 /** The API and its socket without a database, for one device. What goes in and out is checked by the shared contracts. */
 export async function startMemoryApi() {
   const records = createRecords();
-  const auth = { ...newTokens(), mailedCode: null as string | null };
+  const auth = { ...newTokens(), mailedCode: null as string | null, isMember: true };
   const network = { reachable: true };
   const requests: { endpoint: Endpoint; id: string; query: unknown; body: unknown }[] = [];
   const answers = new Map<Endpoint, Answer<never>>();
@@ -34,6 +34,7 @@ export async function startMemoryApi() {
     if (access !== 'public' && request.get('Authorization') !== `Bearer ${auth.accessToken}`) {
       return refuse(401, 'unauthenticated');
     }
+    if (access !== 'public' && !auth.isMember) return refuse(403, 'not_member');
     if ((access === 'member' || access === 'admin') && records.licence.state !== 'active')
       return refuse(403, 'licence');
 
@@ -83,6 +84,7 @@ export async function startMemoryApi() {
     socket.once('close', () => listening.delete(socket));
     socket.once('message', (data) => {
       if (JSON.parse(String(data)).accessToken !== auth.accessToken) return socket.close(closeCodes.unauthenticated);
+      if (!auth.isMember) return socket.close(closeCodes.not_member);
       if (records.licence.state !== 'active') return socket.close(closeCodes.licence);
       listening.add(socket);
       socket.send(JSON.stringify({ type: 'ready', at: now() } satisfies SocketEvent));

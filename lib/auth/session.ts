@@ -5,6 +5,7 @@ import { persistCache } from '@/lib/api/query-cache';
 import type { Transport } from '@/lib/api/transport';
 import type { Device, StoredSignIn } from '@/lib/device/device';
 import { authEndpoints } from '@shared/contracts/auth';
+import { meKey } from './me';
 import { openMemberStorage, type MemberStorage } from './member-storage';
 import type { SignOuts } from './sign-outs';
 
@@ -66,7 +67,12 @@ export async function restoreSession({ send, tokens, signOuts, queryClient }: Pa
   return {
     store,
     accessToken: () => current?.accessToken,
-    setRefusal: (refusal: SessionState['refusal']) => store.setState({ refusal }),
+
+    setRefusal(refusal: SessionState['refusal']) {
+      // A removed member's device would otherwise go on opening on the organisation's log and contacts.
+      if (refusal === 'not_member' && queryClient.getQueryData(meKey)) queryClient.clear();
+      store.setState({ refusal });
+    },
 
     /** Replaces a refused access token, once however many ask. False when the sign-in is over. */
     async refresh(refusedToken: string | undefined) {

@@ -7,7 +7,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { dismissAllNotificationsAsync, unregisterForNotificationsAsync } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { closeApp, openApp, press, server, startServices } from './support/app';
+import { closeApp, openApp, openAt, press, server, startServices } from './support/app';
 import { phone } from './support/phone';
 
 const offline = "Offline – calls can't be managed";
@@ -158,6 +158,22 @@ test('a stored sign-in opens on cached data marked stale, and catches up when th
   server.setReachable(true);
   await screen.findByText('Uusi Oy');
   expect(screen.queryByText(offline)).toBeNull();
+});
+
+test('a removed member’s device forgets the organisation, and Retry lets them in once they are added again', async () => {
+  server.putCall({ callerName: 'Test Oy', status: 'missed', endedAt: new Date().toISOString() });
+  await openAt('log');
+  await waitFor(async () => expect(await inStorage()).toContain('Test Oy'));
+  closeApp();
+
+  server.auth.isMember = false;
+  await openApp();
+  await screen.findByText('Not a member of any organisation');
+  await waitFor(async () => expect(await inStorage()).not.toMatch(/Test Oy|Koivu Oy/));
+
+  server.auth.isMember = true;
+  await press('Retry');
+  await findHome();
 });
 
 test('a 403 for the licence opens Licence required', async () => {
