@@ -6,10 +6,16 @@ import type { Queries } from '../database/database';
 import { found } from '../http/refusals';
 import { toOrganisation } from './organisation';
 
-export const toRoutedGroup = ({ placeIds, leftIds, ...group }: typeof groups.$inferSelect): RoutedGroup => ({
-  ...group,
-  memberIds: placeIds.filter((memberId) => !leftIds.includes(memberId)),
-});
+export function toRoutedGroup({ placeIds, leftIds, ...group }: typeof groups.$inferSelect): RoutedGroup {
+  const hasJoined = (memberId: string) => !leftIds.includes(memberId);
+  const upToLastAnswer = placeIds.slice(0, placeIds.indexOf(group.lastAnsweredMemberId ?? '') + 1);
+  return {
+    ...group,
+    memberIds: placeIds.filter(hasJoined),
+    // Round robin goes on from the place of one who answered and then left.
+    lastAnsweredMemberId: upToLastAnswer.findLast(hasJoined) ?? null,
+  };
+}
 
 export const toCompanyNumber = ({ position: _position, ...number }: typeof numbers.$inferSelect): CompanyNumber =>
   number;

@@ -76,12 +76,15 @@ scenario('when the trunk refuses the third of three legs the other two ring on',
   await office.hangUpAndExpectNothingLeft(call.x);
 });
 
-scenario('round robin starts after the member who last answered, also after a restart', async (world) => {
+scenario('round robin starts after whoever last answered, also after a restart or their leaving', async (world) => {
   const { a, b, c, ...office } = await openOffice(world);
-  const number = await office.number(await office.group([a, b, c], { strategy: 'round_robin' }));
+  const group = await office.group([a, b, c], { strategy: 'round_robin' });
+  const number = await office.number(group);
   for (const member of [a, b, c, a]) {
     await office.hangUpAndExpectNothingLeft((await office.talk(number, member)).x);
-    if (member === b) await office.restartServer();
+    if (member !== b) continue;
+    await b.put(`/groups/${group.id}/membership`, { joined: false });
+    await office.restartServer();
   }
   expect(office.ringCounts(a, b, c)).toEqual([2, 1, 1]);
 });
