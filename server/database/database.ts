@@ -66,6 +66,12 @@ export async function migrateDatabase(url: string): Promise<void> {
   const client = new Client(connectionOptions(url));
   await client.connect();
   try {
+    const encoding = (await client.query('show server_encoding')).rows[0].server_encoding;
+    if (encoding !== 'UTF8') {
+      throw new Error(
+        `The database at DATABASE_URL is in ${encoding}. Make it anew with: createdb --encoding UTF8 --template template0`,
+      );
+    }
     // Servers that start together take turns. The lock goes with the connection.
     await client.query("select pg_advisory_lock(hashtext('luuri migrations'))");
     await migrate(drizzle(client), { migrationsFolder: 'drizzle/migrations' });

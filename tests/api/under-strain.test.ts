@@ -1,5 +1,6 @@
+import { dropDatabase } from '@/dev/database';
 import { members } from '@/drizzle/schema';
-import { openDatabase } from '@/server/database/database';
+import { migrateDatabase, openDatabase } from '@/server/database/database';
 import { createLogger } from '@/server/logger';
 import { limits } from '@shared/limits';
 import { eq, sql } from 'drizzle-orm';
@@ -102,6 +103,15 @@ test('an organisation’s uploads are held in memory only a few at a time', asyn
   for (const request of unfinished) request.destroy();
   const upload = () => admin.request('post', '/contacts/import', Buffer.from('Name,Phone\nAino,0401234567'));
   await expect.poll(upload).toMatchObject({ status: 200 });
+});
+
+test('a database made on a machine with no locale is refused, with the command that makes a right one', async () => {
+  const url = new URL(database.url);
+  const name = `${url.pathname.slice(1)}_ascii`;
+  await direct.execute(sql.raw(`create database ${name} encoding 'SQL_ASCII' locale 'C' template template0`));
+  onTestFinished(() => dropDatabase(name));
+  url.pathname = name;
+  await expect(migrateDatabase(url.href)).rejects.toThrow(/SQL_ASCII.*createdb --encoding UTF8/);
 });
 
 test('a database that has gone silent gives a 503, and does not keep the server from stopping', async () => {
