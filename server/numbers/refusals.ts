@@ -16,3 +16,10 @@ export const membersOwnNumber = (name: string) =>
     fi: `Tämä on jäsenen ${name} matkapuhelinnumero. Vaihdenumerona se ei voisi hälyttää hänen puhelimessaan.`,
     sv: `Det här är mobilnumret till ${name}. Som företagsnummer skulle det inte kunna ringa i den telefonen.`,
   });
+
+export const isOutageNumber = () =>
+  invalidField('e164', {
+    en: 'This is the organisation’s outage number. Change that first, under Organisation.',
+    fi: 'Tämä on organisaation varanumero. Vaihda se ensin Organisaatio-sivulla.',
+    sv: 'Det här är organisationens reservnummer. Ändra det först under Organisation.',
+  });

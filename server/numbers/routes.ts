@@ -14,11 +14,12 @@ import type { SetupChange } from '../setup/change-setup';
 import { setupRecords, type SetupRow } from '../setup/setup-records';
 import { assertExisting, withWholeTargets } from '../setup/targets';
 import { numberName } from './number-name';
-import { membersOwnNumber, numberTaken } from './refusals';
+import { isOutageNumber, membersOwnNumber, numberTaken } from './refusals';
 
-async function assertTakeable({ tx, organisation: { id, numberPrefixes } }: SetupChange, e164: string) {
+async function assertTakeable({ tx, organisation: { id, numberPrefixes, outageNumber } }: SetupChange, e164: string) {
   const problem = allotmentProblem(e164, numberPrefixes);
   if (problem) throw invalidField('e164', problem, 'number_not_allotted');
+  if (e164 === outageNumber) throw isOutageNumber();
   const [owner] = await tx
     .select({ name: members.name })
     .from(members)

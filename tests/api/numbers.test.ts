@@ -51,6 +51,12 @@ test.each([
   expect(await admin.request('patch', `/numbers/${id}`, { e164 })).toMatchObject(refusal);
 });
 
+test('the outage number cannot become a company number, which nothing answers in an outage', async () => {
+  const number = numberOf(firm);
+  await admin.patch('/organisation', { outageNumber: number.e164 });
+  expect((await admin.request('post', '/numbers', number)).body.fields.e164).toContain('outage number');
+});
+
 test('the prefix + allows any number that is nobody else’s', async () => {
   const other = await createFirm(server, { agents: 0, numberPrefixes: ['+'] });
   onTestFinished(async () => void (await server.db.update(organisations).set({ numberPrefixes: [] })));
