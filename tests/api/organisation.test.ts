@@ -49,6 +49,33 @@ describe('the org command', () => {
     );
   });
 
+  test('puts a mistyped or departed administrator right, with a new address or a present member', async () => {
+    await org('create', { ...details('Paju', '+35820300'), licences: 1 });
+    const appoint = (id, email) => org('appoint-admin', { org: id, 'admin-email': email });
+    await expect(appoint('Paju', 'right@example.com')).rejects.toThrow('"add-licences" adds one');
+    await org('add-licences', { org: 'Paju', licences: 1, 'valid-until': '2090-12-31' });
+    await appoint('Paju', 'right@example.com');
+    expect((await signedIn(server, 'right@example.com').get('/licences')).items).toHaveLength(2);
+
+    const { orgId, agents } = await createFirm(server, { agents: 1, spareLicences: 0 });
+    await expect(appoint('Paju', agents[0].email)).rejects.toThrow('already belongs to a member');
+    await appoint(orgId, agents[0].email);
+    expect((await agents[0].get('/audit')).items).toMatchObject([{ actorName: null, changes: [{ to: 'admin' }] }]);
+  });
+
+  test('withdraws a prefix that no number needs, and another organisation can then have it', async () => {
+    await org('create', details('Pihlaja', '+358206'));
+    const admin = signedIn(server, 'pihlaja@example.com');
+    const { member } = await admin.get('/me');
+    await admin.post('/numbers', { e164: '+358206001234', entryTargetType: 'member', entryTargetId: member.id });
+    const prefixes = (list) => ({ org: 'Pihlaja', 'number-prefixes': list });
+    await expect(org('withdraw-prefixes', prefixes('+3582060'))).rejects.toThrow('not one of the prefixes');
+    await expect(org('withdraw-prefixes', prefixes('+358206'))).rejects.toThrow('still uses +358206001234');
+    await org('allot-prefixes', prefixes('+35820600'));
+    expect(await org('withdraw-prefixes', prefixes('+358206'))).toBe('Pihlaja now has +35820600.');
+    expect(await org('create', details('Vaahtera', '+35820601'))).toContain('Created');
+  });
+
   test('warns of a last day that has passed', async () => {
     const past = { 'valid-until': '2020-12-31' };
     expect(await org('create', { ...details('Leppa', '+35820900'), ...past })).toContain('have expired');
