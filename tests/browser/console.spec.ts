@@ -1,18 +1,7 @@
-import { startTestDemo } from '@/tests/support/demo';
 import { button } from './support/call-helpers';
-import { test as base, expect } from './support/fixtures';
+import { test } from './support/demo-fixtures';
+import { expect } from './support/fixtures';
 import { expectAccessible } from './support/page-helpers';
-
-const test = base.extend({
-  server: [
-    async ({ server }, provide) => {
-      const demo = await startTestDemo(server.adapters.webApp);
-      await provide(demo);
-      await demo.stop();
-    },
-    { scope: 'worker' },
-  ],
-});
 
 test("a newcomer follows the console's guide to a transferred call, and then calls as if on Saturday", async ({
   server,
