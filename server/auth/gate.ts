@@ -1,9 +1,9 @@
 import { licences, members, organisations, signIns } from '@/drizzle/schema';
 import type { Access } from '@shared/contracts/endpoint';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
-import { unlessSilent } from '../database/unless-silent';
 import { Refusal } from '../http/refusal';
 import type { Actor } from '../http/route';
+import { unlessSilent } from '../http/unless-silent';
 import { toLicence } from '../records/licence';
 import type { Services } from '../services';
 import { noLicence, notAdmin, notMember, unauthenticated } from './refusals';

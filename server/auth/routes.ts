@@ -1,8 +1,8 @@
 import { authEndpoints } from '@shared/contracts/auth';
 import { limits } from '@shared/limits';
-import { unlessSilent } from '../database/unless-silent';
 import { perMinute } from '../http/rate-limit';
 import { route } from '../http/route';
+import { unlessSilent } from '../http/unless-silent';
 import { toMember } from '../records/member';
 import { toOrganisation } from '../records/organisation';
 import type { Services } from '../services';

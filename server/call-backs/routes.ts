@@ -4,7 +4,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
 import { found } from '../http/refusals';
 import { route } from '../http/route';
-import { pageOf, pastCursor } from '../log/time-pages';
+import { pageOf, pastCursor } from '../http/time-pages';
 import type { Services } from '../services';
 import { announceCallBack, clearCallBack, countCallBacks, findCallBacks } from './entries';
 

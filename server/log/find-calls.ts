@@ -4,8 +4,8 @@ import { textCriteria } from '@shared/log/log-filter';
 import { and, arrayContains, asc, desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { containsAny } from '../database/like';
+import { pastCursor } from '../http/time-pages';
 import { localHour, loggedCalls, type Firm } from './local-time';
-import { pastCursor } from './time-pages';
 import { wantedTags } from './wanted-tags';
 
 /** Reading this many calls in order takes a couple of milliseconds. */

@@ -1,16 +1,16 @@
 import { calls } from '@/drizzle/schema';
 import { logEndpoints } from '@shared/contracts/call-records';
 import { id as idField } from '@shared/contracts/fields';
+import { changeCall, oneCall } from '../calls/change-call';
 import { Refusal } from '../http/refusal';
 import { found } from '../http/refusals';
 import { route } from '../http/route';
+import { pageOf } from '../http/time-pages';
 import { toE164 } from '../phone/allowed-number';
 import { playableRecordings } from '../recordings/links';
 import { toCallRecord } from '../records/call-record';
 import type { Services } from '../services';
-import { changeCall, oneCall } from './change-call';
 import { findCalls } from './find-calls';
-import { pageOf } from './time-pages';
 import { timelineOf } from './timeline';
 
 const noteChanged = () =>

@@ -4,9 +4,9 @@ import { minuteMs } from '@shared/schedule/wall-clock';
 import { rowVersions } from '../database/row-versions';
 import { keptList } from '../http/kept-list';
 import { route } from '../http/route';
-import { noteNewGreeting } from '../menus/greetings';
 import type { Services } from '../services';
 import { listByName, setupRecords, type SetupRow } from '../setup/setup-records';
+import { noteNewGreeting } from './greetings';
 import type { MessageAudio } from './message-audio';
 import { filesChangedAt, keepAWhile } from './message-files';
 

@@ -8,12 +8,12 @@ import { violates } from '../database/failures';
 import { invalidField } from '../http/refusals';
 import { route, type Actor } from '../http/route';
 import { toE164 } from '../phone/allowed-number';
+import { numberName } from '../records/number-name';
 import { toCompanyNumber } from '../records/routing-setup';
 import type { Services } from '../services';
 import type { SetupChange } from '../setup/change-setup';
 import { setupRecords, type SetupRow } from '../setup/setup-records';
 import { assertExisting, withWholeTargets } from '../setup/targets';
-import { numberName } from './number-name';
 import { isOutageNumber, membersOwnNumber, numberTaken } from './refusals';
 
 async function assertTakeable({ tx, organisation: { id, numberPrefixes, outageNumber } }: SetupChange, e164: string) {

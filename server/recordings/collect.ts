@@ -1,7 +1,7 @@
 import { calls, pendingRecordings, recordings, type PendingRecordingRow } from '@/drizzle/schema';
 import { and, eq } from 'drizzle-orm';
 import { isSilent, wavSeconds } from '../audio/wav';
-import { oneCall } from '../log/change-call';
+import { oneCall } from '../calls/change-call';
 import type { Services } from '../services';
 import { markStoredAudio } from './store';
 

@@ -3,8 +3,8 @@ import type { Named } from '@shared/contracts/fields';
 import { formatPhoneNumber } from '@shared/phone/phone-number';
 import { and, eq, exists, type SQL } from 'drizzle-orm';
 import { announceCallBack } from '../call-backs/entries';
+import { changeCall, oneCall } from '../calls/change-call';
 import type { Queries } from '../database/database';
-import { changeCall, oneCall } from '../log/change-call';
 import type { Services } from '../services';
 import { audit } from '../setup/change-setup';
 

@@ -11,7 +11,7 @@ import {
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { Refusal } from '../http/refusal';
-import { numberName } from '../numbers/number-name';
+import { numberName } from '../records/number-name';
 import { loadRoutingSetup } from '../records/routing-setup';
 
 type Subject = Named & { type: ReferenceType };

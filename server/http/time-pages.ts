@@ -1,7 +1,7 @@
 import { id } from '@shared/contracts/fields';
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import { invalidField } from '../http/refusals';
+import { invalidField } from './refusals';
 
 const place = z.tuple([z.string().regex(/^\d{1,13}$/), id]);
 

@@ -1,6 +1,6 @@
-import { databaseDown } from '../http/refusals';
+import { databasePatienceMs } from '../database/database';
 import { within } from '../within';
-import { databasePatienceMs } from './database';
+import { databaseDown } from './refusals';
 
 /** For a request's first query, which is the one to find a database that has stopped answering. */
 export const unlessSilent = <Result>(query: PromiseLike<Result>) =>
