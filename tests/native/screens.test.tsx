@@ -1,4 +1,5 @@
 import { newId, pagePaths, tabPaths } from '@/lib/navigation/routes';
+import { stateTexts } from '@/locales/states';
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { callEndpoints } from '@shared/contracts/live-calls';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -72,25 +73,52 @@ test('classes become the font, measures and colours of the chosen theme', async 
   await waitFor(() => expect(processColor(styleOf(field).backgroundColor)).toBe(processColor('#161A24')));
 });
 
-/** How far from the screen's lower edge the views around an element hold it. */
+/** How far from the screen's lower edge the views around an element hold it. A modal is a window of its own. */
 const clearanceBelow = (element) =>
   viewsAround(element)
     .slice(1)
-    .reduce((sum, view) => sum + (styleOf(view)?.paddingBottom ?? 0), 0);
+    .reduceRight((sum, view) => (view.type === 'Modal' ? 0 : sum + (styleOf(view)?.paddingBottom ?? 0)), 0);
+
+/** Nothing is laid out here, so each view that avoids the keyboard is first told that it fills the screen. */
+function raiseKeyboard(height) {
+  const avoiding = screen.UNSAFE_getAllByType(KeyboardAvoidingView).map((each) => each.findByType('View'));
+  for (const view of avoiding) {
+    expect(styleOf(view)).toMatchObject({ flexGrow: 1 });
+    fireEvent(view, 'layout', { persist() {}, nativeEvent: { layout: display.frame } });
+  }
+  moveKeyboard(height);
+}
+
+const footerPadding = 12;
 
 test("a form's Save stays clear of the home bar, and sits right on the keyboard while that is up", async () => {
   await openAt('settings/profile');
   const save = await screen.findByRole('button', { name: 'Save' });
-  const footerPadding = 12;
   expect(clearanceBelow(save)).toBe(display.insets.bottom + footerPadding);
 
-  const avoiding = screen.UNSAFE_getByType(KeyboardAvoidingView).findByType('View');
-  fireEvent(avoiding, 'layout', { persist() {}, nativeEvent: { layout: display.frame } });
-  moveKeyboard(300);
+  raiseKeyboard(300);
   await waitFor(() => expect(clearanceBelow(save)).toBe(300 + footerPadding));
-  expect(styleOf(avoiding)).toMatchObject({ flexGrow: 1 });
   moveKeyboard(0);
   await waitFor(() => expect(clearanceBelow(save)).toBe(display.insets.bottom + footerPadding));
+});
+
+test("a sheet's Save does the same", async () => {
+  Object.assign(server.records.me, { state: 'away', chosenState: 'away' });
+  await openApp();
+  await press(stateTexts.en('writeNote'));
+  const save = await screen.findByRole('button', { name: 'Save' });
+  expect(clearanceBelow(save)).toBe(display.insets.bottom + footerPadding);
+  raiseKeyboard(300);
+  await waitFor(() => expect(clearanceBelow(save)).toBe(300 + footerPadding));
+});
+
+test('the sign-in form scrolls above the keyboard, and its button takes the first tap', async () => {
+  await openApp({ signedIn: false });
+  const signIn = await screen.findByRole('button', { name: 'Sign in' });
+  const scrolling = viewsAround(signIn).find(({ type }) => type === 'RCTScrollView');
+  raiseKeyboard(300);
+  await waitFor(() => expect(clearanceBelow(scrolling)).toBe(300));
+  expect(scrolling.props.keyboardShouldPersistTaps).toBe('handled');
 });
 
 test('the tabs stay clear of the home bar and give way to the keyboard, and a band keeps the status bar clear', async () => {
