@@ -1,10 +1,12 @@
 import { buildServer } from '@/scripts/build-server';
 import { expect, test } from '@playwright/test';
+import { build } from 'esbuild';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { exportDirectory, metroUrl } from './support/web-app';
 
 const isTooling = (source) => /^\/?(dev|tests|bench|scripts)\//.test(source);
+const isNotForApp = (source) => isTooling(source) || /^\/?(server|drizzle)\//.test(source);
 
 test('the production server holds nothing from dev/, the tests or the benchmarks', async () => {
   const sources = await buildServer(test.info().outputPath('server.mjs'));
@@ -20,5 +22,20 @@ test('the exported app holds nothing from those, nor from the server', () => {
 
   const sources = maps.flatMap((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')).sources);
   expect(sources).toEqual(expect.arrayContaining(['/app/root.tsx', '/app/later-screens.ts']));
-  expect(sources.filter((source) => isTooling(source) || /^\/(server|drizzle)\//.test(source))).toEqual([]);
+  expect(sources.filter(isNotForApp)).toEqual([]);
+});
+
+// The browser's export leaves out what only phones load, and exporting for them takes minutes.
+test('nor does anything that the phone apps import', async () => {
+  const { metafile } = await build({
+    entryPoints: ['index.ts'],
+    outdir: test.info().outputPath(),
+    bundle: true,
+    packages: 'external',
+    loader: { '.css': 'empty', '.wav': 'empty' },
+    metafile: true,
+  });
+  const sources = Object.keys(metafile.inputs);
+  expect(sources).toEqual(expect.arrayContaining(['lib/device/phone-push.ts', 'app/later-screens.ts']));
+  expect(sources.filter(isNotForApp)).toEqual([]);
 });
