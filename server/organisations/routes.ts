@@ -10,6 +10,7 @@ import { toOrganisation } from '../records/organisation';
 import type { Services } from '../services';
 import { changeSetup, type SetupChange } from '../setup/change-setup';
 import { assertVersion, changesIn } from '../setup/edits';
+import { assertNoMobileBarred } from './barred-mobiles';
 import { standardVoicemail, standardVoicemailName } from './standard-voicemail';
 
 /** The standard voicemail message follows the prompt language for as long as nobody has given it other audio. */
@@ -42,6 +43,7 @@ export const organisationRoutes = (services: Services) => [
         edited.outageNumber = toAllowedE164(edited.outageNumber, edited, 'outageNumber');
         await assertOutsideSwitchboard(tx, actor.orgId, edited.outageNumber, 'outageNumber');
       }
+      await assertNoMobileBarred(change, edited);
       const changes = changesIn(organisation, edited);
       if (changes.length === 0) return toOrganisation(organisation);
 

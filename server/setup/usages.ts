@@ -18,6 +18,12 @@ type Subject = Named & { type: ReferenceType };
 
 const namesInMessage = 5;
 
+/** As many as a refusal has room for. */
+export function someNames(records: { name: string }[]): string {
+  const names = [...new Set(records.map(({ name }) => name))];
+  return names.slice(0, namesInMessage).join(', ') + (names.length > namesInMessage ? ', …' : '');
+}
+
 async function usagesOf(tx: Queries, orgId: string, subject: Subject): Promise<Usage[]> {
   const { organisation, numbers, groups, menus } = await loadRoutingSetup(tx, orgId);
   const fallingBack = await tx
@@ -54,8 +60,7 @@ async function usagesOf(tx: Queries, orgId: string, subject: Subject): Promise<U
 export async function assertUnused(tx: Queries, orgId: string, subject: Subject): Promise<void> {
   const usedBy = await usagesOf(tx, orgId, subject);
   if (usedBy.length === 0) return;
-  const names = [...new Set(usedBy.map(({ name }) => name))];
-  const users = names.slice(0, namesInMessage).join(', ') + (names.length > namesInMessage ? ', …' : '');
+  const users = someNames(usedBy);
   throw new Refusal(
     409,
     'in_use',

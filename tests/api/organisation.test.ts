@@ -152,6 +152,18 @@ describe('organisation settings', () => {
   });
 
   test.each([
+    ['allowForeign', '+46701234567'],
+    ['allowPremiumRate', '+358600123456'],
+  ])('%s stays on while a member has %s, who would stop ringing unseen', async (setting, mobileNumber) => {
+    const { admin, addMember } = await createFirm(server, { agents: 0, [setting]: true });
+    const { id, name } = await addMember({ mobileNumber });
+    const bar = () => admin.request('patch', '/organisation', { [setting]: false });
+    expect((await bar()).body).toMatchObject({ code: 'mobile_barred', message: expect.stringContaining(name) });
+    await admin.patch(`/members/${id}`, { mobileNumber: null });
+    expect((await bar()).body[setting]).toBe(false);
+  });
+
+  test.each([
     ['timezone', 'Mars/Olympus'],
     ['outageNumber', '+46701234567'],
     ['recordingRetentionDays', 0],
