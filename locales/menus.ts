@@ -22,6 +22,7 @@ export const menuTexts = defineTexts({
   },
   key: { en: 'Key %{digit}', fi: 'Näppäin %{digit}', sv: 'Knapp %{digit}' },
   unused: { en: 'Not in use', fi: 'Ei käytössä', sv: 'Används inte' },
+  clearKey: { en: 'Clear the key', fi: 'Tyhjennä näppäin', sv: 'Rensa knappen' },
   repeat: { en: 'Repeat', fi: 'Toista valikko', sv: 'Upprepa' },
   back: { en: 'Back', fi: 'Takaisin', sv: 'Tillbaka' },
   needsKey: {
@@ -32,9 +33,9 @@ export const menuTexts = defineTexts({
   greeting: { en: 'Greeting', fi: 'Tervehdys', sv: 'Hälsning' },
   greetingPlaceholder: { en: 'For Sales, press 1.', fi: 'Myynti, paina 1.', sv: 'För Försäljning, tryck 1.' },
   followsKeys: {
-    en: 'Follows the keys until you edit it.',
-    fi: 'Päivittyy näppäinten mukaan, kunnes muokkaat sitä.',
-    sv: 'Följer knapparna tills du ändrar i den.',
+    en: 'Follows the keys. You can type a welcome before them.',
+    fi: 'Päivittyy näppäinten mukaan. Alkuun voit kirjoittaa tervetulotoivotuksen.',
+    sv: 'Följer knapparna. Du kan inleda med ett eget välkomnande.',
   },
   sharedGreeting: {
     en: 'This message is used elsewhere too, so changes are saved as a new message.',

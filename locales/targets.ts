@@ -28,5 +28,6 @@ export const targetTexts = defineTexts({
     sv: { one: '1 val', other: '%{count} val' },
   },
   takesVoicemail: { en: 'takes voicemail', fi: 'toimii vastaajana', sv: 'tar emot röstmeddelande' },
+  isGreeting: { en: 'a menu’s greeting', fi: 'valikon tervehdys', sv: 'menyhälsning' },
   endsCall: { en: 'ends the call', fi: 'päättää puhelun', sv: 'avslutar samtalet' },
 });

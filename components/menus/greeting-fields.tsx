@@ -18,23 +18,27 @@ export function GreetingFields({ form, greeting }: MenuForm) {
   const messages = useTexts(messageTexts);
   const target = useTexts(targetTexts);
   const [choosing, setChoosing] = useState(false);
-  const { message, source, text, language, change, revise } = greeting;
+  const { message, source, text, written, change, revise } = greeting;
   const draft = form.values.greeting;
-  const script = greeting.writtenIn(language);
   const isSilent = message?.audioUrl === null && !greeting.isEdited;
   const messageError = form.errorAt('greetingMessageId') ?? (isSilent ? messages('audioMissing') : undefined);
+  const rewrite = text !== null && written ? [{ label: t('write'), onPress: greeting.writeForMe }] : [];
   const choose = (messageId: string | null) => revise({ ...unedited, messageId });
 
   return (
     <>
       {greeting.isOutdated && (
-        <Notice tone="warning" message={t('outdated')} action={{ label: t('stillRight'), onPress: () => revise({}) }} />
+        <Notice
+          tone="warning"
+          message={t('outdated')}
+          action={[...rewrite, { label: t('stillRight'), onPress: () => revise({}) }]}
+        />
       )}
       <SourceSwitch value={source} onChange={(chosen) => change({ source: chosen })} isRecording={draft.isRecording} />
       {text !== null && <GreetingText form={form} greeting={greeting} text={text} />}
       {source === 'recording' && (
         <>
-          {script ? <Notice tone="accent" icon="record-voice-over" title={t('script')} message={script} /> : null}
+          {written ? <Notice tone="accent" icon="record-voice-over" title={t('script')} message={written} /> : null}
           <Recorder
             audio={greeting.recording}
             onTake={(take) => revise({ take })}

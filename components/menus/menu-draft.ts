@@ -12,6 +12,8 @@ export interface GreetingDraft {
   isRecording: boolean;
   /** Null is the message's own text or, without one, the one that follows the keys. */
   text: string | null;
+  /** If set, the text is these words and then the lines that follow the keys. */
+  opening: string | null;
   /** Null is the message's own language or, without a message, the organisation's. */
   language: Language | null;
   /** The keys that it was made for. */
@@ -24,7 +26,7 @@ export interface MenuDraft extends Omit<VoiceMenu, 'id' | 'orgId' | 'version' | 
   greeting: GreetingDraft;
 }
 
-export const unedited = { source: null, take: null, isRecording: false, text: null, language: null };
+export const unedited = { source: null, take: null, isRecording: false, text: null, opening: null, language: null };
 
 export const newMenu = (voicemailMessageId: string): MenuDraft => ({
   ...menuDefaults,

@@ -9,10 +9,10 @@ import { editorPages } from '@/hooks/use-in-place';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
 import { menuTexts } from '@/locales/menus';
-import { targetTexts } from '@/locales/targets';
 import type { Digit, MenuOption } from '@shared/contracts/menus';
 import type { TargetType } from '@shared/contracts/targets';
 import { inSpokenOrder } from '@shared/routing/greeting';
+import { PresentChoice } from './present-choice';
 import { actionLooks, useKeyLooks } from './use-key-looks';
 
 interface Props {
@@ -25,7 +25,6 @@ interface Props {
 
 export function MenuKeypad({ value: options, onChange, error, isFaulty, menuId }: Props) {
   const t = useTexts(menuTexts);
-  const target = useTexts(targetTexts);
   const navigate = useNavigate();
   const lookOf = useKeyLooks();
   const [digit, setDigit] = useState<Digit | null>(null);
@@ -76,25 +75,20 @@ export function MenuKeypad({ value: options, onChange, error, isFaulty, menuId }
           onChoose={({ type, id }) => assign(digit, { digit, targetType: type, targetId: id })}
           onClose={() => setDigit(null)}
           header={
-            <ChipRow>
-              {(['repeat', 'back'] as const).map((targetType) => (
-                <Chip
-                  key={targetType}
-                  icon={actionLooks[targetType].icon}
-                  label={t(targetType)}
-                  selected={chosen?.targetType === targetType}
-                  onPress={() => assign(digit, { digit, targetType, targetId: null })}
-                />
-              ))}
-              {chosen && <Chip icon="block" label={t('unused')} onPress={() => assign(digit)} />}
-              {chosen && chosen.targetId !== null && (
-                <Chip
-                  icon="edit"
-                  label={target('edit', { name: lookOf(chosen).name })}
-                  onPress={() => edit(chosen.targetType, chosen.targetId)}
-                />
-              )}
-            </ChipRow>
+            <>
+              {chosen && <PresentChoice option={chosen} onEdit={edit} onClear={() => assign(digit)} />}
+              <ChipRow>
+                {(['repeat', 'back'] as const).map((targetType) => (
+                  <Chip
+                    key={targetType}
+                    icon={actionLooks[targetType].icon}
+                    label={t(targetType)}
+                    selected={chosen?.targetType === targetType}
+                    onPress={() => assign(digit, { digit, targetType, targetId: null })}
+                  />
+                ))}
+              </ChipRow>
+            </>
           }
         />
       )}

@@ -1,6 +1,6 @@
 import { useMe } from '@/hooks/use-me';
 import { useResourceList } from '@/hooks/use-resource';
-import type { Language } from '@shared/language';
+import { openingOf } from '@/lib/admin/greeting-opening';
 import { keysOf, writeGreeting } from '@shared/routing/greeting';
 import { groupReferences, menuReferences, numberReferences } from '@shared/routing/references';
 import type { MenuDraft } from './menu-draft';
@@ -29,20 +29,20 @@ export function useGreeting(menuId: string | undefined) {
     const { greeting, options } = draft;
     const message = messages?.find(({ id }) => id === greeting.messageId);
     const language = greeting.language ?? message?.language ?? organisation.language;
-    const writtenIn = (wanted: Language) => writeGreeting(options, (option) => lookOf(option).name, wanted);
-    const written = writtenIn(language);
+    const written = writeGreeting(options, (option) => lookOf(option).name, language);
     const source = greeting.source ?? message?.source ?? 'text';
     const isLoading = greeting.messageId !== null && !messages;
-    const ownText = greeting.text ?? message?.text ?? null;
+    const ownText = greeting.opening === null ? (greeting.text ?? message?.text ?? null) : null;
     const followsKeys = source === 'text' && ownText === null && !isLoading;
     /** Null for a recording, and until the message is known. */
-    const text = source === 'recording' ? null : followsKeys ? written : ownText;
+    const text = source === 'recording' ? null : followsKeys ? (greeting.opening ?? '') + written : ownText;
     const recording = greeting.take ?? (message?.source === 'recording' ? message : null);
     const needsTake = source === 'recording' && !recording;
-    const keys = text === written || needsTake ? keysOf(options) : greeting.keys;
+    const isWritten = followsKeys || (written !== '' && text?.replace(openingOf(text), '').trim() === written);
+    const keys = isWritten || needsTake ? keysOf(options) : greeting.keys;
     const isEdited = text === null ? greeting.take !== null : text !== message?.text || language !== message.language;
     return {
-      ...{ message, source, language, text, recording, writtenIn, followsKeys, needsTake, keys, isEdited },
+      ...{ message, source, language, text, recording, written, isWritten, followsKeys, needsTake, keys, isEdited },
       isOutdated: keys !== keysOf(options),
       /** The edit would change what callers hear elsewhere, so it is saved as a new message. */
       needsCopy: isEdited && message !== undefined && isUsedElsewhere(message.id, draft),

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { z } from 'zod';
 import type { EditorProps } from '@/components/routing/editor-page';
 import { useMe } from '@/hooks/use-me';
@@ -5,6 +6,7 @@ import { useResourceList, useSaveResource } from '@/hooks/use-resource';
 import { useScreenForm } from '@/hooks/use-screen-form';
 import { useServices } from '@/hooks/use-services';
 import { useLanguage, useTexts } from '@/hooks/use-texts';
+import { openingOf } from '@/lib/admin/greeting-opening';
 import { menuTexts } from '@/locales/menus';
 import { messageTexts } from '@/locales/messages';
 import { menuEndpoints } from '@shared/contracts/menus';
@@ -27,6 +29,9 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
   const greetingOf = useGreeting(record?.id);
   const save = useSaveResource('menus', record?.id);
 
+  /** What the written greeting replaced, so that one tap loses nobody's own words. */
+  const [replaced, setReplaced] = useState<GreetingDraft | null>(null);
+
   const needsKey = (draft: MenuDraft) => draft.options.length === 0 && greetingOf(draft).followsKeys;
 
   function problemsOf(draft: MenuDraft) {
@@ -48,8 +53,8 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
       const menu = { ...draft, greeting: undefined, greetingKeys: keys };
       if (!isEdited || needsKey(draft)) return { ...menu, greetingMessageId: messageId ?? undefined };
       const content = text === null ? { audioToken: take?.audioToken } : { text };
-      const replaced = message && !needsCopy && { messageId: message.id, version: basedOn };
-      return { ...menu, greeting: { language, ...content, ...replaced } };
+      const rewritten = message && !needsCopy && { messageId: message.id, version: basedOn };
+      return { ...menu, greeting: { language, ...content, ...rewritten } };
     })
     .pipe(body);
 
@@ -88,5 +93,25 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
   /** Whoever changes what the greeting says has the present keys before them. */
   const revise = (changes: Partial<GreetingDraft>) => change({ keys: keysOf(form.current().options), ...changes });
 
-  return { form, greeting: { ...greeting, change, revise } };
+  /** It goes on following the keys for as long as only the words before them are typed. */
+  function type(typed: string) {
+    const { written } = greeting;
+    if (written && typed.endsWith(written)) revise({ text: null, opening: typed.slice(0, -written.length) });
+    else revise({ text: typed, opening: null });
+  }
+
+  function write(language = greeting.language) {
+    const opening = openingOf(greeting.text ?? '');
+    revise({ language, text: null, opening: opening && `${opening}\n` });
+  }
+
+  function writeForMe() {
+    setReplaced({ ...form.values.greeting, text: greeting.text, language: greeting.language });
+    write();
+  }
+
+  const canRestore = greeting.isWritten && replaced?.messageId === form.values.greeting.messageId;
+  const restore = canRestore ? () => change(replaced) : undefined;
+
+  return { form, greeting: { ...greeting, change, revise, type, write, writeForMe, restore } };
 }

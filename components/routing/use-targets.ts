@@ -38,11 +38,16 @@ export function useTargets<Type extends ReferenceType = TargetType>(types = ever
         },
       }));
 
+  const isGreeting = ({ id }: Named) => menus.data?.some((menu) => menu.greetingMessageId === id) ?? false;
+  const greetingsLast = [...(messages.data ?? [])].sort((a, b) => Number(isGreeting(a)) - Number(isGreeting(b)));
+
   const optionsOf = {
     member: described(reach.members, (member) => reach.ofMember(member).text),
     group: described(groups.data ?? [], (group) => reach.ofGroup(group).text),
     menu: described(menus.data ?? [], (menu) => t('keys', { count: menu.options.length })),
-    message: described(messages.data ?? [], (message) => t(message.takesVoicemail ? 'takesVoicemail' : 'endsCall')),
+    message: described(greetingsLast, (message) =>
+      t(isGreeting(message) ? 'isGreeting' : message.takesVoicemail ? 'takesVoicemail' : 'endsCall'),
+    ),
     schedule: described(schedules.data ?? [], (schedule) => hours.week(schedule.weekly)),
   };
   const options = types.flatMap((type) => optionsOf[type](type));

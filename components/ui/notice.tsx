@@ -20,7 +20,7 @@ interface Props {
   title?: string;
   /** With neither this nor a title, nothing is drawn. */
   message?: string | null;
-  action?: Action;
+  action?: Action | Action[];
   className?: string;
 }
 
@@ -40,7 +40,11 @@ export function Notice({ tone = 'primary', icon = noticeIcons[tone], title, mess
           </Text>
         ) : null}
         {action && (
-          <Button compact variant="plain" tone={tone} {...action} className="-mb-3 -ml-3.5 -mt-1 self-start" />
+          <View className="-mb-3 -ml-3.5 -mt-1 flex-row flex-wrap">
+            {[action].flat().map((each) => (
+              <Button key={each.label} compact variant="plain" tone={tone} {...each} className="max-w-full" />
+            ))}
+          </View>
         )}
       </View>
     </View>

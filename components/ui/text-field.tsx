@@ -36,7 +36,12 @@ export function TextField(props: Props) {
           setFocused(false);
           input.onBlur?.(event);
         }}
-        className={cn(inputFrame({ error, focused }), inputText, input.multiline && 'min-h-28 py-3', inputClassName)}
+        className={cn(
+          inputFrame({ error, focused }),
+          inputText,
+          input.multiline && 'min-h-28 py-3 web:[field-sizing:content]',
+          inputClassName,
+        )}
       />
     </Field>
   );

@@ -62,6 +62,7 @@ test('a nested menu is built from nothing, and its greeting is seen to fall behi
   await textbox(page, 'Name').fill('Sales');
   await button(page, 'Save').click();
   await expect(button(page, 'Key 1: Sales')).toBeVisible();
+  await greeting(page).fill('Welcome! For Sales, press 1.');
 
   await giveKey(page, '2', 'New voice menu');
   await expect(page.getByText('For “Key 2”')).toBeVisible();
@@ -71,7 +72,7 @@ test('a nested menu is built from nothing, and its greeting is seen to fall behi
   await page.getByRole('radio', { name: 'Svenska' }).last().click();
   await expect(greeting(page)).toHaveValue('För Sales, tryck 1.\nFör att gå tillbaka, tryck stjärna.');
   await button(page, 'Save').click();
-  await expect(greeting(page)).toHaveValue('For Sales, press 1.\nFor Svenska, press 2.');
+  await expect(greeting(page)).toHaveValue('Welcome! For Sales, press 1.\nFor Svenska, press 2.');
   await button(page, 'Save').click();
 
   await button(page, /^Main/).click();
@@ -90,7 +91,10 @@ test('a nested menu is built from nothing, and its greeting is seen to fall behi
   const [main, swedish] = (await firm.admin.get('/menus')).items;
   expect(main.options[1]).toEqual({ digit: '2', targetType: 'menu', targetId: swedish.id });
   expect((await firm.admin.get('/messages')).items).toMatchObject([
-    { id: main.greetingMessageId, text: expect.stringMatching(/press 2\.\nTo hear the options again, press hash\.$/) },
+    {
+      id: main.greetingMessageId,
+      text: expect.stringMatching(/^Welcome!\n.*press 2\.\nTo hear the options again, press hash\.$/s),
+    },
     { id: swedish.greetingMessageId, language: 'sv' },
     { id: firm.voicemailMessageId },
   ]);
@@ -114,6 +118,8 @@ test('a cycle is named before anything is sent, and a shared greeting is not rew
   await expect(page.getByText('These menus would form a cycle: Sales → Main → Sales.').last()).toBeInViewport();
   expect(sent).toEqual([]);
 
+  await giveKey(page, '9', 'Clear the key');
+  await expect(button(page, 'Key 9: Not in use')).toBeVisible();
   await giveKey(page, '9', 'Back');
   await button(page, 'Write the greeting for me').click();
   await button(page, 'Bring back the earlier text').click();
