@@ -19,11 +19,13 @@ export function useRemoveResource(resource: ResourceName) {
   const { api, feedback, queryClient } = useServices();
   const verb = resource === 'members' ? 'remove' : 'delete';
 
-  const linkTo = ({ type, id, name, as, digit = '' }: Usage) => ({
-    title: name,
-    detail: usage(as, { digit }),
-    open: () => (type === 'organisation' ? navigate.open('Organisation') : navigate.open(editorPages[type], { id })),
-  });
+  /** One for each record, however many of its fields lead here. */
+  const linksTo = (uses: Usage[]) =>
+    [...new Map(uses.map((use) => [use.id, use])).values()].map(({ type, id, name }) => ({
+      title: name,
+      detail: uses.flatMap(({ as, digit = '', ...use }) => (use.id === id ? usage(as, { digit }) : [])).join(' · '),
+      open: () => (type === 'organisation' ? navigate.open('Organisation') : navigate.open(editorPages[type], { id })),
+    }));
 
   return async ({ id, name, message = t('irreversible') }: Named & { message?: string }) => {
     const question = { title: t(`${verb}Title`, { name }), message, confirmLabel: common(verb), destructive: true };
@@ -32,7 +34,7 @@ export function useRemoveResource(resource: ResourceName) {
       await api.call(resources[resource].remove, { id });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      const links = error.usedBy?.map(linkTo);
+      const links = error.usedBy && linksTo(error.usedBy);
       if (links) void feedback.confirm({ title: t('inUseTitle', { name }), message: t('inUseMessage'), links });
       else feedback.toast(error.message, 'danger');
       return false;

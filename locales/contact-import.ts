@@ -32,7 +32,7 @@ export const importTexts = defineTexts({
   added: { en: 'New', fi: 'Uusia', sv: 'Nya' },
   updated: { en: 'Updated', fi: 'Päivitettyjä', sv: 'Uppdaterade' },
   unchanged: { en: 'Already there', fi: 'Ennallaan', sv: 'Oförändrade' },
-  skipped: { en: 'Skipped', fi: 'Ohitettuja', sv: 'Överhoppade' },
+  skipped: { en: 'Left out', fi: 'Pois jätettyjä', sv: 'Utelämnade' },
   leftOut: { en: 'Left out', fi: 'Pois jätetyt', sv: 'Utelämnade' },
   row: { en: 'Row %{row}', fi: 'Rivi %{row}', sv: 'Rad %{row}' },
   oneNumber: { en: 'Only this number', fi: 'Vain tämä numero', sv: 'Bara det här numret' },

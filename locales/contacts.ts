@@ -52,7 +52,7 @@ export const contactTexts = defineTexts({
   noneTitle: { en: 'No contacts to share', fi: 'Ei jaettavia yhteystietoja', sv: 'Inga kontakter att dela' },
   noneMessage: {
     en: 'Luuri sees no contact with a phone number on this phone. Add one, or give Luuri access to more.',
-    fi: 'Luuri ei näe puhelimessa yhtään yhteystietoa, jossa on numero. Lisää sellainen tai salli Luurille useampia.',
+    fi: 'Luuri ei näe puhelimessa yhtään yhteystietoa, jossa on numero. Lisää yhteystieto tai laajenna Luurin käyttölupaa.',
     sv: 'Luuri ser ingen kontakt med telefonnummer i telefonen. Lägg till en, eller ge Luuri åtkomst till fler.',
   },
   notRead: {

@@ -90,7 +90,7 @@ export const settingsTexts = defineTexts({
   contactsUnavailable: {
     en: 'Not on this device. Callers are identified from shared contacts.',
     fi: 'Ei käytettävissä tällä laitteella. Soittajat tunnistetaan yhteisistä yhteystiedoista.',
-    sv: 'Finns inte på den här enheten. De som ringer identifieras med gemensamma kontakter.',
+    sv: 'Stöds inte på den här enheten. De som ringer identifieras med gemensamma kontakter.',
   },
   microphone: { en: 'Microphone', fi: 'Mikrofoni', sv: 'Mikrofon' },
   microphoneUse: {
@@ -122,7 +122,7 @@ export const settingsTexts = defineTexts({
   pushUnavailable: {
     en: 'Not on this device. Keep Luuri open to see calls here.',
     fi: 'Ei käytettävissä tällä laitteella. Pidä Luuri auki, niin näet puhelut.',
-    sv: 'Finns inte på den här enheten. Ha Luuri öppet för att se samtal här.',
+    sv: 'Stöds inte på den här enheten. Ha Luuri öppet för att se samtal här.',
   },
 
   signOutTitle: {

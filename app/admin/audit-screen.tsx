@@ -6,6 +6,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
+import { useCramped } from '@/hooks/use-cramped';
 import { useFormat } from '@/hooks/use-format';
 import { useNavigate } from '@/hooks/use-navigate';
 import { usePages } from '@/hooks/use-pages';
@@ -30,6 +31,7 @@ const looks = {
 export default function AuditScreen() {
   const t = useTexts(auditTexts);
   const f = useFormat();
+  const cramped = useCramped();
   const { api } = useServices();
   const wordsOf = useAuditWords();
   const { query, items: entries } = usePages(['audit'], (cursor, signal) =>
@@ -46,7 +48,7 @@ export default function AuditScreen() {
           <SectionLabel className="px-5 pt-4">{f.dayHeading(day)}</SectionLabel>
         )}
         <View className="flex-row gap-3 px-5 py-2.5">
-          <IconTile {...looks[entry.action]} />
+          {!cramped && <IconTile {...looks[entry.action]} />}
           <View className="flex-1 justify-center gap-0.5">
             <Text>{sentence}</Text>
             {lines.map((line) => (
@@ -55,7 +57,7 @@ export default function AuditScreen() {
               </Text>
             ))}
           </View>
-          <Text tabular variant="caption" className="pt-2.5">
+          <Text tabular variant="caption" className={cramped ? 'pt-0.5' : 'pt-2.5'}>
             {f.time(entry.at)}
           </Text>
         </View>

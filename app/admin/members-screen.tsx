@@ -1,6 +1,6 @@
 import { LicenceSummary } from '@/components/members/licence-summary';
 import { MemberEditor } from '@/components/members/member-editor';
-import { MemberRow } from '@/components/presence/member-row';
+import { MemberListRow } from '@/components/members/member-list-row';
 import { useEditorBeside } from '@/components/routing/use-editor-beside';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
@@ -49,12 +49,7 @@ export default function MembersScreen() {
             contentContainerClassName="grow pb-4"
             ListHeaderComponent={<View className="px-4 py-2">{!search && <LicenceSummary />}</View>}
             renderItem={({ item }) => (
-              <MemberRow
-                member={item}
-                detail={item.role === 'admin' ? `${t('admin')} · ${item.email}` : item.email}
-                selected={item.id === selectedId}
-                onPress={() => open(item.id)}
-              />
+              <MemberListRow member={item} selected={item.id === selectedId} onPress={() => open(item.id)} />
             )}
             ListEmptyComponent={<EmptyState icon="search-off" tone="muted" title={common('noMatches')} />}
           />

@@ -6,6 +6,7 @@ import { useLicences } from '@/hooks/use-licences';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
+import { useWide } from '@/hooks/use-wide';
 import { concernsOf } from '@/lib/admin/attention';
 import { adminTexts } from '@/locales/admin';
 import { useState } from 'react';
@@ -20,13 +21,13 @@ const looks = {
 } as const;
 
 /** More would push a phone's launcher far out of sight. */
-const shownAtFirst = 2;
+const shownAtFirst = { phone: 2, desk: 6 };
 
 export function AttentionList() {
   const t = useTexts(adminTexts);
   const f = useFormat();
   const nav = useNavigate();
-  const [shown, setShown] = useState(shownAtFirst);
+  const [shown, setShown] = useState(shownAtFirst[useWide() ? 'desk' : 'phone']);
   const setup = {
     members: useResourceList('members').data ?? [],
     licences: useLicences().all,

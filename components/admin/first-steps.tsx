@@ -22,10 +22,11 @@ export function FirstSteps() {
   const language = useLanguage();
   const members = useResourceList('members').data ?? [];
   const groups = useResourceList('groups').data ?? [];
+  const create = (page: 'Number' | 'Member' | 'Group') => () => nav.open(page, { id: newId });
   const steps = [
-    { name: 'ownMobile', icon: 'smartphone', page: 'Member', id: member.id, done: member.mobileNumber !== null },
-    { name: 'colleagues', icon: 'person-add', page: 'Member', id: newId, done: members.length > 1 },
-    { name: 'firstGroup', icon: 'groups', page: 'Group', id: newId, done: groups.length > 0 },
+    { name: 'ownMobile', icon: 'smartphone', open: () => nav.open('Profile'), done: member.mobileNumber !== null },
+    { name: 'colleagues', icon: 'person-add', open: create('Member'), done: members.length > 1 },
+    { name: 'firstGroup', icon: 'groups', open: create('Group'), done: groups.length > 0 },
   ] as const;
 
   return (
@@ -34,7 +35,7 @@ export function FirstSteps() {
         <EmptyState
           icon="add-call"
           message={t('firstNumberHint')}
-          action={{ label: numbers('addFirst'), onPress: () => nav.open('Number', { id: newId }) }}
+          action={{ label: numbers('addFirst'), onPress: create('Number') }}
         />
       </Card>
       <RowGroup label={t('checklist')}>
@@ -46,14 +47,14 @@ export function FirstSteps() {
             onPress={() => nav.open('Organisation')}
           />
         )}
-        {steps.map(({ name, icon, page, id, done }) => (
+        {steps.map(({ name, icon, open, done }) => (
           <SettingsRow
             key={name}
             icon={done ? 'check' : icon}
             tone={done ? 'success' : 'primary'}
             title={t(name)}
             detail={done ? common('done') : t(`${name}Hint`)}
-            onPress={() => nav.open(page, { id })}
+            onPress={open}
           />
         ))}
       </RowGroup>

@@ -36,7 +36,7 @@ export function OptionContent({ label, detail, icon, tone }: OptionLook) {
   );
 }
 
-export function OptionButton({ chosen, choose, ...look }: OptionRow) {
+export function OptionButton({ chosen, choose, className, ...look }: OptionRow & { className?: string }) {
   return (
     <Touchable
       role="option"
@@ -46,6 +46,7 @@ export function OptionButton({ chosen, choose, ...look }: OptionRow) {
       className={cn(
         'min-h-12 flex-row items-center gap-2.5 px-3.5 py-1.5',
         chosen ? 'bg-primary/10' : 'web:hover:bg-muted/10',
+        className,
       )}
     >
       <OptionContent {...look} />

@@ -29,7 +29,7 @@ export function DropdownSheet({ title, listbox, rows, search, onClose }: Props) 
           initialNumToRender={30}
           data={rows}
           keyExtractor={(_, index) => String(index)}
-          renderItem={({ item }) => <OptionButton {...item} />}
+          renderItem={({ item }) => <OptionButton {...item} className="gap-3 px-5 py-2.5" />}
           contentContainerClassName="py-2"
           {...withKeyboard}
         />

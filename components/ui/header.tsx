@@ -17,20 +17,22 @@ export interface HeaderProps {
   add?: Action;
 }
 
-const letterWidth = 11;
+const letterWidths = { subtitle: 11, heading: 10 };
 const buttonsWidth = 130;
 
 export function Header({ title, subtitle, onBack, actions, add, className }: HeaderProps & { className?: string }) {
   const t = useTexts(commonTexts);
   const besideList = useContext(BesideListContext);
-  // A record's long name is set smaller, so that its words stay whole between the buttons.
-  const subpageTitle = title.length * letterWidth > useWindowDimensions().width - buttonsWidth ? 'heading' : 'subtitle';
+  const room = useWindowDimensions().width - buttonsWidth;
+  // A record's long name is set smaller, and a word that still does not fit is cut short instead of broken in two.
+  const subpageTitle = title.length * letterWidths.subtitle > room ? 'heading' : 'subtitle';
+  const lines = title.split(/[ -]/).some((word) => word.length * letterWidths.heading > room) ? 1 : 2;
   return (
     <View className="border-b border-border">
       <View className={cn('min-h-16 w-full flex-row items-center gap-1 self-center py-2 pl-5 pr-3.5', className)}>
         {onBack && !besideList && <IconButton icon="arrow-back" label={t('back')} onPress={onBack} className="-ml-3" />}
         <View className="flex-1">
-          <Text variant={onBack ? subpageTitle : 'title'} level={besideList ? 2 : 1} numberOfLines={2}>
+          <Text variant={onBack ? subpageTitle : 'title'} level={besideList ? 2 : 1} numberOfLines={lines}>
             {title}
           </Text>
           {subtitle ? (

@@ -13,6 +13,9 @@ test('Admin home opens the fix for what needs attention, and shows the lines as 
   await expect(page.getByText('The phone lines are up')).toBeVisible();
   await expect(page.getByText('Needs attention')).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'Members').click();
+  await expect(page.getByRole('button', { name: newcomer.email })).toContainText('No licence');
+  await button(page, 'Back').click();
   await page.getByRole('button', { name: 'Uuno Uusi No active licence' }).click();
   await page.getByRole('switch', { name: 'Licence' }).click();
   await expectAccessible(page);
@@ -48,6 +51,8 @@ test('a member is added by e-mail, and a later edit of them is told so and loses
   const { id } = (await firm.admin.get('/members')).items.find(({ name }) => name === 'Ville Virta');
   await firm.admin.patch(`/members/${id}`, { name: 'Wille Wirta' });
   await button(page, 'Save').click();
+  await expect(page.getByText('Someone else saved this first')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Keep editing').click();
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Ville Virtanen');
 
@@ -97,6 +102,12 @@ test('a change of the organisation reads as a sentence in the audit trail', asyn
   await button(page, 'Organisation').click();
   await expect(page.getByRole('combobox', { name: 'Timezone' })).toContainText('Europe/Helsinki');
   await expectAccessible(page);
+  for (const name of ['Timezone', 'Switchboard language']) {
+    await page.getByRole('combobox', { name }).click();
+    await expect(page.getByRole('listbox', { name })).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('option', { selected: true }).click();
+  }
   await page.getByRole('switch', { name: 'Allow foreign numbers' }).click();
   await choose(page, 'Keep recordings', '90 days');
   await button(page, 'Save').click();

@@ -39,7 +39,8 @@ test('members are reordered by keyboard and by a finger, and their states show l
 });
 
 test('a blocked delete leads to the use, and goes through once that is changed', async ({ server, openAs }) => {
-  const { admin, a } = await createReception(server, { number: { label: 'Main number' } });
+  const { admin, a, group, number } = await createReception(server, { number: { label: 'Main number' } });
+  await admin.patch(`/numbers/${number.id}`, { closedTargetType: 'group', closedTargetId: group.id });
   const page = await openAs(admin, { path: 'admin/groups' });
   async function deleteGroup() {
     await button(page, 'Delete').click();
@@ -51,7 +52,8 @@ test('a blocked delete leads to the use, and goes through once that is changed',
   await deleteGroup();
   await expect(page.getByText('Sales is still in use')).toBeVisible();
   await expectAccessible(page);
-  await button(page, /^Main number/).click();
+  await button(page, 'Main number Takes the calls to this number · Takes calls when closed').click();
+  await choose(page, 'When closed, calls go to', a.name);
   await choose(page, 'Calls go to', a.name);
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Sales' })).toBeVisible();
