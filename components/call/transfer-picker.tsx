@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useCallControl } from '@/hooks/use-call-control';
 import { useToast } from '@/hooks/use-feedback';
+import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
 import { useLiveCallPart } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useStableCallback } from '@/hooks/use-stable-callback';
@@ -32,12 +33,16 @@ const modes = [
 
 const ModeSwitch = memo(function ModeSwitch(choice: { value: TransferMode; onChange: (mode: TransferMode) => void }) {
   const t = useTexts(transferTexts);
+  const typing = useKeyboardShown();
   return (
     <>
       <Segmented label={t('mode')} options={modes.map((mode) => ({ ...mode, label: t(mode.value) }))} {...choice} />
-      <Text variant="detail" className="text-center">
-        {t(`${choice.value}Hint`)}
-      </Text>
+      {/* Above a keyboard the matches need the room. */}
+      {!typing && (
+        <Text variant="detail" className="text-center">
+          {t(`${choice.value}Hint`)}
+        </Text>
+      )}
     </>
   );
 });

@@ -1,9 +1,12 @@
+import { useCallWords } from '@/components/calls/use-call-words';
 import { Afterwards } from '@/components/ui/afterwards';
 import { Sheet } from '@/components/ui/sheet';
 import { useHeld } from '@/hooks/use-held';
-import { useLiveCallPart } from '@/hooks/use-live-calls';
+import { useLiveCall, useLiveCallPart } from '@/hooks/use-live-calls';
+import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
 import { transferTexts } from '@/locales/transfer';
+import type { LiveCall } from '@shared/contracts/live-calls';
 import { memo, useEffect, useMemo } from 'react';
 import { TransferPicker } from './transfer-picker';
 
@@ -12,6 +15,17 @@ interface Props {
   /** Given for one that is built ahead. Otherwise it is open while mounted. */
   open?: boolean;
   onClose: () => void;
+}
+
+function NameAndNumber({ call }: { call: LiveCall }) {
+  const { name, number } = useCallWords(call, useMe().member.id);
+  return number ? `${name} · ${number}` : name;
+}
+
+/** With several callers waiting, the sheet has to say whose call it sends. */
+function Caller({ callId }: { callId: string }) {
+  const call = useLiveCall(callId);
+  return call && <NameAndNumber call={call} />;
 }
 
 /** Closes by itself when the call ends, or when someone answers a call that was to be forwarded. */
@@ -35,9 +49,17 @@ export const TransferSheet = memo(function TransferSheet({ callId, open, onClose
     ),
     [callId, onClose],
   );
+  const caller = useMemo(() => <Caller callId={callId} />, [callId]);
   if (moot) return null;
   return (
-    <Sheet size="tall" scroll={false} title={t(waiting ? 'forwardTitle' : 'title')} open={open} onClose={onClose}>
+    <Sheet
+      size="tall"
+      scroll={false}
+      title={t(waiting ? 'forwardTitle' : 'title')}
+      subtitle={caller}
+      open={open}
+      onClose={onClose}
+    >
       {picker}
     </Sheet>
   );

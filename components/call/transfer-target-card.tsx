@@ -49,7 +49,7 @@ export const TransferTargetCard = memo(function TransferTargetCard({ busy, marke
         <ListRow
           leading={<Avatar icon="groups" tone="success" />}
           title={name}
-          badge={
+          detail={
             <Badge
               dot
               tone={available ? 'success' : 'muted'}

@@ -18,6 +18,7 @@ import { withKeyboard } from './with-keyboard';
 
 interface Props {
   title: string;
+  subtitle?: ReactNode;
   /** Only for a sheet that must open at once: it stays mounted while closed, and can be built ahead. */
   open?: boolean;
   onClose: () => unknown;
@@ -46,7 +47,7 @@ function SheetBackdrop({ onPress }: { onPress: () => void }) {
 type PanelProps = Omit<Props, 'open' | 'dark'> & Pick<ReturnType<typeof useLateParts>, 'SlidingPanel'>;
 
 const Panel = memo(function Panel(props: PanelProps) {
-  const { title, onClose, size = 'fit', scroll = size !== 'full', footer, children, SlidingPanel } = props;
+  const { title, subtitle, onClose, size = 'fit', scroll = size !== 'full', footer, children, SlidingPanel } = props;
   const t = useTexts(commonTexts);
   const full = size === 'full';
   const centred = (useWide() && !full) || !SlidingPanel;
@@ -59,9 +60,16 @@ const Panel = memo(function Panel(props: PanelProps) {
         <View
           className={cn('flex-row items-center gap-2 border-b border-border pb-1 pl-5 pr-2 pt-0.5', centred && 'py-2')}
         >
-          <Text variant="heading" level={2} numberOfLines={2} className="flex-1">
-            {title}
-          </Text>
+          <View className="flex-1">
+            <Text variant="heading" level={2} numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="detail" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
           <IconButton icon="close" tone="muted" label={t('close')} onPress={close} />
         </View>
       )}
@@ -82,7 +90,7 @@ const Panel = memo(function Panel(props: PanelProps) {
       <View
         className={cn(
           'max-h-full w-full overflow-hidden bg-background',
-          full ? 'flex-1' : 'max-w-[520px] rounded-3xl border border-border',
+          full ? 'flex-1' : 'max-w-[520px] rounded-3xl border border-outline/60',
           size === 'tall' && 'h-[720px]',
         )}
       >

@@ -40,12 +40,18 @@ export function transferTargets(choices: Partial<Choices>): TransferTarget[] {
   ].sort((a, b) => Math.sign(b.available) - Math.sign(a.available) || b.timesUsed - a.timesUsed);
 }
 
-/** The targets in the order of an earlier list, with newcomers last. */
+const gone = (target: TransferTarget): TransferTarget => ({
+  ...target,
+  available: 0,
+  member: target.member && { ...target.member, licensed: false },
+});
+
+/** The targets in the places that they had in an earlier list. One who has gone keeps theirs, and newcomers go last. */
 export function inSameOrder(targets: TransferTarget[], earlier: TransferTarget[]) {
   if (targets === earlier) return targets;
-  const places = new Map(earlier.map(({ id }, place) => [id, place]));
-  const placeOf = ({ id }: TransferTarget) => places.get(id) ?? earlier.length;
-  return [...targets].sort((a, b) => placeOf(a) - placeOf(b));
+  const byId = new Map(earlier.map((target) => [target.id, gone(target)]));
+  for (const target of targets) byId.set(target.id, target);
+  return [...byId.values()];
 }
 
 /** A group with nobody free still has its queue and its overflow, but nobody to consult. */
