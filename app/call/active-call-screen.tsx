@@ -6,9 +6,11 @@ import { Text } from '@/components/ui/text';
 import { AlwaysDark } from '@/components/ui/theme-scope';
 import { useLiveCallCounts, useLiveCallService, useOwnCall } from '@/hooks/use-live-calls';
 import { useNavigate } from '@/hooks/use-navigate';
+import { useOnline } from '@/hooks/use-online';
+import { useServices } from '@/hooks/use-services';
 import { useTexts } from '@/hooks/use-texts';
 import { callTexts } from '@/locales/calls';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,6 +18,7 @@ import { useStore } from 'zustand';
 const CallScreenHeader = memo(function CallScreenHeader() {
   const t = useTexts(callTexts);
   const nav = useNavigate();
+  const online = useOnline();
   const { waiting } = useLiveCallCounts();
   return (
     <View className="flex-row items-center gap-1 p-2">
@@ -23,7 +26,7 @@ const CallScreenHeader = memo(function CallScreenHeader() {
       <Text variant="label" tone="muted" level={1} className="flex-1">
         {t('yourCall')}
       </Text>
-      {waiting > 0 && (
+      {online && waiting > 0 && (
         <Button
           compact
           variant="tinted"
@@ -42,6 +45,7 @@ export function ActiveCallScreen() {
   const call = useOwnCall();
   const fetched = useStore(useLiveCallService().store, ({ calls, error }) => Boolean(calls ?? error));
   const over = useIsFocused() && fetched && !call;
+  useFocusEffect(useServices().feedback.enterCallScreen);
 
   const leave = useEffectEvent(nav.back);
   useEffect(() => {

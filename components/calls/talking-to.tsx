@@ -1,6 +1,7 @@
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useCallOf } from '@/hooks/use-live-calls';
+import { useOnline } from '@/hooks/use-online';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import { View } from 'react-native';
 import { Elapsed } from './elapsed';
@@ -19,8 +20,8 @@ function Conversation({ call, memberId }: { call: LiveCall; memberId: string }) 
   );
 }
 
-/** Whom the member is talking to, and for how long. Nothing when they are not in a call. */
+/** Whom the member is talking to, and for how long. Nothing when that is not known. */
 export function TalkingTo({ memberId }: { memberId: string }) {
   const call = useCallOf(memberId);
-  return call && <Conversation call={call} memberId={memberId} />;
+  return useOnline() && call && <Conversation call={call} memberId={memberId} />;
 }

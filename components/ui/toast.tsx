@@ -6,13 +6,16 @@ import { useServices } from '@/hooks/use-services';
 import { Icon } from './icon';
 import { noticeIcons } from './notice';
 import { Text } from './text';
-import { ThemeScope } from './theme-scope';
+import { ThemeScope, useScheme } from './theme-scope';
 
 /** Every layer has one, and the topmost shows the message. It takes no presses from what lies under it. */
 export function Toast({ layer }: { layer?: string }) {
   const { feedback } = useServices();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const toast = useStore(feedback.store, (state) => (state.layers.at(-1) === layer ? state.toast : null));
+  const callScreenInView = useStore(feedback.store, (state) => state.callScreenInView);
+  // A call's controls fill the lower half of the screen.
+  const place = useScheme() === 'call' || callScreenInView ? { top: top + 8 } : { bottom: bottom + 88 };
 
   useEffect(() => {
     if (!toast) return;
@@ -22,11 +25,7 @@ export function Toast({ layer }: { layer?: string }) {
   }, [feedback, toast]);
 
   return (
-    <View
-      role="status"
-      className="absolute inset-x-4 items-center"
-      style={{ bottom: bottom + 88, pointerEvents: 'none' }}
-    >
+    <View role="status" className="absolute inset-x-4 items-center" style={{ ...place, pointerEvents: 'none' }}>
       {toast && (
         <ThemeScope
           scheme="call"

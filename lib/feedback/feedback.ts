@@ -17,11 +17,17 @@ interface FeedbackState {
   question: (Question & { answer: (confirmed: boolean) => void }) | null;
   /** The open sheets and dialogs, bottom first. */
   layers: string[];
+  callScreenInView: boolean;
 }
 
 /** What floats over the screens. */
 export function createFeedback() {
-  const store = createStore<FeedbackState>(() => ({ toast: null, question: null, layers: [] }));
+  const store = createStore<FeedbackState>(() => ({
+    toast: null,
+    question: null,
+    layers: [],
+    callScreenInView: false,
+  }));
   const dropQuestion = () => store.getState().question?.answer(false);
   return {
     store,
@@ -37,6 +43,10 @@ export function createFeedback() {
         dropQuestion();
         store.setState({ question: { ...question, answer } });
       }),
+    enterCallScreen() {
+      store.setState({ callScreenInView: true });
+      return () => store.setState({ callScreenInView: false });
+    },
     addLayer(id: string) {
       store.setState(({ layers }) => ({ layers: [...layers, id] }));
       return () => store.setState(({ layers }) => ({ layers: layers.filter((layer) => layer !== id) }));

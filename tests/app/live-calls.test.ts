@@ -1,8 +1,9 @@
+import { liveCallService } from '@/lib/calls/live-call-service';
 import { createLiveCalls } from '@/lib/calls/live-calls';
 import { editEntry, formatEntry } from '@/lib/calls/pad-entry';
 import { canForward, canPickUp } from '@/lib/calls/roles';
-import { searchTargets, transferTargets } from '@/lib/calls/transfer-targets';
-import { expect, test } from 'vitest';
+import { inSameOrder, searchTargets, transferTargets } from '@/lib/calls/transfer-targets';
+import { expect, test, vi } from 'vitest';
 
 function withHeldFetches() {
   const answers = [];
@@ -30,6 +31,14 @@ test('a call that ended during a gap goes, and an overtaken fetch does not bring
   answers[0]([call('gone', 2)]);
   await both;
   expect(shown()).toEqual([]);
+});
+
+test('a failed fetch is tried again at the next heartbeat, so that calls ring again', async () => {
+  const hear = {};
+  const api = { call: vi.fn().mockRejectedValueOnce(new Error('Busy')).mockResolvedValue({ items: [] }) };
+  const { store } = liveCallService({ api, link: { subscribe: (type, listener) => (hear[type] = listener) } });
+  for (const type of ['ready', 'heartbeat', 'heartbeat']) await hear[type]();
+  expect([store.getState().upToDate, api.call.mock.calls.length]).toEqual([true, 2]);
 });
 
 test('the pad formats as it goes, takes a pasted number, and deletes through its own spaces', () => {
@@ -60,6 +69,12 @@ test('transfer targets put the available first, and among them the most used', (
     ['away', 0],
     ['alone', 0],
   ]);
+});
+
+test('an open list keeps every row in its place, also that of a member who has been removed', () => {
+  const [anna, bo, cia, dan] = ['anna', 'bo', 'cia', 'dan'].map((id) => ({ id, available: 1 }));
+  const rows = inSameOrder([dan, cia, bo], [anna, bo, cia]);
+  expect(rows).toEqual([{ ...anna, available: 0 }, bo, cia, dan]);
 });
 
 test('Enter chooses the name that was typed, and nobody when that person is not available', () => {
