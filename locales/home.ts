@@ -107,19 +107,20 @@ export const homeTexts = defineTexts({
   },
   noGroups: { en: 'No groups yet', fi: 'Ei vielä ryhmiä', sv: 'Inga grupper ännu' },
   noGroupsHint: {
-    en: 'You can join them here once an administrator has made some.',
-    fi: 'Voit liittyä ryhmiin tästä, kun pääkäyttäjä on luonut niitä.',
-    sv: 'Du kan gå med här när en administratör har skapat några.',
+    en: 'You can join them here once they have been set up.',
+    fi: 'Voit liittyä ryhmiin tästä, kun niitä on luotu.',
+    sv: 'Här kan du gå med i grupper när de har skapats.',
   },
 
   team: { en: 'Team', fi: 'Tiimi', sv: 'Teamet' },
   findColleague: { en: 'Find or call a colleague', fi: 'Etsi kollega ja soita', sv: 'Sök eller ring en kollega' },
   searchTeam: { en: 'Search colleagues', fi: 'Hae kollegaa', sv: 'Sök kollegor' },
   noColleagues: {
-    en: 'Your colleagues show here once an administrator has added them.',
-    fi: 'Kollegasi näkyvät tässä, kun pääkäyttäjä on lisännyt heidät.',
-    sv: 'Dina kollegor visas här när en administratör har lagt till dem.',
+    en: 'Your colleagues show here once they have been added.',
+    fi: 'Kollegasi näkyvät tässä, kun heidät on lisätty.',
+    sv: 'Dina kollegor visas här när de har lagts till.',
   },
+  addColleague: { en: 'Add a colleague', fi: 'Lisää kollega', sv: 'Lägg till en kollega' },
   setForColleague: {
     en: 'A tap saves at once, and they see that you set it.',
     fi: 'Tila vaihtuu heti, ja kollega näkee, kuka sen vaihtoi.',

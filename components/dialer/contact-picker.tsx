@@ -1,5 +1,5 @@
 import { ContactSheet } from '@/components/contacts/contact-sheet';
-import { MemberRow } from '@/components/presence/member-row';
+import { ColleagueRow } from '@/components/presence/colleague-row';
 import { morePages } from '@/components/ui/more-pages';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -19,7 +19,6 @@ import { useWide } from '@/hooks/use-wide';
 import type { DeviceContact } from '@/lib/device/device';
 import { contactTexts } from '@/locales/contacts';
 import { dialerTexts } from '@/locales/dialer';
-import { canBeRung } from '@shared/availability/can-be-rung';
 import { matchesContact } from '@shared/contact-search';
 import type { Member } from '@shared/contracts/members';
 import { matchesSearch } from '@shared/search-text';
@@ -66,18 +65,8 @@ export function ContactPicker(actions: NumberActions) {
 
   function draw({ item }: { item: Row }) {
     if ('heading' in item) return <SectionLabel className="px-5">{t(item.heading)}</SectionLabel>;
-    if ('member' in item) {
-      const { member } = item;
-      const call = (
-        <IconButton
-          icon="call"
-          tone="success"
-          label={t('callNamed', { name: member.name })}
-          onPress={() => actions.onCall({ memberId: member.id })}
-        />
-      );
-      return <MemberRow member={member} action={canBeRung(member) && call} />;
-    }
+    if ('member' in item)
+      return <ColleagueRow member={item.member} onCall={(memberId) => actions.onCall({ memberId })} />;
     const { section, contact, e164 } = item;
     return (
       <NumberRow e164={e164} name={contact.name} detail={contact.company} {...actions}>

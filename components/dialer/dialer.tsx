@@ -1,8 +1,10 @@
 import { DisplayNumberField } from '@/components/settings/display-number';
+import { cn } from '@/components/ui/cn';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Segmented } from '@/components/ui/segmented';
 import { useFormat } from '@/hooks/use-format';
+import { useKeyboardShown } from '@/hooks/use-keyboard-shown';
 import { useMe } from '@/hooks/use-me';
 import { usePermission } from '@/hooks/use-permission';
 import { usePlaceCall, type Callee } from '@/hooks/use-place-call';
@@ -33,6 +35,7 @@ export function Dialer({ onBack }: { onBack?: () => void }) {
   const [source, setSource] = useState<(typeof sources)[number]>('keypad');
   const [entry] = useState(() => createStore<PadEntry>(() => ({ digits: '' })));
   const [chosenId, setChosenId] = useState<string>();
+  const searching = useKeyboardShown() && source === 'contacts';
   const shown = displayNumberOf(numbers ?? [], chosenId ?? member.displayNumberId);
 
   const call = (callee: Callee) => placeCall(callee.to ? { ...callee, displayNumberId: shown?.id } : callee);
@@ -47,7 +50,8 @@ export function Dialer({ onBack }: { onBack?: () => void }) {
   return (
     <Screen scroll={false} title={t('title')} onBack={onBack}>
       <View className="w-full max-w-[480px] flex-1 self-center">
-        <View className="gap-3 px-4 pt-3">
+        {/* With these in view, a small phone's keyboard would cover every match. */}
+        <View className={cn('gap-3 px-4', searching ? 'h-0 overflow-hidden' : 'pt-3')}>
           <Segmented
             label={t('source')}
             options={sources.map((value) => ({ value, label: t(value) }))}

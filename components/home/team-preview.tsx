@@ -1,6 +1,7 @@
-import { MemberRow } from '@/components/presence/member-row';
+import { ColleagueRow } from '@/components/presence/colleague-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { SettingsRow } from '@/components/ui/settings-row';
+import { useCallColleague } from '@/hooks/use-call-colleague';
 import { useColleagues } from '@/hooks/use-colleagues';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
@@ -14,6 +15,7 @@ export function TeamPreview() {
   const t = useTexts(homeTexts);
   const nav = useNavigate();
   const { all, counts } = useColleagues();
+  const { call, callingId } = useCallColleague();
   if (all.length === 0) return null;
   return (
     <RowGroup long label={t('team')}>
@@ -24,7 +26,13 @@ export function TeamPreview() {
         onPress={() => nav.open('Team')}
       />
       {(all.length > fitsWhole ? all.slice(0, aFew) : all).map((member) => (
-        <MemberRow key={member.id} member={member} className="px-3.5" />
+        <ColleagueRow
+          key={member.id}
+          member={member}
+          calling={member.id === callingId}
+          onCall={call}
+          className="pl-3.5"
+        />
       ))}
     </RowGroup>
   );

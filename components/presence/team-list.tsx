@@ -1,41 +1,22 @@
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { withKeyboard } from '@/components/ui/with-keyboard';
+import { useCallColleague } from '@/hooks/use-call-colleague';
 import { useColleagues } from '@/hooks/use-colleagues';
 import { useMe } from '@/hooks/use-me';
-import { usePlaceCall } from '@/hooks/use-place-call';
-import { useStableCallback } from '@/hooks/use-stable-callback';
+import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
+import { newId } from '@/lib/navigation/routes';
 import { commonTexts } from '@/locales/common';
-import { dialerTexts } from '@/locales/dialer';
 import { homeTexts } from '@/locales/home';
-import { canBeRung } from '@shared/availability/can-be-rung';
-import type { Member } from '@shared/contracts/members';
 import { matchesSearch } from '@shared/search-text';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { ColleagueRow } from './colleague-row';
 import { ColleagueStateSheet } from './colleague-state-sheet';
-import { MemberRow } from './member-row';
-
-interface ColleagueProps {
-  member: Member;
-  calling: boolean;
-  onCall: (id: string) => unknown;
-  onOpen?: (id: string) => void;
-}
-
-const Colleague = memo(function Colleague({ member, calling, onCall, onOpen }: ColleagueProps) {
-  const t = useTexts(dialerTexts);
-  const { id, name } = member;
-  const callButton = canBeRung(member) && (
-    <IconButton icon="call" tone="success" label={t('callNamed', { name })} busy={calling} onPress={() => onCall(id)} />
-  );
-  return <MemberRow member={member} onPress={onOpen && (() => onOpen(id))} action={callButton} />;
-});
 
 /** Leads the eye from a name to its button across a desk's width. */
 const Hairline = () => <View className="ml-[76px] mr-4 h-px bg-border" />;
@@ -43,18 +24,15 @@ const Hairline = () => <View className="ml-[76px] mr-4 h-px bg-border" />;
 export function TeamList({ onBack }: { onBack?: () => void }) {
   const t = useTexts(homeTexts);
   const common = useTexts(commonTexts);
+  const nav = useNavigate();
   const wide = useWide();
   const isAdmin = useMe().member.role === 'admin';
   const { query, all, counts } = useColleagues();
   const [search, setSearch] = useState('');
   const [openId, setOpenId] = useState<string>();
   const opened = all.find(({ id }) => id === openId);
-  const { placeCall, placing } = usePlaceCall();
-  const [calledId, setCalledId] = useState<string>();
-  const call = useStableCallback((memberId: string) => {
-    if (!placing) setCalledId(memberId);
-    return placeCall({ memberId });
-  });
+  const { call, callingId } = useCallColleague();
+  const addMember = { label: t('addColleague'), onPress: () => nav.open('Member', { id: newId }) };
 
   return (
     <Screen
@@ -77,9 +55,9 @@ export function TeamList({ onBack }: { onBack?: () => void }) {
             {...withKeyboard}
             contentContainerClassName="grow pb-4"
             renderItem={({ item }) => (
-              <Colleague
+              <ColleagueRow
                 member={item}
-                calling={placing && item.id === calledId}
+                calling={item.id === callingId}
                 onCall={call}
                 onOpen={isAdmin ? setOpenId : undefined}
               />
@@ -90,6 +68,7 @@ export function TeamList({ onBack }: { onBack?: () => void }) {
                 icon="people-outline"
                 tone="muted"
                 message={search ? common('noMatches') : t('noColleagues')}
+                action={isAdmin && !search ? addMember : undefined}
               />
             }
           />

@@ -68,9 +68,13 @@ test('colleagues see a return time and a note, and the state comes back by itsel
   const [a] = firm.agents;
   const [page, colleague] = [await openAs(a), await openAs(firm.admin, { width: 1280, dark: true })];
   await stateButton(page, 'Away').click();
+  await button(page, 'Date and time').click();
+  await expectAccessible(page);
+  await button(page, 'Close').click();
   await button(page, '15 min').click();
   await button(page, 'Write a note').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Lunch');
+  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(rowOf(colleague, a)).toContainText(/Away.*Back .*at \d\d:\d\d · Lunch/);
   await expectAccessible(page);
@@ -96,14 +100,20 @@ test('a call answered before the socket opened shows once it has', async ({ serv
   await expect(rowOf(page, a)).toContainText(/In a call.*040 1234567/);
 });
 
-test('leaving a group with nobody available is pointed out', async ({ server, openAs }) => {
-  const { a, b } = await createReception(server);
+test('Home points out a group left with nobody available, and calls a colleague in one tap', async ({
+  server,
+  openAs,
+}) => {
+  const { a, b, c } = await createReception(server);
   await b.put('/members/me/state', { state: 'away' });
   const page = await openAs(a);
   await expect(page.getByRole('switch', { name: 'Sales' })).toContainText('1 of 2 available');
   await page.getByRole('switch', { name: 'Sales' }).click();
   await expect(page.getByText('Nobody is available in Sales now')).toBeVisible();
   await expect(page.getByText('you are in no group')).toBeVisible();
+  await expect(button(page, `Call ${b.name}`)).toHaveCount(0);
+  await button(page, `Call ${c.name}`).click();
+  await expect(page.getByText('Pick up your phone')).toBeVisible();
 });
 
 test('Home promises no calls while the phone lines are down', async ({ server, openAs }) => {

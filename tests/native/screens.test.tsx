@@ -133,6 +133,17 @@ test('the tabs stay clear of the home bar and give way to the keyboard, and a ba
   await screen.findByRole('tab', { name: 'Home' });
 });
 
+test('the Dialer’s selectors give way to the matches while a contact is searched for', async () => {
+  await openAt('dialer');
+  await press('Contacts', 'radio');
+  const heights = () =>
+    viewsAround(screen.getByRole('radio', { name: 'Contacts' })).map((view) => styleOf(view)?.height);
+  moveKeyboard(300);
+  await waitFor(() => expect(heights()).toContain(0));
+  moveKeyboard(0);
+  await waitFor(() => expect(heights()).not.toContain(0));
+});
+
 test('the Incoming sheet fills the screen and keeps its controls clear of both bars', async () => {
   ringMe();
   await openApp();
