@@ -24,7 +24,7 @@ export const callDetailTexts = defineTexts({
   left_in_menu: {
     en: 'The caller got no further than the voice menu.',
     fi: 'Soittaja ei edennyt äänivalikkoa pidemmälle.',
-    sv: 'Den som ringde kom inte längre än till talmenyn.',
+    sv: 'Uppringaren kom inte längre än till talmenyn.',
   },
   nobody_available: {
     en: 'Nobody was available to take the call.',

@@ -99,9 +99,9 @@ export const callTexts = defineTexts({
     sv: 'Återanrop: %{name} tog inte samtalet',
   },
   lastHandled: {
-    en: 'Last handled by %{name} · %{when}',
-    fi: 'Viimeksi palveli %{name} · %{when}',
-    sv: 'Talade senast med %{name} · %{when}',
+    en: 'Last handled by %{name}',
+    fi: 'Viimeksi palveli %{name}',
+    sv: 'Talade senast med %{name}',
   },
 
   yourCall: { en: 'Your call', fi: 'Oma puhelu', sv: 'Ditt samtal' },
@@ -190,7 +190,7 @@ export const noticeTexts = defineTexts({
   transfer_busy: { en: '%{name} is busy.', fi: '%{name} on varattu.', sv: '%{name} är upptagen.' },
   transfer_no_answer: { en: '%{name} did not answer.', fi: '%{name} ei vastannut.', sv: '%{name} svarade inte.' },
   transfer_cancelled: { en: 'The transfer was cancelled.', fi: 'Siirto peruttiin.', sv: 'Kopplingen avbröts.' },
-  caller_left: { en: 'The caller hung up.', fi: 'Soittaja lopetti puhelun.', sv: 'Den som ringde lade på.' },
+  caller_left: { en: 'The caller hung up.', fi: 'Soittaja lopetti puhelun.', sv: 'Uppringaren lade på.' },
   dial_busy: { en: 'The number is busy.', fi: 'Numero on varattu.', sv: 'Numret är upptaget.' },
   dial_no_answer: { en: 'Nobody answered.', fi: 'Kukaan ei vastannut.', sv: 'Ingen svarade.' },
   dial_invalid_number: {

@@ -4,11 +4,11 @@ import { unansweredWording } from '@shared/log/report-wording';
 export const logTexts = defineTexts({
   title: { en: 'Log', fi: 'Loki', sv: 'Logg' },
   all: { en: 'All', fi: 'Kaikki', sv: 'Alla' },
-  search: { en: 'Search by name or number', fi: 'Hae nimellä tai numerolla', sv: 'Sök på namn eller nummer' },
+  search: { en: 'Search by name or number', fi: 'Hae nimellä tai numerolla', sv: 'Sök namn eller nummer' },
   chooseCall: {
-    en: 'Choose a call to see what happened in it.',
-    fi: 'Valitse puhelu, niin näet sen kulun.',
-    sv: 'Välj ett samtal för att se vad som hände.',
+    en: 'The call that you choose opens here.',
+    fi: 'Valitsemasi puhelu avautuu tähän.',
+    sv: 'Samtalet du väljer öppnas här.',
   },
   empty: { en: 'No calls yet', fi: 'Ei vielä puheluita', sv: 'Inga samtal ännu' },
   emptyHint: {
@@ -48,7 +48,7 @@ export const logTexts = defineTexts({
   outbound: { en: 'Outgoing', fi: 'Soitettu', sv: 'Utgående' },
   internal: { en: 'Internal', fi: 'Sisäinen', sv: 'Internt' },
   answered: { en: 'Answered', fi: 'Vastattu', sv: 'Besvarat' },
-  missed: { en: 'Missed', fi: 'Ei vastattu', sv: 'Missat' },
+  missed: { en: 'Missed', fi: 'Vastaamaton', sv: 'Missat' },
   voicemail: { en: 'Voicemail', fi: 'Vastaaja', sv: 'Röstbrevlåda' },
   failed: { en: 'Failed', fi: 'Epäonnistui', sv: 'Misslyckades' },
   noAnswer: { en: 'No answer', fi: 'Ei vastausta', sv: 'Inget svar' },
@@ -78,7 +78,7 @@ export const callBackTexts = defineTexts({
   emptyHint: {
     en: 'Missed calls and voicemails stay here until someone has reached the caller.',
     fi: 'Vastaamattomat puhelut ja vastaajaviestit pysyvät täällä, kunnes soittaja on tavoitettu.',
-    sv: 'Missade samtal och röstmeddelanden ligger kvar här tills någon har nått den som ringde.',
+    sv: 'Missade samtal och röstmeddelanden ligger kvar här tills någon har nått uppringaren.',
   },
   times: { en: '%{count} calls', fi: '%{count} puhelua', sv: '%{count} samtal' },
   callBack: { en: 'Call back', fi: 'Soita', sv: 'Ring upp' },

@@ -35,9 +35,9 @@ export const transferTexts = defineTexts({
 
   consultation: { en: 'Announced transfer', fi: 'Siirto välipuhelulla', sv: 'Koppling med förfrågan' },
   agentHint: {
-    en: 'Complete hands the caller over. Cancel takes you back to them.',
-    fi: 'Yhdistä siirtää soittajan kollegalle. Peruuta palauttaa soittajan sinulle.',
-    sv: 'Slutför lämnar över samtalet. Avbryt tar det tillbaka till dig.',
+    en: 'Complete to hand the call over, or cancel to go back to the caller.',
+    fi: 'Yhdistä, niin puhelu siirtyy kollegallesi. Jos peruutat, se jää sinulle.',
+    sv: 'Slutför för att lämna över samtalet, eller avbryt för att ta tillbaka det.',
   },
   targetHint: {
     en: 'Accept to take the call over. If you decline, it stays with your colleague.',
@@ -50,7 +50,7 @@ export const transferTexts = defineTexts({
   withCaller: {
     en: 'With the caller; you are on hold',
     fi: 'Puhuu soittajalle, olet pidossa',
-    sv: 'Talar med den som ringde, du väntar',
+    sv: 'Talar med uppringaren medan du väntar',
   },
   withColleague: { en: 'With your colleague', fi: 'Puhuu kollegasi kanssa', sv: 'Talar med din kollega' },
   left: { en: 'Hung up', fi: 'Lopetti puhelun', sv: 'Har lagt på' },

@@ -34,6 +34,7 @@ export function CallerCard({ call }: { call: CallDetail }) {
   const [adding, setAdding] = useState(false);
   const memberId = colleagueIn(call, useMe().member.id);
   const callee = e164 ? { to: e164 } : memberId && { memberId };
+  const canAdd = e164 !== null && !call.callerName;
 
   return (
     <Card className="gap-3.5">
@@ -53,7 +54,7 @@ export function CallerCard({ call }: { call: CallDetail }) {
           </View>
         </View>
       </View>
-      {callee ? (
+      {callee && (call.endedAt || canAdd) ? (
         <View className="flex-row flex-wrap items-end gap-2">
           {call.endedAt && (
             <View className="max-w-96 shrink grow basis-72">
@@ -71,7 +72,7 @@ export function CallerCard({ call }: { call: CallDetail }) {
               )}
             </View>
           )}
-          {e164 && !call.callerName && (
+          {canAdd && (
             <Button
               compact
               variant="tinted"

@@ -56,6 +56,7 @@ export function CallControls({ call }: { call: LiveCall }) {
         <ControlButton {...transfer} icon="phone-forwarded" disabled={disabled} />
         {call.recording !== 'not_allowed' && (
           <ControlButton
+            twoLines
             icon={recording ? 'pause-circle-outline' : 'fiber-manual-record'}
             label={t(recording ? 'pauseRecording' : 'record')}
             busy={acting === 'record'}

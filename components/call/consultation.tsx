@@ -99,6 +99,7 @@ export function ConsultationControls({ call, transfer }: Props) {
     if (done && isAgent) toast(t('sent', transfer.consultingWith ?? transfer.to));
   }
 
+  const canSwap = isAgent && transfer.stage !== 'ringing';
   const cancel = { label: t(isAgent ? 'cancel' : 'decline'), onPress: () => control('cancelTransfer') };
   const swap = { label: t('swap'), onPress: () => control('swapTransfer') };
   const complete = { label: t(isAgent ? 'complete' : 'accept'), onPress: handOver };
@@ -112,19 +113,12 @@ export function ConsultationControls({ call, transfer }: Props) {
           tone={!isAgent && 'danger'}
           busy={acting === 'cancelTransfer'}
         />
-        {isAgent && (
-          <ControlButton
-            {...swap}
-            icon="swap-calls"
-            busy={acting === 'swapTransfer'}
-            disabled={transfer.stage === 'ringing'}
-          />
-        )}
+        {isAgent && <ControlButton {...swap} icon="swap-calls" busy={acting === 'swapTransfer'} disabled={!canSwap} />}
         <ControlButton {...complete} icon="check" tone="success" busy={acting === 'completeTransfer'} />
       </ControlGrid>
       {/* The target's Decline already is their way out. */}
       {isAgent && <HangUpButton callId={call.id} />}
-      <ScreenShortcuts actions={{ C: cancel, ...(isAgent && { S: swap }), T: complete }} />
+      <ScreenShortcuts actions={{ C: cancel, ...(canSwap && { S: swap }), T: complete }} />
     </>
   );
 }

@@ -18,9 +18,11 @@ interface Props {
   tone?: Tone | false;
   busy?: boolean;
   disabled?: boolean;
+  /** For a label that can change to a longer one, which would move every control. */
+  twoLines?: boolean;
 }
 
-const RoundButton = memo(function RoundButton({ icon, label, onPress, tone, busy, disabled }: Props) {
+const RoundButton = memo(function RoundButton({ icon, label, onPress, tone, busy, disabled, twoLines }: Props) {
   const size = useLowWindow() ? 56 : 80;
   const online = useOnline();
   const ink = tone ? tones[tone].onSolid : 'foreground';
@@ -38,7 +40,7 @@ const RoundButton = memo(function RoundButton({ icon, label, onPress, tone, busy
       >
         {busy ? <Spinner tone={ink} /> : <Icon name={icon} tone={ink} size={size === 80 ? 30 : 24} />}
       </View>
-      <Text variant="detail" tone="foreground" className="text-center">
+      <Text variant="detail" tone="foreground" className={cn('text-center', twoLines && 'min-h-9')}>
         {label}
       </Text>
     </Touchable>

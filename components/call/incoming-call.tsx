@@ -78,7 +78,7 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
         {transfer && <WhoSentIt transfer={transfer} />}
         {lastHandled && (
           <Text variant="detail" className="text-center">
-            {t('lastHandled', { name: lastHandled.name, when: f.when(lastHandled.at) })}
+            {`${t('lastHandled', lastHandled)}\n${f.at(lastHandled.at)}`}
           </Text>
         )}
         <OthersWaiting callId={call.id} />

@@ -1,6 +1,7 @@
 import { cn } from '@/components/ui/cn';
 import { Text } from '@/components/ui/text';
 import { useKeyPresses } from '@/hooks/use-key-presses';
+import { useOnline } from '@/hooks/use-online';
 import { useServices } from '@/hooks/use-services';
 import { useWide } from '@/hooks/use-wide';
 import { useIsFocused } from '@react-navigation/native';
@@ -40,9 +41,10 @@ export function Shortcuts({ actions, disabled, className }: Props) {
   );
 }
 
-/** Those of a screen, which rest while another screen or a sheet lies over it. */
+/** Those of a screen, which rest while another screen or a sheet lies over it, and offline as its buttons do. */
 export function ScreenShortcuts({ disabled, ...shortcuts }: Props) {
   const inView = useIsFocused();
+  const online = useOnline();
   const covered = useStore(useServices().feedback.store, ({ layers }) => layers.length > 0);
-  return <Shortcuts {...shortcuts} disabled={disabled || covered || !inView} />;
+  return <Shortcuts {...shortcuts} disabled={disabled || covered || !inView || !online} />;
 }

@@ -30,16 +30,18 @@ function CallCard({ call, onTransfer }: { call: LiveCall } & Pick<Props, 'onTran
         <View className="flex-row items-center gap-3">
           <Avatar name={known ? name : null} tone={whereabouts.tone} />
           <View className="flex-1 gap-0.5">
-            <Text variant="name" numberOfLines={1}>
-              {name}
-            </Text>
-            <Text variant="detail" numberOfLines={2}>
-              {number ? `${number} · ${line}` : line}
-            </Text>
-          </View>
-          <View className="items-end gap-1">
-            <Elapsed since={call.startedAt} variant="name" />
-            {isBeingRecorded(call) && <Badge dot tone="danger" label={t('recordingShort')} />}
+            <View className="flex-row gap-2">
+              <Text variant="name" numberOfLines={2} className="flex-1">
+                {name}
+              </Text>
+              <Elapsed since={call.startedAt} variant="name" />
+            </View>
+            <View className="flex-row flex-wrap gap-x-2.5">
+              {number ? <Text variant="detail">{number}</Text> : null}
+              <Text variant="detail" numberOfLines={1} className="max-w-full">
+                {line}
+              </Text>
+            </View>
           </View>
         </View>
         <View className="flex-row gap-1.5">
@@ -47,6 +49,9 @@ function CallCard({ call, onTransfer }: { call: LiveCall } & Pick<Props, 'onTran
           <Text variant="label" tone={whereabouts.tone} className="flex-1">
             {whereabouts.label}
           </Text>
+          {isBeingRecorded(call) && (
+            <Badge dot tone="danger" label={t('recordingShort')} className="shrink-0 self-start" />
+          )}
         </View>
         <LiveCallActions call={call} name={name} onTransfer={() => onTransfer(call.id)} />
       </Card>

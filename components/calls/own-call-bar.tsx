@@ -3,6 +3,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { tones, type Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
+import { useCramped } from '@/hooks/use-cramped';
 import { useIncomingCall, useLiveCallService, useOwnCall } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useOpenOwnCall, useOwnCallShown } from '@/hooks/use-own-call-screen';
@@ -24,11 +25,17 @@ interface Props {
 
 function Bar({ call, tone, icon, status, onPress }: Props) {
   const { name } = useCallWords(call, useMe().member.id);
+  const cramped = useCramped();
+  const label = `${status} · ${name}`;
   return (
-    <Touchable onPress={onPress} className={cn('flex-row items-center gap-2.5 pl-5 pr-3', tones[tone].solid)}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      className={cn('flex-row items-center gap-2.5 pl-5 pr-3', tones[tone].solid)}
+    >
       <Icon name={icon} tone={tones[tone].onSolid} size={18} />
       <Text variant="label" tone={tones[tone].onSolid} numberOfLines={1} className="flex-1">
-        {status} · {name}
+        {cramped ? name : label}
       </Text>
       <Elapsed since={call.heldSince ?? call.answeredAt ?? call.startedAt} variant="label" tone={tones[tone].onSolid} />
       <Icon name="chevron-right" tone={tones[tone].onSolid} />

@@ -35,7 +35,9 @@ const FullRow = memo(function FullRow({ call, height, selected, nameOf, onOpen }
   const { icon, tone, status } = lookOf(call);
   const answered = status === 'answered';
   const time = f.time(call.startedAt);
-  const why = call.direction === 'inbound' && call.missReason && t(call.missReason);
+  // Beside "Missed" that reason says nothing new, and would crowd the group out.
+  const obvious = status === 'missed' && call.missReason === 'nobody_answered' && call.groupName;
+  const why = call.direction === 'inbound' && !obvious && call.missReason && t(call.missReason);
   const detail =
     [why || call.calledName || call.handlerName, call.groupName].filter(Boolean).join(' · ') || t(call.direction);
   const marks = [call.hasRecording && t('recorded'), call.hasVoicemail && t('messageLeft'), call.note && t('note')];

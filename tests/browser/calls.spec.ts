@@ -105,6 +105,12 @@ test('hold, mute and the keypad move real audio, from any of the member’s devi
   for (const keys of ['Control+1', 'Meta+2', 'Alt+3', '#']) await page.keyboard.press(keys);
   await expect.poll(() => x.receivedDigits).toBe('42#');
   await expectAccessible(page);
+
+  await button(page, 'Close').click();
+  await page.route('**/hold', (route) => route.abort());
+  await button(page, 'Hold').click();
+  const warning = await page.getByText('This may not have gone through.').boundingBox();
+  expect(warning.y + warning.height).toBeLessThan((await button(page, 'Hold').boundingBox()).y);
 });
 
 test('an announced transfer comes back when declined, and goes over when accepted', async ({ server, openAs }) => {
@@ -162,10 +168,13 @@ test('a receptionist at a desk picks up, forwards and ends three callers', async
   await expect(button(page, 'Pick up')).toHaveCount(0);
 
   await button(page.getByRole('group', { name: '050 7654321' }), 'Forward').click();
+  const forwarding = page.getByRole('dialog', { name: 'Forward call' });
+  await expect(forwarding).toContainText(new RegExp(`050 7654321.*${c.name}.*Sales`));
+  await expectAccessible(page);
   await page.getByRole('button', { name: c.name }).click();
   await expect.poll(() => phoneOf(c)?.status).toBe('ringing');
-  await expectAccessible(page);
   await button(page.getByRole('group', { name: 'Withheld number' }), 'End').click();
+  await expectAccessible(page);
   await button(page, 'End call').click();
   await expect.poll(() => callers[2].status).toBe('ended');
 });
@@ -217,7 +226,8 @@ test('a receptionist handles three callers by keyboard, and no row moves meanwhi
   expect(voicesHeardBy(second)).toEqual([admin.mobileNumber]);
 
   await button(incomingSheet(page), 'Silence').press('Enter');
-  await page.getByLabel('Phone number').press('Alt+A');
+  await page.getByRole('radio', { name: 'Contacts' }).click();
+  await page.getByRole('searchbox').press('Alt+A');
   await expect.poll(async () => (await callOf(third)).rings).toMatchObject([{ claimed: true }]);
 });
 

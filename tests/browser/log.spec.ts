@@ -45,7 +45,7 @@ test('filters combine, apply to live rows, and a search finds a number in any sp
     await button(page, chip).click();
     const option = page.getByRole('dialog').getByRole('button', { name: choice });
     await expect(option).toBeInViewport();
-    if (chip === 'Member' || chip === 'Dates') await expectAccessible(page);
+    if (['Member', 'Dates', 'Outcome'].includes(chip)) await expectAccessible(page);
     await option.click();
     await expect(rowsOf(page)).toHaveCount(rowsLeft);
   }
