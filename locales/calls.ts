@@ -60,15 +60,11 @@ export const callTexts = defineTexts({
   openCall: { en: 'Open call', fi: 'Avaa puhelu', sv: 'Öppna samtalet' },
   end: { en: 'End', fi: 'Lopeta', sv: 'Avsluta' },
   endCall: { en: 'End call', fi: 'Lopeta puhelu', sv: 'Avsluta samtalet' },
-  endTitle: {
-    en: 'End the call with %{name}?',
-    fi: 'Lopetetaanko puhelu (%{name})?',
-    sv: 'Avsluta samtalet med %{name}?',
-  },
+  endTitle: { en: 'End the call?', fi: 'Lopetetaanko puhelu?', sv: 'Vill du avsluta samtalet?' },
   endMessage: {
-    en: 'Everyone on the call is cut off at once.',
-    fi: 'Puhelu katkeaa heti kaikilta osapuolilta.',
-    sv: 'Samtalet bryts direkt för alla som är med.',
+    en: '%{name} and anyone else on the call will be cut off at once.',
+    fi: '%{name} ja muut osapuolet putoavat linjalta heti.',
+    sv: '%{name} och övriga i samtalet kopplas bort direkt.',
   },
 
   incoming: { en: 'Incoming call', fi: 'Saapuva puhelu', sv: 'Inkommande samtal' },

@@ -32,7 +32,7 @@ export function LiveCallActions({ call, name, onTransfer }: Props) {
   const oversees = me.role === 'admin' && !own;
 
   async function end() {
-    const question = { title: t('endTitle', { name }), message: t('endMessage'), confirmLabel: t('endCall') };
+    const question = { title: t('endTitle'), message: t('endMessage', { name }), confirmLabel: t('endCall') };
     if (await confirm({ ...question, destructive: true })) await control('hangUp');
   }
 
