@@ -6,6 +6,13 @@ import { groupReferences, menuReferences, numberReferences } from '@shared/routi
 import type { MenuDraft } from './menu-draft';
 import { useKeyLooks } from './use-key-looks';
 
+/** Words that were typed into a new greeting before the menu had keys, unless they speak of keys themselves. */
+function earlyWelcome({ greeting: { messageId, text, keys }, options }: MenuDraft) {
+  if (messageId || text === null || keys !== '' || options.length === 0) return null;
+  const welcome = openingOf(text);
+  return welcome === text.trim() ? welcome && `${welcome}\n` : null;
+}
+
 /** Works out what a draft's greeting says, and how it stands to the keys and to its saved message. */
 export function useGreeting(menuId: string | undefined) {
   const { organisation } = useMe();
@@ -32,10 +39,11 @@ export function useGreeting(menuId: string | undefined) {
     const written = writeGreeting(options, (option) => lookOf(option).name, language);
     const source = greeting.source ?? message?.source ?? 'text';
     const isLoading = greeting.messageId !== null && !messages;
-    const ownText = greeting.opening === null ? (greeting.text ?? message?.text ?? null) : null;
+    const opening = greeting.opening ?? earlyWelcome(draft);
+    const ownText = opening === null ? (greeting.text ?? message?.text ?? null) : null;
     const followsKeys = source === 'text' && ownText === null && !isLoading;
     /** Null for a recording, and until the message is known. */
-    const text = source === 'recording' ? null : followsKeys ? (greeting.opening ?? '') + written : ownText;
+    const text = source === 'recording' ? null : followsKeys ? (opening ?? '') + written : ownText;
     const recording = greeting.take ?? (message?.source === 'recording' ? message : null);
     const needsTake = source === 'recording' && !recording;
     const isWritten = followsKeys || (written !== '' && text?.replace(openingOf(text), '').trim() === written);

@@ -48,6 +48,11 @@ export function DaySheet({ weekly, day, closedLabel, onChange, onClose }: Props)
       <HoursFields {...form.field('hours')} errorAt={form.errorAt} closedLabel={closedLabel} />
       <Field label={t('copyTo')} className="mt-1 gap-0.5">
         <ChipRow className="gap-x-1">
+          <Chip
+            label={t('weekdays')}
+            selected={toWeekdays}
+            onPress={() => form.set('copyTo', toWeekdays ? weekend : [...otherWeekdays, ...weekend])}
+          />
           {daysFromMonday
             .filter((other) => other !== day)
             .map((other) => (
@@ -58,11 +63,6 @@ export function DaySheet({ weekly, day, closedLabel, onChange, onClose }: Props)
                 onPress={() => toggle(other)}
               />
             ))}
-          <Chip
-            label={t('weekdays')}
-            selected={toWeekdays}
-            onPress={() => form.set('copyTo', toWeekdays ? weekend : [...otherWeekdays, ...weekend])}
-          />
         </ChipRow>
       </Field>
     </Sheet>

@@ -67,10 +67,11 @@ test('a nested menu is built from nothing, and its greeting is seen to fall behi
   await giveKey(page, '2', 'New voice menu');
   await expect(page.getByText('For “Key 2”')).toBeVisible();
   await textbox(page, 'Name').fill('Svenska');
+  await greeting(page).fill('Hej!');
   await giveKey(page, '1', /^Sales/);
   await giveKey(page, '*', 'Back');
   await page.getByRole('radio', { name: 'Svenska' }).last().click();
-  await expect(greeting(page)).toHaveValue('För Sales, tryck 1.\nFör att gå tillbaka, tryck stjärna.');
+  await expect(greeting(page)).toHaveValue('Hej!\nFör Sales, tryck 1.\nFör att gå tillbaka, tryck stjärna.');
   await button(page, 'Save').click();
   await expect(greeting(page)).toHaveValue('Welcome! For Sales, press 1.\nFor Svenska, press 2.');
   await button(page, 'Save').click();
