@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { EventOf, EventType } from '@/lib/api/link';
+import type { EventOf, EventType } from '@/lib/live/link';
 import { useServices } from './use-services';
 
 export function useSocketEvent<Type extends EventType>(type: Type, listener: (event: EventOf<Type>) => unknown) {

@@ -1,7 +1,7 @@
 import { connectionTexts } from '@/locales/connection';
 import type { Me } from '@shared/contracts/auth';
-import { createApi } from './api/api';
-import { createLink } from './api/link';
+import { createApi } from './auth/api';
+import { createLink } from './live/link';
 import { createQueryClient } from './api/query-cache';
 import { createTransport } from './api/transport';
 import type { LicenceService } from './auth/licence-service';

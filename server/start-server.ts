@@ -10,7 +10,7 @@ import type { Clock } from './clock';
 import { createApp } from './create-app';
 import { migrateDatabase, openDatabase } from './database/database';
 import { openBus } from './events/bus';
-import { serveEvents } from './events/event-socket';
+import { serveEvents } from './socket/event-socket';
 import { featureJobs } from './features';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/push-sender';

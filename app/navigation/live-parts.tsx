@@ -5,7 +5,7 @@ import { LogSync } from '@/components/log/log-sync';
 import { useLateParts } from '@/components/ui/use-late-parts';
 import { useMemberService } from '@/hooks/use-member-service';
 import { useServices } from '@/hooks/use-services';
-import { stayInSync } from '@/lib/api/stay-in-sync';
+import { stayInSync } from '@/lib/live/stay-in-sync';
 import { presenceService } from '@/lib/presence/presence-service';
 
 /** What runs behind every screen. Mounted once the navigator is ready, so that it can navigate at once. */

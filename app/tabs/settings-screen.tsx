@@ -1,4 +1,4 @@
-import { useHoursWording } from '@/components/schedules/use-hours-wording';
+import { useHoursWording } from '@/hooks/use-hours-wording';
 import { AccountCard } from '@/components/settings/account-card';
 import { OwnDisplayNumber } from '@/components/settings/display-number';
 import { PermissionRows } from '@/components/settings/permission-rows';

@@ -1,4 +1,4 @@
-import { Elapsed } from '@/components/calls/elapsed';
+import { Elapsed } from '@/components/call-facts/elapsed';
 import { Badge } from '@/components/ui/badge';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';

@@ -1,4 +1,4 @@
-import { useCallWords } from '@/components/calls/use-call-words';
+import { useCallWords } from '@/components/call-facts/use-call-words';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { cn } from '@/components/ui/cn';

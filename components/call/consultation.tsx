@@ -1,4 +1,4 @@
-import { useCallWords } from '@/components/calls/use-call-words';
+import { useCallWords } from '@/components/call-facts/use-call-words';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';

@@ -1,4 +1,4 @@
-import { useCallWords } from '@/components/calls/use-call-words';
+import { useCallWords } from '@/components/call-facts/use-call-words';
 import { Afterwards } from '@/components/ui/afterwards';
 import { Sheet } from '@/components/ui/sheet';
 import { useHeld } from '@/hooks/use-held';

@@ -11,9 +11,9 @@ import { callTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Elapsed } from './elapsed';
+import { Elapsed } from '@/components/call-facts/elapsed';
 import { LiveCallActions } from './live-call-actions';
-import { useCallWords } from './use-call-words';
+import { useCallWords } from '@/components/call-facts/use-call-words';
 
 interface Props {
   id: string;

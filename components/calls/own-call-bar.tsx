@@ -12,8 +12,8 @@ import { ringKey } from '@/lib/calls/roles';
 import { callTexts } from '@/locales/calls';
 import type { LiveCall } from '@shared/contracts/live-calls';
 import { useStore } from 'zustand';
-import { Elapsed } from './elapsed';
-import { useCallWords } from './use-call-words';
+import { Elapsed } from '@/components/call-facts/elapsed';
+import { useCallWords } from '@/components/call-facts/use-call-words';
 
 interface Props {
   call: LiveCall;

@@ -1,4 +1,4 @@
-import { TalkingTo } from '@/components/calls/talking-to';
+import { TalkingTo } from '@/components/call-facts/talking-to';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useTexts } from '@/hooks/use-texts';
 import { stateTexts } from '@/locales/states';
-import { chosenStates } from '@shared/availability/chosen-states';
+import { chosenStates } from '@shared/contracts/chosen-states';
 import type { ChosenState } from '@shared/contracts/presence';
 import { memo } from 'react';
 import { View } from 'react-native';

@@ -1,7 +1,7 @@
 import { actionLooks } from '@/components/menus/use-key-looks';
 import { targetLooks } from '@/components/routing/target-looks';
 import { useReachability } from '@/components/routing/use-reachability';
-import { useHoursWording } from '@/components/schedules/use-hours-wording';
+import { useHoursWording } from '@/hooks/use-hours-wording';
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/components/ui/tones';
 import { useFormat } from '@/hooks/use-format';

@@ -1,4 +1,4 @@
-import { useHoursWording } from '@/components/schedules/use-hours-wording';
+import { useHoursWording } from '@/hooks/use-hours-wording';
 import type { MadeInPlace } from '@/hooks/use-in-place';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';

@@ -11,7 +11,7 @@ import { scheduleTexts } from '@/locales/schedules';
 import type { ScheduleException } from '@shared/contracts/schedules';
 import { ExceptionSheet } from './exception-sheet';
 import { HolidaysRow } from './holidays-row';
-import { useHoursWording } from './use-hours-wording';
+import { useHoursWording } from '@/hooks/use-hours-wording';
 
 interface Props {
   value: ScheduleException[] | undefined;

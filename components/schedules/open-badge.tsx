@@ -1,6 +1,6 @@
 import { Badge } from '@/components/ui/badge';
 import type { OpeningHours } from '@shared/schedule/opening-hours';
-import { useHoursWording } from './use-hours-wording';
+import { useHoursWording } from '@/hooks/use-hours-wording';
 
 export function OpenBadge({ schedule }: { schedule: OpeningHours | null }) {
   const { text, tone } = useHoursWording().status(schedule);

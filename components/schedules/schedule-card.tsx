@@ -6,7 +6,7 @@ import type { Schedule } from '@shared/contracts/schedules';
 import { daysFromMonday } from '@shared/schedule/week';
 import { DayBar } from './day-bar';
 import { OpenBadge } from './open-badge';
-import { useHoursWording } from './use-hours-wording';
+import { useHoursWording } from '@/hooks/use-hours-wording';
 import { useScheduleUsers } from './use-schedule-users';
 
 export function ScheduleCard({ schedule }: { schedule: Schedule }) {

@@ -11,7 +11,7 @@ import { isEarlyClosing } from '@/lib/schedules/special-days';
 import { scheduleTexts } from '@/locales/schedules';
 import type { Schedule, ScheduleException } from '@shared/contracts/schedules';
 import type { OpeningHours } from '@shared/schedule/opening-hours';
-import { useHoursWording } from './use-hours-wording';
+import { useHoursWording } from '@/hooks/use-hours-wording';
 import { useScheduleUsers } from './use-schedule-users';
 
 interface Props {

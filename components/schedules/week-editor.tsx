@@ -13,7 +13,7 @@ import { runsPastMidnight } from '@shared/schedule/spans';
 import { dayBefore, daysFromMonday, hoursOfDay } from '@shared/schedule/week';
 import { DayBar } from './day-bar';
 import { DaySheet } from './day-sheet';
-import { useHoursWording } from './use-hours-wording';
+import { useHoursWording } from '@/hooks/use-hours-wording';
 
 interface Props {
   value: WeeklySpan[];

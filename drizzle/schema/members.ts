@@ -1,4 +1,4 @@
-import { chosenStates } from '@shared/availability/chosen-states';
+import { chosenStates } from '@shared/contracts/chosen-states';
 import type { WeeklySpan } from '@shared/contracts/schedules';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';

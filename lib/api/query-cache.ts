@@ -12,9 +12,9 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
   removeOldestQuery,
+  type AsyncStorage,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import type { MemberStorage } from '@/lib/auth/member-storage';
 
 const keptForMs = 14 * 24 * 60 * 60 * 1000;
 const keptPages = 2;
@@ -96,7 +96,7 @@ function mostUseful(queries: DehydratedState['queries']) {
 }
 
 /** Fills the cache from the member's storage, and keeps saving it there until the returned function is called. */
-export async function persistCache(queryClient: QueryClient, storage: MemberStorage) {
+export async function persistCache(queryClient: QueryClient, storage: AsyncStorage) {
   const persister = createAsyncStoragePersister({
     storage,
     key: 'cache',

@@ -1,5 +1,5 @@
 import { infiniteQueryOptions } from '@tanstack/react-query';
-import type { Api } from '@/lib/api/api';
+import type { Api } from '@/lib/auth/api';
 import { callBackEndpoints } from '@shared/contracts/call-backs';
 import { logEndpoints, logFilter, type LogFilter } from '@shared/contracts/call-records';
 import { paging } from './pages';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { chosenStates } from '../availability/chosen-states';
+import { chosenStates } from './chosen-states';
 import { limits } from '../limits';
 import { because } from '../validation/field-errors';
 import { endpoint } from './endpoint';

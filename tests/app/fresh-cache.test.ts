@@ -1,6 +1,6 @@
 import { createQueryClient, persistCache, refetch } from '@/lib/api/query-cache';
 import { listKey } from '@/lib/api/resource-keys';
-import { stayInSync } from '@/lib/api/stay-in-sync';
+import { stayInSync } from '@/lib/live/stay-in-sync';
 import { callKey } from '@/lib/log/queries';
 import { expect, test, vi } from 'vitest';
 

@@ -1,7 +1,7 @@
 import { listKey } from '@/lib/api/resource-keys';
 import { followPresence } from '@/lib/presence/live-presence';
 import { createStateQueue } from '@/lib/presence/state-queue';
-import { chosenStates } from '@shared/availability/chosen-states';
+import { chosenStates } from '@shared/contracts/chosen-states';
 import { QueryClient } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';

@@ -1,7 +1,7 @@
-import type { Session } from '@/lib/auth/session';
+import type { Session } from './session';
 import type { Endpoint } from '@shared/contracts/endpoint';
-import { ApiError, isUnauthorised } from './api-error';
-import type { Delivery, Request, Transport } from './transport';
+import { ApiError, isUnauthorised } from '@/lib/api/api-error';
+import type { Delivery, Request, Transport } from '@/lib/api/transport';
 
 interface Parts {
   send: Transport;

@@ -1,7 +1,7 @@
-import { useFormat } from '@/hooks/use-format';
-import { useMe } from '@/hooks/use-me';
-import { useNow } from '@/hooks/use-now';
-import { useLanguage, useTexts } from '@/hooks/use-texts';
+import { useFormat } from './use-format';
+import { useMe } from './use-me';
+import { useNow } from './use-now';
+import { useLanguage, useTexts } from './use-texts';
 import { commonTexts } from '@/locales/common';
 import { hoursTexts } from '@/locales/opening-hours';
 import type { WeeklySpan } from '@shared/contracts/schedules';

@@ -8,9 +8,9 @@ import type { Gate } from '../auth/gate';
 import { Refusal } from '../http/refusal';
 import { licenceEnd } from '../records/licence';
 import type { Services } from '../services';
-import { afterGap } from './bus';
+import { afterGap } from '../events/bus';
 import { createDevices, refuse, type Device } from './devices';
-import { organisationEvents, signInEnded } from './topics';
+import { organisationEvents, signInEnded } from '../events/topics';
 
 const firstMessage = z.object({ accessToken: z.string() });
 const firstMessageMs = 5000;

@@ -3,10 +3,10 @@ import type { Services } from '@/lib/services';
 import { byName } from '@shared/by-name';
 import type { Me } from '@shared/contracts/auth';
 import type { SetupResource } from '@shared/contracts/events';
-import { isNotFound } from './api-error';
-import { refetch } from './query-cache';
-import { listKey } from './resource-keys';
-import { resources, type EndpointsOf, type ItemOf, type ListedName } from './resources';
+import { isNotFound } from '@/lib/api/api-error';
+import { refetch } from '@/lib/api/query-cache';
+import { listKey } from '@/lib/api/resource-keys';
+import { resources, type EndpointsOf, type ItemOf, type ListedName } from '@/lib/api/resources';
 
 type Item = ItemOf<ListedName>;
 

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import type { Services } from '@/lib/services';
 import { followSetup } from './follow-setup';
-import { refetch } from './query-cache';
+import { refetch } from '@/lib/api/query-cache';
 
 /** The first two change in the device's own apps. The others hold links to audio, which run out. */
 const changedWithoutEvent = ['permission', 'device-contacts', 'call', 'messages'];
