@@ -1,4 +1,9 @@
 import { Dialer } from '@/components/dialer/dialer';
+import { createPadStore } from '@/components/dialer/pad-store';
 import { useNavigate } from '@/hooks/use-navigate';
+import { useState } from 'react';
 
-export const DialerScreen = () => <Dialer onBack={useNavigate().back} />;
+export function DialerScreen() {
+  const [entry] = useState(createPadStore);
+  return <Dialer entry={entry} onBack={useNavigate().back} />;
+}

@@ -2,6 +2,7 @@ import { ActiveCall } from '@/components/call/active-call';
 import { LinesDownNotice } from '@/components/calls/lines-down-notice';
 import { LiveCallList } from '@/components/calls/live-call-list';
 import { Dialer } from '@/components/dialer/dialer';
+import { createPadStore } from '@/components/dialer/pad-store';
 import { Screen } from '@/components/ui/screen';
 import { SplitView } from '@/components/ui/split-view';
 import { useLiveCallCounts, useOwnCall } from '@/hooks/use-live-calls';
@@ -11,10 +12,17 @@ import { useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
 import { callTexts } from '@/locales/calls';
 import { dialerTexts } from '@/locales/dialer';
+import { useEffect, useState } from 'react';
 
+/** A half-typed number outlasts an incoming call. One that was dialled makes way for the next. */
 function DeskPhone() {
   const call = useOwnCall();
-  return call ? <ActiveCall key={call.id} call={call} /> : <Dialer />;
+  const [entry] = useState(createPadStore);
+  const dialled = call?.direction === 'outbound';
+  useEffect(() => {
+    if (dialled) entry.setState(entry.getInitialState(), true);
+  }, [dialled, entry]);
+  return call ? <ActiveCall key={call.id} call={call} /> : <Dialer entry={entry} />;
 }
 
 export function CallsScreen() {

@@ -15,18 +15,11 @@ import { isShortNumber, numberProblems, readPhoneNumber } from '@shared/phone/ph
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
-import { useStore, type StoreApi } from 'zustand';
-
-export interface PadEntry {
-  digits: string;
-  /** Whose number it is, until it is edited. */
-  name?: string;
-  problem?: string;
-}
+import { useStore } from 'zustand';
+import type { PadEntry, PadStore } from './pad-store';
 
 interface Props {
-  /** A store, so that a key redraws the pad and not the whole Dialer. */
-  entry: StoreApi<PadEntry>;
+  entry: PadStore;
   busy: boolean;
   onCall: (to: string) => unknown;
 }

@@ -16,15 +16,15 @@ import { displayNumberOf } from '@shared/phone/display-number';
 import { dialledDigits } from '@shared/phone/phone-number';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { createStore } from 'zustand';
 import { ContactPicker } from './contact-picker';
-import { DialPad, type PadEntry } from './dial-pad';
+import { DialPad } from './dial-pad';
 import type { NumberActions } from './number-row';
+import type { PadStore } from './pad-store';
 import { RecentPicker } from './recent-picker';
 
 const sources = ['keypad', 'contacts', 'recent'] as const;
 
-export function Dialer({ onBack }: { onBack?: () => void }) {
+export function Dialer({ entry, onBack }: { entry: PadStore; onBack?: () => void }) {
   const t = useTexts(dialerTexts);
   const common = useTexts(commonTexts);
   const f = useFormat();
@@ -33,7 +33,6 @@ export function Dialer({ onBack }: { onBack?: () => void }) {
   const numbers = useResourceList('numbers').data;
   const { placeCall, placing } = usePlaceCall();
   const [source, setSource] = useState<(typeof sources)[number]>('keypad');
-  const [entry] = useState(() => createStore<PadEntry>(() => ({ digits: '' })));
   const [chosenId, setChosenId] = useState<string>();
   const searching = useKeyboardShown() && source === 'contacts';
   const shown = displayNumberOf(numbers ?? [], chosenId ?? member.displayNumberId);

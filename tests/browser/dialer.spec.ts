@@ -79,6 +79,25 @@ test('colleagues, shared contacts and recent callers can be picked', async ({ se
   expect(phoneOf(c).status).toBe('ringing');
 });
 
+test('at a desk a half-typed number outlasts an incoming call, and a dialled one is cleared', async ({
+  server,
+  openAs,
+}) => {
+  const reception = await createReception(server);
+  const page = await openAs(reception.a, { path: 'calls', width: 1280 });
+  const entry = page.getByLabel('Phone number');
+  await entry.fill('050 765');
+  const { x } = await reception.talk();
+  await expect(button(page, 'Hold')).toBeVisible();
+  await reception.hangUp(x);
+  await expect(entry).toHaveValue('050 765');
+
+  await entry.fill('050 7654321');
+  await entry.press('Enter');
+  await button(page, 'Hang up').click();
+  await expect(entry).toHaveValue('');
+});
+
 test('a denied microphone turns calling off, but not emergency calls', async ({ server, openAs }) => {
   const { a } = await createReception(server);
   const page = await openAs(a, { path: 'dialer', width: 320, permissions: [] });
