@@ -5,12 +5,13 @@ import { commonTexts } from '@/locales/common';
 import { editingTexts, usageTexts } from '@/locales/editing';
 import type { Usage } from '@shared/contracts/errors';
 import type { Named } from '@shared/contracts/fields';
+import { usesEndpoint } from '@shared/contracts/uses';
 import { editorPages } from './use-in-place';
 import { useNavigate } from './use-navigate';
 import { useServices } from './use-services';
 import { useTexts } from './use-texts';
 
-/** Asks, deletes, and tells whether the record went. If it is in use, it lists the uses, each opening its editor. */
+/** Asks, deletes, and tells whether the record went. If it is in use, it lists the uses instead, each a link. */
 export function useRemoveResource(resource: ResourceName) {
   const t = useTexts(editingTexts);
   const common = useTexts(commonTexts);
@@ -27,16 +28,21 @@ export function useRemoveResource(resource: ResourceName) {
       open: () => (type === 'organisation' ? navigate.open('Organisation') : navigate.open(editorPages[type], { id })),
     }));
 
+  function isBlocked(name: string, uses: Usage[] = []) {
+    if (uses.length === 0) return false;
+    void feedback.confirm({ title: t('inUseTitle', { name }), message: t('inUseMessage'), links: linksTo(uses) });
+    return true;
+  }
+
   return async ({ id, name, message = t('irreversible') }: Named & { message?: string }) => {
     const question = { title: t(`${verb}Title`, { name }), message, confirmLabel: common(verb), destructive: true };
-    if (!(await feedback.confirm(question))) return false;
     try {
+      const { usedBy } = await api.call(usesEndpoint, { query: { of: id } });
+      if (isBlocked(name, usedBy) || !(await feedback.confirm(question))) return false;
       await api.call(resources[resource].remove, { id });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      const links = error.usedBy && linksTo(error.usedBy);
-      if (links) void feedback.confirm({ title: t('inUseTitle', { name }), message: t('inUseMessage'), links });
-      else feedback.toast(error.message, 'danger');
+      if (!isBlocked(name, error.usedBy)) feedback.toast(error.message, 'danger');
       return false;
     }
     queryClient.setQueryData<{ id: string }[]>(listKey(resource), (items) => items?.filter((item) => item.id !== id));

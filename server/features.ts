@@ -30,6 +30,7 @@ import { reportRoutes } from './reports/routes';
 import { sumStoring } from './reports/store-sums';
 import { scheduleRoutes } from './schedules/routes';
 import type { Services } from './services';
+import { setupRoutes } from './setup/routes';
 import { testCallRoutes } from './test-call/routes';
 
 /** Every feature's routes. Their order does not matter. */
@@ -55,6 +56,7 @@ export function featureRoutes(services: Services): Route[] {
     ...scheduleRoutes(services),
     ...messageRoutes(services, audioMaker),
     ...menuRoutes(services, audioMaker),
+    ...setupRoutes(services),
     ...testCallRoutes(services),
   ];
 }

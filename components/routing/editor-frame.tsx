@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
@@ -28,9 +28,11 @@ export function EditorFrame({ form, onClose, onDelete, children, title, subtitle
   const editing = useTexts(editingTexts);
   const field = useContext(MadeForContext);
   const wide = useWide();
+  const [deleting, setDeleting] = useState(false);
 
   async function remove() {
-    if (!(await onDelete?.())) return;
+    setDeleting(true);
+    if (!(await onDelete?.().finally(() => setDeleting(false)))) return;
     form.reset();
     onClose();
   }
@@ -40,7 +42,11 @@ export function EditorFrame({ form, onClose, onDelete, children, title, subtitle
       title={title}
       subtitle={field ? editing('madeFor', { field }) : subtitle}
       onBack={() => form.leave(onClose)}
-      actions={onDelete && <IconButton icon="delete-outline" tone="danger" label={t('delete')} onPress={remove} />}
+      actions={
+        onDelete && (
+          <IconButton icon="delete-outline" tone="danger" label={t('delete')} busy={deleting} onPress={remove} />
+        )
+      }
       footer={
         <View className={wide ? 'flex-row items-center justify-end gap-4' : 'gap-2'}>
           <FieldError error={form.failure} className={wide ? 'flex-1' : undefined} />

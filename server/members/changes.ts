@@ -85,7 +85,7 @@ export async function removeMember(change: SetupChange, id: string): Promise<voi
     now,
   );
   await assertLicensedAdminRemains(change);
-  await assertUnused(tx, organisation.id, { type: 'member', id, name: stored.name });
+  await assertUnused(tx, organisation.id, stored);
 
   const left = await tx
     .update(groups)

@@ -83,7 +83,7 @@ export function setupRecords<Type extends RecordType>(services: Services, type: 
     remove: (actor: Actor, id: string, tidyUp?: (stored: Row, change: SetupChange) => Promise<void>) =>
       changeSetup(services, actor, async (change) => {
         const stored = await read(change.tx, actor.orgId, id);
-        if (type !== 'number') await assertUnused(change.tx, actor.orgId, { type, id, name: nameOf(stored) });
+        if (type !== 'number') await assertUnused(change.tx, actor.orgId, { id, name: nameOf(stored) });
         await change.tx.delete(table).where(one(actor.orgId, id));
         await tidyUp?.(stored, change);
         await report(change, 'deleted', stored);

@@ -1,20 +1,12 @@
 import { members } from '@/drizzle/schema';
 import type { Usage } from '@shared/contracts/errors';
 import type { Named } from '@shared/contracts/fields';
-import {
-  groupReferences,
-  menuReferences,
-  numberReferences,
-  type Reference,
-  type ReferenceType,
-} from '@shared/routing/references';
+import { groupReferences, menuReferences, numberReferences, type Reference } from '@shared/routing/references';
 import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { Refusal } from '../http/refusal';
 import { numberName } from '../records/number-name';
 import { loadRoutingSetup } from '../records/routing-setup';
-
-type Subject = Named & { type: ReferenceType };
 
 const namesInMessage = 5;
 
@@ -24,7 +16,7 @@ export function someNames(records: { name: string }[]): string {
   return names.slice(0, namesInMessage).join(', ') + (names.length > namesInMessage ? ', …' : '');
 }
 
-async function usagesOf(tx: Queries, orgId: string, subject: Subject): Promise<Usage[]> {
+export async function usagesOf(tx: Queries, orgId: string, subjectId: string): Promise<Usage[]> {
   const { organisation, numbers, groups, menus } = await loadRoutingSetup(tx, orgId);
   const fallingBack = await tx
     .select({ id: members.id, name: members.name })
@@ -32,15 +24,15 @@ async function usagesOf(tx: Queries, orgId: string, subject: Subject): Promise<U
     .where(
       and(
         eq(members.orgId, orgId),
-        eq(members.fallbackTargetId, subject.id),
-        ne(members.id, subject.id),
+        eq(members.fallbackTargetId, subjectId),
+        ne(members.id, subjectId),
         isNull(members.removedAt),
       ),
     );
 
   const usesIn = (type: Usage['type'], { id, name }: Named, references: Reference[]): Usage[] =>
     references
-      .filter((reference) => reference.type === subject.type && reference.id === subject.id)
+      .filter((reference) => reference.id === subjectId)
       .map(({ as, digit }) => ({ type, id, name, as, digit }));
 
   return [
@@ -57,8 +49,8 @@ async function usagesOf(tx: Queries, orgId: string, subject: Subject): Promise<U
 }
 
 /** Call it inside `changeSetup`, so that no new use can appear before the delete is committed. */
-export async function assertUnused(tx: Queries, orgId: string, subject: Subject): Promise<void> {
-  const usedBy = await usagesOf(tx, orgId, subject);
+export async function assertUnused(tx: Queries, orgId: string, subject: Named): Promise<void> {
+  const usedBy = await usagesOf(tx, orgId, subject.id);
   if (usedBy.length === 0) return;
   const users = someNames(usedBy);
   throw new Refusal(

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { named } from './fields';
 
-const usage = named.extend({
+export const usage = named.extend({
   type: z.enum(['number', 'group', 'menu', 'member', 'organisation']),
   as: z.enum([
     'entry',

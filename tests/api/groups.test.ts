@@ -72,7 +72,7 @@ test('members who join at once all get in', async () => {
   expect((await a.get(`/groups/${group.id}`)).memberIds.sort()).toEqual(idsOf(a, b, c).sort());
 });
 
-test('a blocked delete lists every use', async () => {
+test('a blocked delete lists every use, which can also be asked beforehand', async () => {
   const sales = await admin.post('/groups', { name: 'Sales' });
   const toSales = (role) => ({ [`${role}TargetType`]: 'group', [`${role}TargetId`]: sales.id });
   const support = await admin.post('/groups', { name: 'Support', ...toSales('overflow') });
@@ -94,6 +94,11 @@ test('a blocked delete lists every use', async () => {
     { type: 'group', id: support.id, name: 'Support', as: 'overflow' },
     { type: 'member', id: member.id, name: member.name, as: 'fallback' },
   ]);
+
+  const stranger = (await createFirm(server)).admin;
+  expect(await admin.get(`/uses?of=${sales.id}`)).toEqual({ usedBy: body.usedBy });
+  expect(await admin.get(`/uses?of=${menu.id}`)).toEqual({ usedBy: [] });
+  expect(await stranger.get(`/uses?of=${sales.id}`)).toEqual({ usedBy: [] });
 });
 
 test('of a delete and a new use that race, exactly one wins', async () => {

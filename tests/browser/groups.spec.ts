@@ -42,14 +42,9 @@ test('a blocked delete leads to the use, and goes through once that is changed',
   const { admin, a, group, number } = await createReception(server, { number: { label: 'Main number' } });
   await admin.patch(`/numbers/${number.id}`, { closedTargetType: 'group', closedTargetId: group.id });
   const page = await openAs(admin, { path: 'admin/groups' });
-  async function deleteGroup() {
-    await button(page, 'Delete').click();
-    await expect(page.getByText('Delete Sales?')).toBeVisible();
-    await button(page, 'Delete').click();
-  }
 
   await button(page, /^Sales/).click();
-  await deleteGroup();
+  await button(page, 'Delete').click();
   await expect(page.getByText('Sales is still in use')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Main number Takes the calls to this number · Takes calls when closed').click();
@@ -57,7 +52,9 @@ test('a blocked delete leads to the use, and goes through once that is changed',
   await choose(page, 'Calls go to', a.name);
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Sales' })).toBeVisible();
-  await deleteGroup();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Delete Sales?')).toBeVisible();
+  await button(page, 'Delete').click();
   await expect(page.getByRole('main').getByText('No groups yet')).toBeVisible();
 });
 

@@ -101,6 +101,7 @@ export const routeTable = {
   'POST /menus': { needs: 'admin', body: menu },
   'PATCH /menus/:id': { needs: 'admin', id: 'menu', body: menu },
   'DELETE /menus/:id': { needs: 'admin', id: 'menu' },
+  'GET /uses': { needs: 'admin', query: 'of=00000000-0000-4000-8000-000000000000' },
   'POST /test-call': { needs: 'admin', body: (ids) => ({ startType: 'number', startId: ids.number, inputs: ['1'] }) },
 
   'GET /contacts': { needs: 'licence' },
