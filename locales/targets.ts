@@ -11,6 +11,12 @@ export const targetTexts = defineTexts({
   new_message: { en: 'New voice message', fi: 'Uusi tiedote', sv: 'Nytt talmeddelande' },
   new_schedule: { en: 'New schedule', fi: 'Uudet aukioloajat', sv: 'Nya öppettider' },
   edit: { en: 'Edit %{name}', fi: 'Muokkaa: %{name}', sv: 'Redigera %{name}' },
+  unnamed: { en: 'Set, name not loaded', fi: 'Valittu, nimi ei latautunut', sv: 'Valt, namnet lästes inte in' },
+  missingChoices: {
+    en: "Choices couldn't be loaded",
+    fi: 'Vaihtoehdot eivät latautuneet',
+    sv: 'Alternativen lästes inte in',
+  },
   available: {
     en: '%{available} of %{all} available',
     fi: '%{available}/%{all} tavoitettavissa',

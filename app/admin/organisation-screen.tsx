@@ -1,4 +1,5 @@
 import { EditorFrame } from '@/components/routing/editor-frame';
+import { MissingChoices } from '@/components/routing/missing-choices';
 import { Dropdown } from '@/components/ui/dropdown';
 import { RowGroup } from '@/components/ui/row-group';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -76,6 +77,7 @@ export default function OrganisationScreen() {
         options={[...zones].map((value) => ({ value, label: value.replaceAll('_', ' ') }))}
         {...form.field('timezone')}
       />
+      <MissingChoices query={timezones} />
       <Dropdown
         label={t('language')}
         hint={t('languageHint')}

@@ -32,7 +32,7 @@ export function useAuditWords() {
     if (typeof value === 'boolean') return t(value ? 'on' : 'off');
     if (typeof value === 'number') return field.endsWith('Sec') ? f.duration(value) : f.number(value);
     if (typeof value !== 'string' || ['displayNumberId', 'audioFile'].includes(field)) return undefined;
-    if (/Ids?$/.test(field)) return targets.find(value)?.label ?? t('gone');
+    if (/Ids?$/.test(field)) return targets.find(value)?.label ?? (targets.query.data ? t('gone') : '…');
     if (phoneFields.includes(field)) return f.phone(value);
     if (choiceFields.includes(field)) return isKeyOf(auditValueTexts.phrases, value) ? choice(value) : undefined;
     return field === 'validUntil' ? f.day(value) : value;

@@ -2,6 +2,8 @@ import { RouteButtons } from '@/components/numbers/route-buttons';
 import { EditorFrame } from '@/components/routing/editor-frame';
 import type { EditorProps } from '@/components/routing/editor-page';
 import { TargetField, targetFieldOf } from '@/components/routing/target-field';
+import { useTargets } from '@/components/routing/use-targets';
+import { WaitingEditor } from '@/components/routing/waiting-editor';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Stepper } from '@/components/ui/stepper';
 import { TextField } from '@/components/ui/text-field';
@@ -17,21 +19,24 @@ import { MenuUsage } from './menu-usage';
 import { UnreachedNotice } from './unreached-notice';
 import { useMenuForm } from './use-menu-form';
 
-export function MenuEditor({ record, onSaved, onClose }: EditorProps<'menus'>) {
+/** It waits for the targets, since the greeting is written from their names. */
+export function MenuEditor(props: EditorProps<'menus'>) {
+  const target = useTexts(targetTexts);
+  const title = props.record?.name ?? target('new_menu');
+  const { query } = useTargets();
+  if (!query.data) return <WaitingEditor query={query} title={title} onClose={props.onClose} />;
+  return <LoadedMenuEditor {...props} title={title} />;
+}
+
+function LoadedMenuEditor({ record, title, onSaved, onClose }: EditorProps<'menus'> & { title: string }) {
   const t = useTexts(menuTexts);
   const common = useTexts(commonTexts);
-  const target = useTexts(targetTexts);
   const f = useFormat();
   const remove = useRemoveResource('menus');
   const { form, greeting } = useMenuForm({ record, onSaved });
 
   return (
-    <EditorFrame
-      form={form}
-      title={record?.name ?? target('new_menu')}
-      onClose={onClose}
-      onDelete={record && (() => remove(record))}
-    >
+    <EditorFrame form={form} title={title} onClose={onClose} onDelete={record && (() => remove(record))}>
       {record && <RouteButtons type="menu" id={record.id} unsaved={form.dirty} />}
       {record && <UnreachedNotice menuId={record.id} />}
       <TextField label={common('name')} placeholder={t('namePlaceholder')} {...form.field('name')} />

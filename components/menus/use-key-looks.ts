@@ -5,6 +5,7 @@ import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
 import { byId } from '@/lib/admin/by-id';
 import { menuTexts } from '@/locales/menus';
+import { targetTexts } from '@/locales/targets';
 import type { Named } from '@shared/contracts/fields';
 import type { MenuOption } from '@shared/contracts/menus';
 
@@ -16,6 +17,7 @@ export const actionLooks = {
 /** What a key does, as a name, an icon and a colour. */
 export function useKeyLooks() {
   const t = useTexts(menuTexts);
+  const kinds = useTexts(targetTexts);
   const lists = {
     member: useResourceList('members').data,
     group: useResourceList('groups').data,
@@ -25,5 +27,8 @@ export function useKeyLooks() {
   return ({ targetType, targetId }: MenuOption): { name: string; icon: IconName; tone: Tone } =>
     targetType === 'repeat' || targetType === 'back'
       ? { ...actionLooks[targetType], name: t(targetType) }
-      : { ...targetLooks[targetType], name: byId<Named>(lists[targetType]).get(targetId ?? '')?.name ?? '' };
+      : {
+          ...targetLooks[targetType],
+          name: byId<Named>(lists[targetType]).get(targetId ?? '')?.name ?? kinds(targetType),
+        };
 }

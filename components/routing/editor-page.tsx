@@ -1,6 +1,4 @@
 import type { ComponentType } from 'react';
-import { QueryView } from '@/components/ui/query-view';
-import { Screen } from '@/components/ui/screen';
 import { useToast } from '@/hooks/use-feedback';
 import { useFormat } from '@/hooks/use-format';
 import { useInPlacePage } from '@/hooks/use-in-place';
@@ -9,9 +7,9 @@ import { useResource } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
 import type { ItemOf, ResourceName } from '@/lib/api/resources';
 import { numberName } from '@/lib/format/number-name';
-import { commonTexts } from '@/locales/common';
 import { editingTexts } from '@/locales/editing';
 import { MadeForContext } from './editor-frame';
+import { WaitingEditor } from './waiting-editor';
 
 export interface EditorProps<Name extends ResourceName> {
   /** Null for a new one. */
@@ -29,7 +27,6 @@ export interface SetupKind<Name extends ResourceName> {
 type LoadedProps<Name extends ResourceName> = SetupKind<Name> & Omit<EditorProps<Name>, 'record'> & { id: string };
 
 export function LoadedEditor<Name extends ResourceName>({ resource, Editor, id, onSaved, onClose }: LoadedProps<Name>) {
-  const t = useTexts(commonTexts);
   const editing = useTexts(editingTexts);
   const f = useFormat();
   const toast = useToast();
@@ -43,11 +40,7 @@ export function LoadedEditor<Name extends ResourceName>({ resource, Editor, id, 
   }
 
   if (query.data !== undefined) return <Editor record={query.data} onSaved={saved} onClose={onClose} />;
-  return (
-    <Screen title={t('edit')} onBack={onClose}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <WaitingEditor query={query} onClose={onClose} />;
 }
 
 /** An editor as a page of its own. Saving returns to where it was opened, with the record if a form asked for it. */

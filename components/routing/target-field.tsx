@@ -7,10 +7,10 @@ import { Text } from '@/components/ui/text';
 import { editorPages, useCreateInPlace } from '@/hooks/use-in-place';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
-import { commonTexts } from '@/locales/common';
 import { targetTexts } from '@/locales/targets';
 import type { TargetType } from '@shared/contracts/targets';
 import type { ReferenceType } from '@shared/routing/references';
+import { MissingChoices } from './missing-choices';
 import { useTargets } from './use-targets';
 
 interface Props<Type> extends FieldProps {
@@ -27,7 +27,6 @@ interface Props<Type> extends FieldProps {
 export function TargetField<Type extends ReferenceType = TargetType>(props: Props<Type>) {
   const { types, value, onChange, none, exceptId, label, hint, error } = props;
   const t = useTexts(targetTexts);
-  const common = useTexts(commonTexts);
   const navigate = useNavigate();
   const createInPlace = useCreateInPlace();
   const targets = useTargets(types);
@@ -57,7 +56,7 @@ export function TargetField<Type extends ReferenceType = TargetType>(props: Prop
           error={error}
           options={[...actions, ...targets.options.filter(({ id }) => id !== exceptId)]}
           value={value ?? null}
-          placeholder={value && targets.loading ? common('loading') : undefined}
+          placeholder={value ? targets.unnamed : undefined}
           onChange={choose}
           className="flex-1"
         />
@@ -71,6 +70,7 @@ export function TargetField<Type extends ReferenceType = TargetType>(props: Prop
           />
         )}
       </View>
+      <MissingChoices query={targets.query} />
       {hint && !error ? <Text variant="detail">{hint}</Text> : null}
     </View>
   );

@@ -2,6 +2,8 @@ import { useHoursWording } from '@/hooks/use-hours-wording';
 import type { MadeInPlace } from '@/hooks/use-in-place';
 import { useResourceList } from '@/hooks/use-resource';
 import { useTexts } from '@/hooks/use-texts';
+import { asOneQuery } from '@/lib/api/as-one-query';
+import { commonTexts } from '@/locales/common';
 import { targetTexts } from '@/locales/targets';
 import type { Named } from '@shared/contracts/fields';
 import type { TargetType } from '@shared/contracts/targets';
@@ -15,6 +17,7 @@ const everyTarget: readonly ReferenceType[] = ['group', 'menu', 'message', 'memb
 /** What a call can be led to, each with its look and how it stands right now. */
 export function useTargets<Type extends ReferenceType = TargetType>(types = everyTarget as readonly Type[]) {
   const t = useTexts(targetTexts);
+  const common = useTexts(commonTexts);
   const hours = useHoursWording();
   const reach = useReachability();
   const wanted = (type: ReferenceType) => ({ enabled: types.some((each) => each === type) });
@@ -51,10 +54,17 @@ export function useTargets<Type extends ReferenceType = TargetType>(types = ever
     schedule: described(schedules.data ?? [], (schedule) => hours.week(schedule.weekly)),
   };
   const options = types.flatMap((type) => optionsOf[type](type));
+  const lists = { member: reach.query, group: groups, menu: menus, message: messages, schedule: schedules };
+  const query = asOneQuery(
+    types.map((type) => lists[type]),
+    () => options,
+  );
 
   return {
     options,
-    loading: [reach.query, groups, menus, messages, schedules].some((query) => !query.data && query.isFetching),
+    query,
+    /** Stands for a target that is set but not among the options, for as long as some of them are missing. */
+    unnamed: query.data ? undefined : query.error ? t('unnamed') : common('loading'),
     find: (id: string | null | undefined) => options.find((option) => option.id === id),
     creatable: types
       .filter((type): type is Type & MadeInPlace => type !== 'member')

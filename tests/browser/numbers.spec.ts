@@ -91,3 +91,25 @@ test('a refused number says why at its field, and the draft is dropped only on r
     { entryTargetId: firm.agents[0].id, recordCalls: true },
   ]);
 });
+
+test('targets that fail to load are kept on save, and Retry names them', async ({ server, openAs }) => {
+  const { admin, number, group } = await createReception(server);
+  const page = await openAs(admin, { path: 'admin/numbers/new' });
+  await page.addInitScript(() => localStorage.clear());
+  await page.route(`${server.url}/groups`, (route) => route.abort());
+  await page.goto('admin/menus/new');
+  await expect(page.getByText("This couldn't be loaded")).toBeVisible();
+
+  await page.goto(`admin/numbers/${number.id}`);
+  const entry = page.getByRole('combobox', { name: 'Calls go to', exact: true });
+  await expect(entry).toContainText('Set, name not loaded');
+  await textbox(page, 'Name').fill('Shop');
+  await button(page, 'Save').click();
+  await expect.poll(() => admin.get(`/numbers/${number.id}`)).toMatchObject({ label: 'Shop', entryTargetId: group.id });
+
+  await page.goto(`admin/numbers/${number.id}`);
+  await expect(page.getByText("Choices couldn't be loaded").first()).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).first().click();
+  await expect(entry).toContainText(group.name);
+});
