@@ -22,7 +22,7 @@ export function Launcher() {
   const t = useTexts(adminTexts);
   const nav = useNavigate();
   return (
-    <TileGrid columns={3}>
+    <TileGrid columns={3} leastWidth={105}>
       {pages.map(({ page, icon, tone }) => (
         <Card key={page} onPress={() => nav.open(page)} className="grow items-center gap-2 px-1">
           <IconTile icon={icon} tone={tone} size={44} />

@@ -10,7 +10,6 @@ import { contactTexts } from '@/locales/contacts';
 import { contactEndpoints, type Contact } from '@shared/contracts/contacts';
 import type { InputOf } from '@shared/contracts/endpoint';
 import { limits } from '@shared/limits';
-import { View } from 'react-native';
 
 type ContactValues = InputOf<typeof contactEndpoints.create, 'body'>;
 
@@ -38,18 +37,22 @@ export function ContactFields({ form }: { form: Form<ContactValues> }) {
         const label = index === 0 ? t('number') : t('furtherNumber', { place: index + 1 });
         const others = numbers.filter((_, other) => other !== index);
         return (
-          <View key={index} className="flex-row items-start gap-1">
-            <TextField label={label} inputMode="tel" className="flex-1" {...form.field(`numbers.${index}`)} />
-            {others.length > 0 && (
-              <IconButton
-                icon="remove-circle-outline"
-                tone="muted"
-                label={common('removeNamed', { name: label })}
-                onPress={() => form.set('numbers', others)}
-                className="mt-[26px]"
-              />
-            )}
-          </View>
+          <TextField
+            key={index}
+            label={label}
+            inputMode="tel"
+            {...form.field(`numbers.${index}`)}
+            beside={
+              others.length > 0 && (
+                <IconButton
+                  icon="remove-circle-outline"
+                  tone="muted"
+                  label={common('removeNamed', { name: label })}
+                  onPress={() => form.set('numbers', others)}
+                />
+              )
+            }
+          />
         );
       })}
       {numbers.length < limits.contactNumbers && (

@@ -23,14 +23,14 @@ export function RouteButtons({ type, id, unsaved }: Props) {
   ] as const;
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {buttons.map(({ open, ...look }) => (
         <Button
           key={look.icon}
           {...look}
           compact
           variant="tinted"
-          className="flex-1"
+          className="min-w-[45%] grow"
           onPress={() => {
             if (unsaved) toast(t('showsSaved'), 'warning');
             open();

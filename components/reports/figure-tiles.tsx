@@ -9,6 +9,7 @@ import { TileGrid } from '@/components/ui/tile-grid';
 import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useTexts } from '@/hooks/use-texts';
 import { reportTexts } from '@/locales/reports';
 import { callDirections, type LogFilter } from '@shared/contracts/call-records';
@@ -37,6 +38,7 @@ export function FigureTiles({ report, onOpen }: { report: Report; onOpen: (filte
   const t = useTexts(reportTexts);
   const f = useFormat();
   const { width } = useWindowDimensions();
+  const large = useLargeText();
   const { totals, previous } = report;
   const write = {
     calls: (value: number) => f.number(value),
@@ -76,12 +78,12 @@ export function FigureTiles({ report, onOpen }: { report: Report; onOpen: (filte
           />
         ))}
       </TileGrid>
-      <Card className="flex-row px-0 py-3">
+      <Card className={large ? 'gap-3' : 'flex-row px-0 py-3'}>
         {callDirections.map((name, index) => (
           <Touchable
             key={name}
             onPress={() => onOpen(figureFilters[name])}
-            className={cn('flex-1 items-center gap-0.5 px-1', index > 0 && 'border-l border-border')}
+            className={cn('items-center gap-0.5 px-1', !large && ['flex-1', index > 0 && 'border-l border-border'])}
           >
             <View className="flex-row items-center gap-1">
               <Icon name={directionIcons[name]} tone="primary" size={16} />

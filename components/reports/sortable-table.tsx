@@ -7,6 +7,7 @@ import { ShowMore } from '@/components/ui/show-more';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useTexts } from '@/hooks/use-texts';
 import { reportTexts } from '@/locales/reports';
 
@@ -46,6 +47,7 @@ export function SortableTable<Key extends string, Row extends Record<Key, number
   // Where the names would be squeezed, each gets a line of its own above its figures.
   const stacked = width - 30 < (nameWidth + columns.length * columnWidth) * window.fontScale;
   const nameCell = stacked ? 'w-full' : 'flex-[2]';
+  const figureCell = useLargeText() ? 'w-1/2' : 'flex-1';
   const { compare } = new Intl.Collator(locale);
   const sorted = [...rows].sort(
     (a, b) => (order.key ? a[order.key] - b[order.key] : compare(a.name, b.name)) * (order.rising ? 1 : -1),
@@ -60,7 +62,7 @@ export function SortableTable<Key extends string, Row extends Record<Key, number
         onPress={() => setOrder({ key, rising: active ? !order.rising : key === null })}
         className={cn(
           'flex-row items-center',
-          key ? ['flex-1', !stacked && 'justify-end'] : cn(nameCell, stacked && '-mb-3'),
+          key ? [figureCell, !stacked && 'justify-end'] : cn(nameCell, stacked && '-mb-3'),
         )}
       >
         <Text variant="caption" tone={active ? 'primary' : undefined} className="font-semibold text-[11px]">
@@ -94,7 +96,7 @@ export function SortableTable<Key extends string, Row extends Record<Key, number
                 variant="detail"
                 tone="foreground"
                 tabular
-                className={cn('flex-1', !stacked && 'text-right', key === order.key && 'font-semibold')}
+                className={cn(figureCell, !stacked && 'text-right', key === order.key && 'font-semibold')}
               >
                 {write(row[key])}
               </Text>

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { tones } from '@/components/ui/tones';
 import { editorPages } from '@/hooks/use-in-place';
 import { useNavigate } from '@/hooks/use-navigate';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useTexts } from '@/hooks/use-texts';
 import { menuTexts } from '@/locales/menus';
 import { routeMapTexts } from '@/locales/route-map';
@@ -19,6 +20,7 @@ const mostPeople = 6;
 
 export function StepCard({ step, looks }: { step: Pick<RouteStep, 'type' | 'id' | 'repeated'>; looks: StepLooks }) {
   const t = useTexts(routeMapTexts);
+  const large = useLargeText();
   const menus = useTexts(menuTexts);
   const navigate = useNavigate();
   const { icon, tone, name, detail, mark, people = [] } = looks.of(step);
@@ -50,12 +52,12 @@ export function StepCard({ step, looks }: { step: Pick<RouteStep, 'type' | 'id' 
         people.length > 0 && (
           <View className="-mx-2 gap-1 border-t border-border px-3 pt-2">
             {people.slice(0, mostPeople).map((person) => (
-              <View key={person.id} className="flex-row items-center gap-1.5">
+              <View key={person.id} className="flex-row flex-wrap items-center gap-x-1.5">
                 <View className={cn('h-2 w-2 rounded-full', tones[person.tone].fill)} />
                 <Text variant="caption" tone="foreground" numberOfLines={1} className="flex-1">
                   {person.name}
                 </Text>
-                <Text variant="caption" numberOfLines={1} className="max-w-[50%]">
+                <Text variant="caption" numberOfLines={1} className={large ? 'w-full pl-3.5' : 'max-w-[50%]'}>
                   {person.text}
                 </Text>
               </View>

@@ -49,7 +49,7 @@ export function EditorFrame({ form, onClose, onDelete, children, title, subtitle
       }
       footer={
         <View className={wide ? 'flex-row items-center justify-end gap-4' : 'gap-2'}>
-          <FieldError error={form.failure} className={wide ? 'flex-1' : undefined} />
+          <FieldError pinned error={form.failure} className={wide ? 'flex-1' : undefined} />
           <Button label={t('save')} busy={form.saving} onPress={form.save} className="min-w-44" />
         </View>
       }

@@ -3,7 +3,6 @@ import { Dropdown } from '@/components/ui/dropdown';
 import type { OptionLook } from '@/components/ui/dropdown-option';
 import type { FieldProps } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
 import { editorPages, useCreateInPlace } from '@/hooks/use-in-place';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
@@ -49,29 +48,28 @@ export function TargetField<Type extends ReferenceType = TargetType>(props: Prop
   }
 
   return (
-    <View className="gap-1.5">
-      <View className="flex-row items-start gap-1">
-        <Dropdown<string | null>
-          label={label}
-          error={error}
-          options={[...actions, ...targets.options.filter(({ id }) => id !== exceptId)]}
-          value={value ?? null}
-          placeholder={value ? targets.unnamed : undefined}
-          onChange={choose}
-          className="flex-1"
-        />
-        {chosen && (
-          <IconButton
-            icon="edit"
-            tone="muted"
-            label={t('edit', { name: chosen.label })}
-            onPress={() => navigate.open(editorPages[chosen.type as ReferenceType], { id: chosen.id })}
-            className="-mr-1.5 mt-[27px]"
-          />
-        )}
-      </View>
+    <View>
+      <Dropdown<string | null>
+        label={label}
+        hint={hint}
+        error={error}
+        options={[...actions, ...targets.options.filter(({ id }) => id !== exceptId)]}
+        value={value ?? null}
+        placeholder={value ? targets.unnamed : undefined}
+        onChange={choose}
+        beside={
+          chosen && (
+            <IconButton
+              icon="edit"
+              tone="muted"
+              label={t('edit', { name: chosen.label })}
+              onPress={() => navigate.open(editorPages[chosen.type as ReferenceType], { id: chosen.id })}
+              className="-mr-1.5"
+            />
+          )
+        }
+      />
       <MissingChoices query={targets.query} />
-      {hint && !error ? <Text variant="detail">{hint}</Text> : null}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { DateField } from '@/components/ui/date-time-field';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { useForm } from '@/hooks/use-form';
+import { useCramped } from '@/hooks/use-cramped';
 import { useTexts } from '@/hooks/use-texts';
 import type { SpecialDays } from '@/lib/schedules/special-days';
 import { commonTexts } from '@/locales/common';
@@ -24,6 +25,7 @@ const schema = exceptionDates.safeExtend({ hours: dayHours });
 export function ExceptionSheet({ days, onDone, onRemove, onClose }: Props) {
   const t = useTexts(scheduleTexts);
   const common = useTexts(commonTexts);
+  const dayField = useCramped() ? 'w-full' : 'min-w-40 flex-1';
   const form = useForm({
     schema,
     values: days,
@@ -54,13 +56,13 @@ export function ExceptionSheet({ days, onDone, onRemove, onClose }: Props) {
       }
     >
       <View className="flex-row flex-wrap gap-x-2 gap-y-3">
-        <DateField label={t('firstDay')} {...form.field('date')} onChange={setFirstDay} className="min-w-40 flex-1" />
+        <DateField label={t('firstDay')} {...form.field('date')} onChange={setFirstDay} className={dayField} />
         <DateField
           label={t('lastDay')}
           {...form.field('endDate')}
           onChange={setLastDay}
           min={form.values.date}
-          className="min-w-40 flex-1"
+          className={dayField}
         />
       </View>
       <TextField label={t('reason')} placeholder={t('reasonPlaceholder')} {...form.field('name')} />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
@@ -32,6 +32,7 @@ export function WeekEditor({ value: weekly, onChange, error, ...props }: Props) 
   const wording = useHoursWording();
   const [editedDay, setEditedDay] = useState<number | null>(null);
   const { closedLabel = t('closed') } = props;
+  const dayWidth = 44 * Math.min(2, useWindowDimensions().fontScale);
   const today = new Date(f.today()).getUTCDay();
 
   function closedText(day: number) {
@@ -52,7 +53,7 @@ export function WeekEditor({ value: weekly, onChange, error, ...props }: Props) 
               onPress={() => setEditedDay(day)}
               className="flex-row items-center gap-2 py-2 pl-3.5 pr-2 web:hover:bg-muted/5"
             >
-              <Text variant="name" tone={day === today ? 'primary' : 'foreground'} className="min-w-11">
+              <Text variant="name" tone={day === today ? 'primary' : 'foreground'} style={{ minWidth: dayWidth }}>
                 {f.weekday(day, 'short')}
               </Text>
               <View className="flex-1 gap-1">
@@ -65,9 +66,9 @@ export function WeekEditor({ value: weekly, onChange, error, ...props }: Props) 
             </Touchable>
           );
         })}
-        <View aria-hidden className="flex-row justify-between pb-1.5 pl-[59px] pr-7">
+        <View aria-hidden style={{ paddingLeft: dayWidth + 15 }} className="flex-row justify-between pb-1.5 pr-7">
           {scale.map((hour) => (
-            <Text key={hour} variant="caption" tabular>
+            <Text key={hour} variant="caption" tabular maxFontSizeMultiplier={1.3}>
               {hour}
             </Text>
           ))}

@@ -43,7 +43,7 @@ export function CallerControls({ call, busy, give, start, hangUp }: ReturnType<t
           label={t('answer', { name: next.members[0]?.name ?? '' })}
           onPress={() => give('answer')}
         />
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             compact
             variant="tinted"

@@ -4,6 +4,7 @@ import { Field } from '@/components/ui/field';
 import { Segmented } from '@/components/ui/segmented';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useCramped } from '@/hooks/use-cramped';
 import { useTexts } from '@/hooks/use-texts';
 import { routeMapTexts } from '@/locales/route-map';
 import { stateTexts } from '@/locales/states';
@@ -17,6 +18,7 @@ export function MomentFields({ moment, onChange }: { moment: Moment; onChange: (
   const states = useTexts(stateTexts);
   const map = useTexts(routeMapTexts);
   const f = useFormat();
+  const cramped = useCramped();
   return (
     <>
       <Field label={t('when')}>
@@ -38,7 +40,7 @@ export function MomentFields({ moment, onChange }: { moment: Moment; onChange: (
               hint={f.weekday(new Date(moment.day).getUTCDay(), 'long')}
               value={moment.day}
               onChange={(day) => onChange({ ...moment, day })}
-              className="min-w-40 flex-1"
+              className={cramped ? 'w-full' : 'min-w-40 flex-1'}
             />
             <TimeField
               label={states('time')}

@@ -1,4 +1,5 @@
 import { View, type CellRendererProps } from 'react-native';
+import { useLargeText } from '@/hooks/use-large-text';
 import { cn } from './cn';
 import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -21,13 +22,14 @@ export interface OptionRow extends OptionLook {
 }
 
 export function OptionContent({ label, detail, icon, tone }: OptionLook) {
+  const lines = useLargeText() ? 2 : 1;
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} size={30} />}
       <View className="flex-1">
-        <Text numberOfLines={1}>{label}</Text>
+        <Text numberOfLines={lines}>{label}</Text>
         {detail ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={lines}>
             {detail}
           </Text>
         ) : null}

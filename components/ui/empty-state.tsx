@@ -1,9 +1,10 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, type Action } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 import type { Tone } from './tones';
+import { withKeyboard } from './with-keyboard';
 
 interface Props {
   icon: IconName;
@@ -14,9 +15,14 @@ interface Props {
   action?: Action;
 }
 
+/** It scrolls, so that its button can be reached in a low window and with large text. */
 export function EmptyState({ icon, tone, title, message, action }: Props) {
   return (
-    <View className="grow items-center justify-center gap-4 px-6 py-10">
+    <ScrollView
+      {...withKeyboard}
+      alwaysBounceVertical={false}
+      contentContainerClassName="grow items-center justify-center gap-4 px-6 py-10"
+    >
       <IconTile icon={icon} tone={tone} size={64} />
       <View className="w-full max-w-[340px] gap-1.5">
         {title ? (
@@ -31,6 +37,6 @@ export function EmptyState({ icon, tone, title, message, action }: Props) {
         ) : null}
       </View>
       {action && <Button {...action} />}
-    </View>
+    </ScrollView>
   );
 }

@@ -6,7 +6,7 @@ import type { Action } from './button';
 import { cn } from './cn';
 import { IconButton } from './icon-button';
 import { BesideListContext } from './split-view';
-import { Text } from './text';
+import { pinnedTextScale, Text } from './text';
 
 export interface HeaderProps {
   title: string;
@@ -23,7 +23,8 @@ const buttonsWidth = 130;
 export function Header({ title, subtitle, onBack, actions, add, className }: HeaderProps & { className?: string }) {
   const t = useTexts(commonTexts);
   const besideList = useContext(BesideListContext);
-  const room = useWindowDimensions().width - buttonsWidth;
+  const { width, fontScale } = useWindowDimensions();
+  const room = (width - buttonsWidth) / Math.min(fontScale, pinnedTextScale);
   // A record's long name is set smaller, and a word that still does not fit is cut short instead of broken in two.
   const subpageTitle = title.length * letterWidths.subtitle > room ? 'heading' : 'subtitle';
   const lines = title.split(/[ -]/).some((word) => word.length * letterWidths.heading > room) ? 1 : 2;
@@ -32,11 +33,16 @@ export function Header({ title, subtitle, onBack, actions, add, className }: Hea
       <View className={cn('min-h-16 w-full flex-row items-center gap-1 self-center py-2 pl-5 pr-3.5', className)}>
         {onBack && !besideList && <IconButton icon="arrow-back" label={t('back')} onPress={onBack} className="-ml-3" />}
         <View className="flex-1">
-          <Text variant={onBack ? subpageTitle : 'title'} level={besideList ? 2 : 1} numberOfLines={lines}>
+          <Text
+            variant={onBack ? subpageTitle : 'title'}
+            level={besideList ? 2 : 1}
+            numberOfLines={lines}
+            maxFontSizeMultiplier={pinnedTextScale}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="detail" numberOfLines={1}>
+            <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={pinnedTextScale}>
               {subtitle}
             </Text>
           ) : null}

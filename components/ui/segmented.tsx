@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useLargeText } from '@/hooks/use-large-text';
 import { cn } from './cn';
 import { FieldError } from './field';
 import { Icon, type IconName } from './icon';
@@ -15,9 +16,14 @@ interface Props<Value> {
 }
 
 export function Segmented<const Value>({ label, options, value, onChange, error }: Props<Value>) {
+  const large = useLargeText();
   return (
     <View className="gap-1.5">
-      <View role="radiogroup" aria-label={label} className="flex-row rounded-[14px] bg-raised p-[3px]">
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className={cn('flex-row rounded-[14px] bg-raised p-[3px]', large && 'flex-wrap')}
+      >
         {options.map((option) => {
           const chosen = option.value === value;
           const ink = chosen ? 'on-solid' : 'muted';
@@ -30,7 +36,7 @@ export function Segmented<const Value>({ label, options, value, onChange, error 
               onPress={() => onChange(option.value)}
               className={cn(
                 'flex-row items-center justify-center gap-1.5 rounded-[11px] px-2 py-1',
-                options.length > 2 ? 'shrink grow' : 'flex-1',
+                large || options.length > 2 ? 'shrink grow' : 'flex-1',
                 chosen ? 'bg-primary-solid' : 'bg-raised',
               )}
             >

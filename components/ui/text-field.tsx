@@ -12,11 +12,11 @@ interface Props extends FieldProps, Omit<TextInputProps, 'value' | 'onChange' | 
 }
 
 export function TextField(props: Props) {
-  const { label, hint, error, className, inputClassName, inputRef, value, onChange, ...input } = props;
+  const { label, hint, error, beside, className, inputClassName, inputRef, value, onChange, ...input } = props;
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error} className={className}>
+    <Field label={label} hint={hint} error={error} beside={beside} className={className}>
       <TextInput
         ref={inputRef}
         aria-label={label}

@@ -15,6 +15,9 @@ const variants = {
   caption: 'font-normal text-[12px] leading-[16px] text-muted-text',
 };
 
+/** The most that text grows where it never scrolls away, so that it leaves the screen to the content. */
+export const pinnedTextScale = 1.3;
+
 const tabularFigures: TextStyle = { fontVariant: ['tabular-nums'] };
 
 interface Props extends TextProps {

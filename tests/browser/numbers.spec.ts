@@ -98,7 +98,7 @@ test('targets that fail to load are kept on save, and Retry names them', async (
   await page.addInitScript(() => localStorage.clear());
   await page.route(`${server.url}/groups`, (route) => route.abort());
   await page.goto('admin/menus/new');
-  await expect(page.getByText("This couldn't be loaded")).toBeVisible();
+  await expect(page.getByRole('main').getByText("This couldn't be loaded")).toBeVisible();
 
   await page.goto(`admin/numbers/${number.id}`);
   const entry = page.getByRole('combobox', { name: 'Calls go to', exact: true });
