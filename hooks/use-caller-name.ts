@@ -4,6 +4,7 @@ import type { CallRecord } from '@shared/contracts/call-records';
 import { useCallback } from 'react';
 import { useDeviceContacts } from './use-device-contacts';
 import { useFormat } from './use-format';
+import { useMe } from './use-me';
 import { useTexts } from './use-texts';
 
 /** Names a call's other party: by the shared contacts, then by this device's, and otherwise by the number. */
@@ -11,12 +12,14 @@ export function useCallerName() {
   const t = useTexts(callTexts);
   const f = useFormat();
   const deviceContacts = useDeviceContacts();
+  const myId = useMe().member.id;
   return useCallback(
-    (call: CallRecord) => {
+    (call: CallRecord, viewerId = myId) => {
       const e164 = outsideNumberOf(call);
       // Formatting a number is slow, and a row with a name does not show it.
       const number = () => e164 && f.phone(e164);
-      const name = call.callerName ?? deviceContacts?.byNumber.get(e164 ?? '')?.name;
+      const colleague = call.fromMemberId === viewerId ? call.calledName : null;
+      const name = colleague ?? call.callerName ?? deviceContacts?.byNumber.get(e164 ?? '')?.name;
       return {
         name: name ?? number() ?? t('withheld'),
         get number() {
@@ -26,6 +29,6 @@ export function useCallerName() {
         known: Boolean(name),
       };
     },
-    [deviceContacts, f, t],
+    [deviceContacts, f, myId, t],
   );
 }

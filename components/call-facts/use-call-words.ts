@@ -17,7 +17,7 @@ interface Whereabouts {
 export function useCallWords(call: LiveCall, viewerId: string) {
   const t = useTexts(callTexts);
   const f = useFormat();
-  const caller = useCallerName()(call);
+  const caller = useCallerName()(call, viewerId);
   const companyNumber = useResourceList('numbers').data?.find((number) => number.id === call.numberId);
   const { at, transfer, rings, handlerName } = call;
 
@@ -45,13 +45,17 @@ export function useCallWords(call: LiveCall, viewerId: string) {
       return { label: at ? t('waitingFor', { name }) : t('arriving'), tone: 'warning', icon: 'hourglass-top' };
     return call.answeredAt
       ? { label: t(own ? 'withYou' : 'with', handler), tone: 'primary', icon: 'phone-in-talk' }
-      : { label: t('placedBy', { name: handlerName ?? caller.name }), tone: 'primary', icon: 'call-made' };
+      : {
+          label: t('placedBy', { name: handlerName ?? call.callerName ?? caller.name }),
+          tone: 'primary',
+          icon: 'call-made',
+        };
   }
 
   const internal = call.direction === 'internal';
   const line = companyNumber?.label || f.phone(call.direction === 'inbound' ? call.toE164 : call.fromE164);
   return {
-    name: (call.fromMemberId === viewerId && call.calledName) || caller.name,
+    name: caller.name,
     /** Null when the name already is the number. */
     number: caller.known ? caller.number : null,
     known: internal || caller.known,

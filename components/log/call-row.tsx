@@ -38,8 +38,8 @@ const FullRow = memo(function FullRow({ call, height, selected, nameOf, onOpen }
   // Beside "Missed" that reason says nothing new, and would crowd the group out.
   const obvious = status === 'missed' && call.missReason === 'nobody_answered' && call.groupName;
   const why = call.direction === 'inbound' && !obvious && call.missReason && t(call.missReason);
-  const detail =
-    [why || call.calledName || call.handlerName, call.groupName].filter(Boolean).join(' · ') || t(call.direction);
+  const member = call.calledName || call.handlerName;
+  const detail = [why || (member !== name && member), call.groupName].filter(Boolean).join(' · ') || t(call.direction);
   const marks = [call.hasRecording && t('recorded'), call.hasVoicemail && t('messageLeft'), call.note && t('note')];
   const spoken = [name, t(call.direction), t(status), detail, time, answered && f.duration(call.talkSec), ...marks];
 
