@@ -2,10 +2,11 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { CallDetail } from '@/components/call-detail/call-detail';
 import { CallBackList } from '@/components/log/call-back-list';
 import { FilteredLog } from '@/components/log/filtered-log';
-import { Chip } from '@/components/ui/chip';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { Screen } from '@/components/ui/screen';
 import { SplitView } from '@/components/ui/split-view';
 import { useCallBackCount } from '@/hooks/use-call-backs';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useListDetail } from '@/hooks/use-list-detail';
 import { useParams } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
@@ -20,6 +21,8 @@ export function LogScreen() {
   const { selectedId, open, close } = useListDetail('CallDetail');
   const owed = useCallBackCount();
   const showsCallBacks = params.view === 'call-backs';
+  // With large text they would leave the title no room.
+  const viewsBelow = useLargeText();
 
   const views = (
     <>
@@ -38,7 +41,12 @@ export function LogScreen() {
       hint={t('chooseCall')}
       detail={selectedId && <CallDetail key={selectedId} id={selectedId} onOpen={open} onClose={close} />}
       list={
-        <Screen title={t('title')} actions={views} scroll={false}>
+        <Screen title={t('title')} actions={!viewsBelow && views} scroll={false}>
+          {viewsBelow && (
+            <ChipRow scroll className="px-4 pt-2">
+              {views}
+            </ChipRow>
+          )}
           {showsCallBacks ? (
             <CallBackList selectedId={selectedId} onOpen={open} />
           ) : (

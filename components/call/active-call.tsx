@@ -1,5 +1,6 @@
 import { Elapsed } from '@/components/call-facts/elapsed';
 import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { AlwaysDark } from '@/components/ui/theme-scope';
@@ -60,39 +61,48 @@ export function ActiveCall({ call, header }: { call: LiveCall; header?: ReactNod
   const { id } = useMe().member;
   const low = useLowWindow();
   const online = useOnline();
-  const { control } = useCallControl(call.id);
+  const { control, acting } = useCallControl(call.id);
   const ring = ringOf(call, id);
   const announced = consultationOf(call);
   const transfer = announced && [announced.from.id, announced.consultingWith?.id].includes(id) ? announced : null;
   const notice = !transfer && call.notice?.memberIds.includes(id) ? call.notice : null;
 
-  const controls = (
+  const shownNotice = ring ? (
+    <Notice
+      tone="success"
+      icon="phonelink-ring"
+      title={t(ring.pickedUp ? 'confirmHandset' : 'pickUpPhone')}
+      message={t(ring.pickedUp ? 'confirmHandsetHint' : 'ringsYouFirst')}
+    />
+  ) : !online ? (
+    <Notice icon="phone-in-talk" message={t(offlineHint(call, id))} />
+  ) : (
+    notice && <Notice tone="warning" message={notices(notice.kind, { name: notice.name ?? '' })} />
+  );
+
+  const controls = ring ? (
     <>
-      {!online && !ring && <Notice icon="phone-in-talk" message={t(offlineHint(call, id))} />}
-      {notice && online && <Notice tone="warning" message={notices(notice.kind, { name: notice.name ?? '' })} />}
-      {ring ? (
-        <>
-          <Notice
-            tone="success"
-            icon="phonelink-ring"
-            title={t(ring.pickedUp ? 'confirmHandset' : 'pickUpPhone')}
-            message={t(ring.pickedUp ? 'confirmHandsetHint' : 'ringsYouFirst')}
-            action={ring.pickedUp ? { label: t('connect'), onPress: () => control('answer') } : undefined}
-          />
-          <HangUpButton callId={call.id} />
-        </>
-      ) : transfer ? (
-        <ConsultationControls call={call} transfer={transfer} />
-      ) : (
-        <CallControls call={call} />
+      {ring.pickedUp && (
+        <Button
+          tone="success"
+          icon="call"
+          label={t('connect')}
+          busy={acting === 'answer'}
+          onPress={() => control('answer')}
+        />
       )}
+      <HangUpButton callId={call.id} />
     </>
+  ) : transfer ? (
+    <ConsultationControls call={call} transfer={transfer} />
+  ) : (
+    <CallControls call={call} />
   );
 
   return (
     <AlwaysDark>
       {header}
-      <CallLayout key={transfer ? 'consultation' : 'call'} controls={controls}>
+      <CallLayout key={transfer ? 'consultation' : 'call'} notice={shownNotice} controls={controls}>
         {transfer ? (
           <ConsultationParties call={call} transfer={transfer} />
         ) : (

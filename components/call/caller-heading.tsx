@@ -1,8 +1,9 @@
 import { useCallWords } from '@/components/call-facts/use-call-words';
+import { directionIcons } from '@/components/log/call-look';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { cn } from '@/components/ui/cn';
-import { Text } from '@/components/ui/text';
+import { pinnedTextScale, Text } from '@/components/ui/text';
 import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
 import { callTexts } from '@/locales/calls';
@@ -39,6 +40,7 @@ const Identity = memo(function Identity({ name, number, known, avatarSize, halo 
           variant={name.length > 32 ? 'subtitle' : name.length > 18 ? 'figure' : 'display'}
           level={2}
           numberOfLines={3}
+          maxFontSizeMultiplier={pinnedTextScale}
           className="max-w-full text-center"
         >
           {name}
@@ -54,16 +56,16 @@ const Identity = memo(function Identity({ name, number, known, avatarSize, halo 
 });
 
 interface RouteProps {
-  inbound: boolean;
+  direction: LiveCall['direction'];
   line: string;
   choice: string | null;
   group: string | null;
 }
 
-const Route = memo(function Route({ inbound, line, choice, group }: RouteProps) {
+const Route = memo(function Route({ direction, line, choice, group }: RouteProps) {
   return (
     <View className="max-w-full flex-row flex-wrap justify-center gap-1.5">
-      <Badge tone="primary" icon={inbound ? 'call-received' : 'call-made'} label={line} />
+      <Badge tone="primary" icon={directionIcons[direction]} label={line} />
       {choice ? <Badge tone="accent" icon="dialpad" label={choice} /> : null}
       {group ? <Badge tone="success" icon="groups" label={group} /> : null}
     </View>
@@ -80,7 +82,7 @@ export function CallerHeading({ call, avatarSize, halo, children }: Props) {
       <Identity name={name} number={number} known={known} avatarSize={avatarSize} halo={halo} />
       {children}
       <Route
-        inbound={call.direction === 'inbound'}
+        direction={call.direction}
         line={line}
         choice={menuChoice && t('pressed', menuChoice)}
         group={groupName === menuChoice?.name ? null : groupName}

@@ -3,7 +3,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
+import { pinnedTextScale, Text } from '@/components/ui/text';
 import { useCallControl } from '@/hooks/use-call-control';
 import { useToast } from '@/hooks/use-feedback';
 import { useMe } from '@/hooks/use-me';
@@ -72,7 +72,7 @@ export function ConsultationParties({ call, transfer }: Props) {
     stage === 'caller_left' || stage === 'returned' ? (['left', 'talking'] as const) : views[side][stage];
   return (
     <View className="gap-3 self-stretch">
-      <Text variant="title" level={2} className="text-center">
+      <Text variant="title" level={2} maxFontSizeMultiplier={pinnedTextScale} className="text-center">
         {t('consultation')}
       </Text>
       {!low && callerStanding !== 'left' && (

@@ -1,7 +1,7 @@
 import { cn } from '@/components/ui/cn';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
-import { Text } from '@/components/ui/text';
+import { pinnedTextScale, Text } from '@/components/ui/text';
 import { tones, type Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/touchable';
 import { useOnline } from '@/hooks/use-online';
@@ -40,7 +40,12 @@ const RoundButton = memo(function RoundButton({ icon, label, onPress, tone, busy
       >
         {busy ? <Spinner tone={ink} /> : <Icon name={icon} tone={ink} size={size === 80 ? 30 : 24} />}
       </View>
-      <Text variant="detail" tone="foreground" className={cn('text-center', twoLines && 'min-h-9')}>
+      <Text
+        variant="detail"
+        tone="foreground"
+        maxFontSizeMultiplier={pinnedTextScale}
+        className={cn('text-center', twoLines && 'min-h-9')}
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useLiveCall, useLiveCalls } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useTexts } from '@/hooks/use-texts';
@@ -37,6 +38,7 @@ function OthersWaiting({ callId }: { callId: string }) {
 function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
   const t = useTexts(callTexts);
   const f = useFormat();
+  const largeText = useLargeText();
   const low = useLowWindow();
   const [forwarding, setForwarding] = useState(false);
   const { id } = useMe().member;
@@ -48,22 +50,19 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
   const forward =
     canForward(call, id) && !claimed ? { label: t('forward'), onPress: () => setForwarding(true) } : undefined;
   // A low window has room for the avatar or for a notice.
-  const avatarSize = !low ? 110 : untouched && !transfer ? 72 : 0;
+  const avatarSize = !low ? 110 : untouched && !transfer && !largeText ? 72 : 0;
 
   useEffect(() => (sounding ? startRinging() : undefined), [sounding]);
 
-  const controls = (
-    <>
-      {awaitsHandset && (
-        <Notice tone="success" icon="phonelink-ring" title={t('pickUpPhone')} message={t('callIsYours')} />
-      )}
-      {pickedUp && <Notice icon="touch-app" message={t('acceptHint')} />}
-      <AnswerButtons callId={call.id} answered={awaitsHandset} covered={forwarding} forward={forward} />
-    </>
+  const notice = pickedUp ? (
+    <Notice icon="touch-app" message={t('acceptHint')} />
+  ) : (
+    claimed && <Notice tone="success" icon="phonelink-ring" title={t('pickUpPhone')} message={t('callIsYours')} />
   );
+  const controls = <AnswerButtons callId={call.id} answered={awaitsHandset} covered={forwarding} forward={forward} />;
 
   const header = (
-    <View className="flex-row items-center justify-between p-2">
+    <View className="flex-row flex-wrap items-center justify-between p-2">
       <Button {...quiet} icon="notifications-off" label={t('silence')} onPress={onSilence} />
       {forward && <Button {...quiet} {...forward} icon="phone-forwarded" />}
     </View>
@@ -72,7 +71,7 @@ function Ring({ call, onSilence }: { call: LiveCall; onSilence: () => void }) {
   return (
     // It takes the focus, so that the keys of someone who was typing press nothing.
     <View tabIndex={-1} className="flex-1 web:!shadow-none web:!outline-none">
-      <CallLayout controls={controls} panelHeader={header}>
+      <CallLayout notice={notice} controls={controls} panelHeader={header}>
         <Text tone="muted">{t('incoming')}</Text>
         <CallerHeading halo={!low && !transfer} call={call} avatarSize={avatarSize} />
         {transfer && <WhoSentIt transfer={transfer} />}

@@ -6,7 +6,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { SearchField } from '@/components/ui/search-field';
 import { Segmented } from '@/components/ui/segmented';
 import { useSheetOpen } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
+import { pinnedTextScale, Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useCallControl } from '@/hooks/use-call-control';
 import { useToast } from '@/hooks/use-feedback';
@@ -39,7 +39,7 @@ const ModeSwitch = memo(function ModeSwitch(choice: { value: TransferMode; onCha
       <Segmented label={t('mode')} options={modes.map((mode) => ({ ...mode, label: t(mode.value) }))} {...choice} />
       {/* Above a keyboard the matches need the room. */}
       {!typing && (
-        <Text variant="detail" className="text-center">
+        <Text variant="detail" maxFontSizeMultiplier={pinnedTextScale} className="text-center">
           {t(`${choice.value}Hint`)}
         </Text>
       )}

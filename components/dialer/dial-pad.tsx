@@ -1,11 +1,12 @@
 import { cn } from '@/components/ui/cn';
 import { IconButton } from '@/components/ui/icon-button';
 import { flatKeyWidth, Keypad } from '@/components/ui/keypad';
-import { Text } from '@/components/ui/text';
+import { pinnedTextScale, Text } from '@/components/ui/text';
 import { useColors } from '@/components/ui/theme-scope';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
 import { usePermission } from '@/hooks/use-permission';
+import { useSideways } from '@/hooks/use-sideways';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useLanguage, useTexts } from '@/hooks/use-texts';
 import { useWide } from '@/hooks/use-wide';
@@ -13,7 +14,7 @@ import { editEntry, formatEntry } from '@/lib/calls/pad-entry';
 import { dialerTexts } from '@/locales/dialer';
 import { isShortNumber, numberProblems, readPhoneNumber } from '@shared/phone/phone-number';
 import { getStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { PadEntry, PadStore } from './pad-store';
@@ -22,10 +23,14 @@ interface Props {
   entry: PadStore;
   busy: boolean;
   onCall: (to: string) => unknown;
+  /** Scrolls with the keys, under them. */
+  children?: ReactNode;
 }
 
 /** The header and the selectors, until the pad has been measured. */
 const usualHeightAbove = 218;
+
+const statusLineHeight = 18;
 
 /** Five rows of keys share what the entry and the gaps leave over. */
 function keysFor(room: number) {
@@ -35,7 +40,7 @@ function keysFor(room: number) {
     : { size: Math.max(44, Math.min(56, Math.floor((room - 100) / 5))), flat: true };
 }
 
-export function DialPad({ entry, busy, onCall }: Props) {
+export function DialPad({ entry, busy, onCall, children }: Props) {
   const { digits, name, problem } = useStore(entry);
   const t = useTexts(dialerTexts);
   const language = useLanguage();
@@ -44,8 +49,10 @@ export function DialPad({ entry, busy, onCall }: Props) {
   const online = useOnline();
   const microphone = usePermission('microphone');
   const { width, height } = useWindowDimensions();
+  const sideways = useSideways();
   const [room, setRoom] = useState(height - usualHeightAbove);
-  const { size, flat } = keysFor(room);
+  const [statusHeight, setStatusHeight] = useState(statusLineHeight);
+  const { size, flat } = keysFor(room - (statusHeight - statusLineHeight));
   const text = formatEntry(digits, country);
   const short = isShortNumber(digits);
   const canCall = short || (digits !== '' && online && microphone.state !== 'denied');
@@ -92,18 +99,24 @@ export function DialPad({ entry, busy, onCall }: Props) {
             autoFocus={useWide()}
             allowFontScaling={false}
             className={cn('py-0 text-center font-light text-foreground web:outline-none', flat ? 'h-11' : 'h-14')}
-            style={{ fontSize: text ? Math.min(36, (Math.min(width, 480) * 1.45) / text.length) : 22 }}
+            style={{
+              fontSize: text ? Math.min(36, (Math.min(sideways ? width / 2 : width, 480) * 1.45) / text.length) : 22,
+            }}
           />
           <Text
             role="status"
             variant="detail"
             tone={problem ? 'danger' : 'primary'}
-            className="min-h-[18px] text-center"
+            maxFontSizeMultiplier={pinnedTextScale}
+            onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setStatusHeight(layout.height)}
+            className="text-center"
+            style={{ minHeight: statusLineHeight }}
           >
             {problem ?? name ?? (short ? t('shortNumber') : '')}
           </Text>
         </View>
         <Keypad letters={!flat} flat={flat} size={size} onPress={press} onLongPress={pressLong} />
+        {children}
       </ScrollView>
       <View
         className="flex-row items-center justify-between self-center"

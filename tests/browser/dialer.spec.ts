@@ -49,7 +49,10 @@ test('a short, barred or busy number each gets a plain message', async ({ server
 
   await call('040 12');
   await expect(page.getByText('This number is too short.')).toBeVisible();
+  await expect(button(page, '0')).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
+  await page.setViewportSize({ width: 640, height: 400 });
+  await expect(button(page, '0')).toBeInViewport({ ratio: 1 });
   await call('0046 70-123 45 67');
   await expect(page.getByText('Foreign numbers are barred.')).toBeVisible();
   await call(busy.replace('+35850', '+358 (0)50-'));
@@ -77,6 +80,12 @@ test('colleagues, shared contacts and recent callers can be picked', async ({ se
   await expect(page.getByRole('heading', { name: c.name })).toBeVisible();
   await pickUp(server, reception, a);
   expect(phoneOf(c).status).toBe('ringing');
+
+  await hangUp(phoneOf(a));
+  await expect(page.getByRole('heading', { name: c.name })).toBeHidden();
+  await expect(page).not.toHaveURL(/\/call$/);
+  await page.goto('log');
+  await expect(button(page, new RegExp(`^${c.name}, Internal, `))).toBeVisible();
 });
 
 test('at a desk a half-typed number outlasts an incoming call, and a dialled one is cleared', async ({
