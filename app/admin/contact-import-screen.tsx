@@ -45,7 +45,7 @@ export default function ContactImportScreen() {
 
   const footer = result && !progress && (
     <>
-      <FieldError error={failure} />
+      <FieldError pinned error={failure} />
       {saved && <Notice tone="success" message={t('saved')} />}
       {saved || count === 0 ? (
         <Button label={common('done')} onPress={nav.back} />

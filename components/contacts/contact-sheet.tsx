@@ -32,7 +32,7 @@ export function ContactSheet({ initial, onClose }: { initial: Partial<Contact>; 
       onClose={() => form.leave(onClose)}
       footer={
         <>
-          <FieldError error={form.failure} />
+          <FieldError pinned error={form.failure} />
           <Button label={common('save')} busy={form.saving} onPress={form.save} />
         </>
       }
