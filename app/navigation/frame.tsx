@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OwnCallBar } from '@/components/calls/own-call-bar';
 import { OfflineBanner } from '@/components/frame/offline-banner';
@@ -18,11 +18,13 @@ function Rail() {
   return (
     <View
       role="navigation"
-      className="w-24 items-center gap-5 border-r border-border bg-surface px-2"
+      className="w-24 items-center gap-4 border-r border-border bg-surface px-2"
       style={{ paddingTop: useSafeAreaInsets().top + 12 }}
     >
       <Logo size={40} />
-      <TabButtons rail current={route && tabOf(route)} onOpen={navigate.open} />
+      <ScrollView className="-mx-2 self-stretch" contentContainerClassName="px-2 py-1">
+        <TabButtons rail current={route && tabOf(route)} onOpen={navigate.open} />
+      </ScrollView>
     </View>
   );
 }

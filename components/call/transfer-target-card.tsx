@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useTexts } from '@/hooks/use-texts';
 import type { TransferTarget } from '@/lib/calls/transfer-targets';
 import { transferTexts } from '@/locales/transfer';
@@ -22,11 +23,12 @@ interface Props extends TransferTarget {
 
 export const TransferTargetCard = memo(function TransferTargetCard({ busy, marked, onChoose, ...target }: Props) {
   const t = useTexts(transferTexts);
+  const largeText = useLargeText();
   const { name, member, available, timesUsed } = target;
   const onPress = onChoose && (() => onChoose(target));
   const trailing = onPress && (
     <View className="flex-row items-center gap-1">
-      {timesUsed > 0 && <Text variant="caption">{t('used', { count: timesUsed })}</Text>}
+      {timesUsed > 0 && !largeText && <Text variant="caption">{t('used', { count: timesUsed })}</Text>}
       {busy ? (
         <Spinner />
       ) : (

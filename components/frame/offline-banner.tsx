@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { pinnedTextScale, Text } from '@/components/ui/text';
 import { useLiveCalls } from '@/hooks/use-live-calls';
 import { useMe } from '@/hooks/use-me';
 import { useOnline } from '@/hooks/use-online';
@@ -16,7 +16,7 @@ function HowToAnswer() {
   const wasRung = useLiveCalls((calls) => calls.some((call) => ringOf(call, id)));
   return (
     wasRung && (
-      <Text variant="label" className="text-center">
+      <Text variant="label" maxFontSizeMultiplier={pinnedTextScale} className="text-center">
         {t('offlineRinging')}
       </Text>
     )
@@ -30,7 +30,7 @@ export function OfflineBanner() {
     <View role="alert" className="gap-1 bg-warning/15 px-4 py-2">
       <View className="flex-row items-center justify-center gap-2">
         <Icon name="cloud-off" tone="warning" size={18} />
-        <Text variant="label" tone="warning" className="shrink">
+        <Text variant="label" tone="warning" maxFontSizeMultiplier={pinnedTextScale} className="shrink">
           {t('offline')}
         </Text>
       </View>
