@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type KeyboardEvent } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
@@ -22,12 +22,11 @@ export function Calendar({ value, onChange, min = '1970-01-01', max = '2199-12-3
   const [cursor, setCursor] = useState({ day: allowed(value || today), takesFocus: true });
   const atCursor = useRef<View>(null);
 
+  // One render later its sheet has noted where to return the focus, and a sheet underneath has let go of it.
+  const sheetIsReady = useDeferredValue(true, false);
   useEffect(() => {
-    if (!cursor.takesFocus) return;
-    // A frame later, when the sheet has noted where to return the focus.
-    const frame = requestAnimationFrame(() => atCursor.current?.focus());
-    return () => cancelAnimationFrame(frame);
-  }, [cursor]);
+    if (sheetIsReady && cursor.takesFocus) atCursor.current?.focus();
+  }, [cursor, sheetIsReady]);
 
   function onKeyDown(event: KeyboardEvent) {
     const move = calendarKeys[event.key];
