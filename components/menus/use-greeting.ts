@@ -7,9 +7,9 @@ import type { MenuDraft } from './menu-draft';
 import { useKeyLooks } from './use-key-looks';
 
 /** Words that were typed into a new greeting before the menu had keys, unless they speak of keys themselves. */
-function earlyWelcome({ greeting: { messageId, text, keys }, options }: MenuDraft) {
+function earlyWelcome({ greeting: { messageId, text, keys }, options }: MenuDraft, names: string[]) {
   if (messageId || text === null || keys !== '' || options.length === 0) return null;
-  const welcome = openingOf(text);
+  const welcome = openingOf(text, names);
   return welcome === text.trim() ? welcome && `${welcome}\n` : null;
 }
 
@@ -39,18 +39,23 @@ export function useGreeting(menuId: string | undefined) {
     const written = writeGreeting(options, (option) => lookOf(option).name, language);
     const source = greeting.source ?? message?.source ?? 'text';
     const isLoading = greeting.messageId !== null && !messages;
-    const opening = greeting.opening ?? earlyWelcome(draft);
+    const savedOptions = menus?.find(({ id }) => id === menuId)?.options ?? [];
+    const names = [...options, ...savedOptions].map((option) => lookOf(option).name);
+    const opening = greeting.opening ?? earlyWelcome(draft, names);
     const ownText = opening === null ? (greeting.text ?? message?.text ?? null) : null;
     const followsKeys = source === 'text' && ownText === null && !isLoading;
     /** Null for a recording, and until the message is known. */
     const text = source === 'recording' ? null : followsKeys ? (opening ?? '') + written : ownText;
     const recording = greeting.take ?? (message?.source === 'recording' ? message : null);
     const needsTake = source === 'recording' && !recording;
-    const isWritten = followsKeys || (written !== '' && text?.replace(openingOf(text), '').trim() === written);
+    const welcome = followsKeys ? (opening ?? '').trim() : openingOf(text ?? '', names);
+    const isWritten = followsKeys || (written !== '' && text?.replace(welcome, '').trim() === written);
     const keys = isWritten || needsTake ? keysOf(options) : greeting.keys;
     const isEdited = text === null ? greeting.take !== null : text !== message?.text || language !== message.language;
     return {
       ...{ message, source, language, text, recording, written, isWritten, followsKeys, needsTake, keys, isEdited },
+      /** What a rewrite from the keys keeps. */
+      welcome,
       isOutdated: keys !== keysOf(options),
       /** The edit would change what callers hear elsewhere, so it is saved as a new message. */
       needsCopy: isEdited && message !== undefined && isUsedElsewhere(message.id, draft),

@@ -6,7 +6,6 @@ import { useResourceList, useSaveResource } from '@/hooks/use-resource';
 import { useScreenForm } from '@/hooks/use-screen-form';
 import { useServices } from '@/hooks/use-services';
 import { useLanguage, useTexts } from '@/hooks/use-texts';
-import { openingOf } from '@/lib/admin/greeting-opening';
 import { menuTexts } from '@/locales/menus';
 import { messageTexts } from '@/locales/messages';
 import { menuEndpoints } from '@shared/contracts/menus';
@@ -101,8 +100,7 @@ export function useMenuForm({ record, onSaved }: Omit<EditorProps<'menus'>, 'onC
   }
 
   function write(language = greeting.language) {
-    const opening = openingOf(greeting.text ?? '');
-    revise({ language, text: null, opening: opening && `${opening}\n` });
+    revise({ language, text: null, opening: greeting.welcome && `${greeting.welcome}\n` });
   }
 
   function writeForMe() {

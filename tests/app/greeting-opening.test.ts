@@ -7,7 +7,11 @@ test.each([
   ['Välkommen\nTryck 1 för försäljning.', 'Välkommen'],
   ['This is Express Couriers. ', 'This is Express Couriers.'],
   ['For Sales, press 1.\nFor Service, press 2.', ''],
+  ['Tervetuloa Painatus Oy:lle.\nMyyntiin pääset painamalla 1.', 'Tervetuloa Painatus Oy:lle.'],
+  ['This is Dialog. Pressbyrån is next door.\nFor Sales, press 1.', 'This is Dialog. Pressbyrån is next door.'],
+  ['For Dr. Smith, press 1.', ''],
+  ['Dr. Smith is away. Tekn. tuki, paina 1.', 'Dr. Smith is away.'],
   ['', ''],
 ])('the opening of %j is %j', (greeting, opening) => {
-  expect(openingOf(greeting)).toBe(opening);
+  expect(openingOf(greeting, ['Sales', 'Dr. Smith', 'Tekn. tuki'])).toBe(opening);
 });

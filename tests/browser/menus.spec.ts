@@ -70,8 +70,9 @@ test('a nested menu is built from nothing, and its greeting is seen to fall behi
   await greeting(page).fill('Hej!');
   await giveKey(page, '1', /^Sales/);
   await giveKey(page, '*', 'Back');
+  await greeting(page).fill((await greeting(page).inputValue()).replace('Hej!', 'Hej! Välj nu.'));
   await page.getByRole('radio', { name: 'Svenska' }).last().click();
-  await expect(greeting(page)).toHaveValue('Hej!\nFör Sales, tryck 1.\nFör att gå tillbaka, tryck stjärna.');
+  await expect(greeting(page)).toHaveValue('Hej! Välj nu.\nFör Sales, tryck 1.\nFör att gå tillbaka, tryck stjärna.');
   await button(page, 'Save').click();
   await expect(greeting(page)).toHaveValue('Welcome! For Sales, press 1.\nFor Svenska, press 2.');
   await button(page, 'Save').click();
