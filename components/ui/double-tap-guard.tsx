@@ -19,7 +19,8 @@ export function DoubleTapGuard({ shown = true, className, children }: Props) {
     return () => clearTimeout(timer);
   }, [shown]);
   return (
-    <View className={className} style={{ pointerEvents: settled ? 'auto' : 'none' }}>
+    // A phone would otherwise drop this view once it lets touches through, and a field inside would lose the focus.
+    <View collapsable={false} className={className} style={{ pointerEvents: settled ? 'auto' : 'none' }}>
       {children}
     </View>
   );
