@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
-import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryView } from '@/components/ui/query-view';
-import { withKeyboard } from '@/components/ui/with-keyboard';
 import { useLog } from '@/hooks/use-log';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useTexts } from '@/hooks/use-texts';
@@ -51,18 +49,10 @@ function Results({ filter, onChange, ...selection }: Omit<Props, 'params'> & { f
     );
   }
 
-  const view = (
+  return (
     <QueryView query={query} markStale>
       {content}
     </QueryView>
-  );
-  // Under a few rows of filters, a small phone has no room for a message and its button.
-  return calls.length > 0 ? (
-    view
-  ) : (
-    <ScrollView contentContainerClassName="grow" {...withKeyboard}>
-      {view}
-    </ScrollView>
   );
 }
 
