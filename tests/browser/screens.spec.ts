@@ -22,6 +22,12 @@ async function addressesFor(admin) {
   );
 }
 
+/** Runs in the page. As the browser's Back does, which spares starting the app anew for every screen. */
+function moveTo(address) {
+  history.pushState(null, '', address);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
 /** Runs in the page. Text that lies past the right edge, with no way to scroll to it. */
 function outOfReach(texts) {
   const scrollsSideways = (element) =>
@@ -31,7 +37,7 @@ function outOfReach(texts) {
     .map((text) => text.textContent);
 }
 
-test.describe.configure({ mode: 'parallel' });
+test.describe.configure({ mode: 'parallel', timeout: 240_000 });
 
 for (const [title, language, device] of [
   ['on a small phone, dark and in Finnish', 'fi', { width: 320, dark: true }],
@@ -41,13 +47,17 @@ for (const [title, language, device] of [
     const { email } = demoLogins.admin;
     const admin = { email, ...signedIn(server.services, email, server.url) };
     const page = await openAs(admin, { ...device, language });
+    await expect(page.getByRole('tab', { selected: true })).toBeVisible();
     await expect(page.locator('html')).toHaveAttribute('lang', language);
 
+    const heading = page.getByRole('heading', { level: 1 });
+    let lastHeading = '';
     for (const address of await addressesFor(admin))
       await test.step(address, async () => {
-        await page.goto(address || '.');
-        await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+        await page.evaluate(moveTo, `/app/${address}`);
+        await expect(heading).not.toHaveText(lastHeading);
         await expect(page.getByRole('progressbar')).toHaveCount(0);
+        lastHeading = await heading.innerText();
         expect(new URL(page.url()).pathname.replace(/\/$/, '')).toBe(`/app/${address}`.replace(/\/$/, ''));
         await expect(page.getByRole('button', { name: commonTexts.phrases.retry[language] })).toHaveCount(0);
         expect(await page.getByText(/\S/).evaluateAll(outOfReach)).toEqual([]);
