@@ -109,7 +109,11 @@ test('targets that fail to load are kept on save, and Retry names them', async (
 
   await page.goto(`admin/numbers/${number.id}`);
   await expect(page.getByText("Choices couldn't be loaded").first()).toBeVisible();
-  await page.unrouteAll();
+  // The list fails until the very click, or the app's own next try could take the button away first.
+  await page.evaluate(() => addEventListener('click', () => (window.clicked = true), { capture: true }));
+  await page.route(`${server.url}/groups`, async (route) =>
+    (await page.evaluate(() => window.clicked)) ? route.continue() : route.abort(),
+  );
   await page.getByRole('button', { name: 'Retry' }).first().click();
   await expect(entry).toContainText(group.name);
 });
