@@ -41,7 +41,8 @@ export function useTargets<Type extends ReferenceType = TargetType>(types = ever
         },
       }));
 
-  const isGreeting = ({ id }: Named) => menus.data?.some((menu) => menu.greetingMessageId === id) ?? false;
+  const greetingIds = new Set(menus.data?.map((menu) => menu.greetingMessageId));
+  const isGreeting = ({ id }: Named) => greetingIds.has(id);
   const greetingsLast = [...(messages.data ?? [])].sort((a, b) => Number(isGreeting(a)) - Number(isGreeting(b)));
 
   const optionsOf = {
