@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { pinnedTextScale, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormat } from '@/hooks/use-format';
 import { useTexts } from '@/hooks/use-texts';
@@ -68,7 +68,7 @@ export function WeekEditor({ value: weekly, onChange, error, ...props }: Props) 
         })}
         <View aria-hidden style={{ paddingLeft: dayWidth + 15 }} className="flex-row justify-between pb-1.5 pr-7">
           {scale.map((hour) => (
-            <Text key={hour} variant="caption" tabular maxFontSizeMultiplier={1.3}>
+            <Text key={hour} variant="caption" tabular maxFontSizeMultiplier={pinnedTextScale}>
               {hour}
             </Text>
           ))}

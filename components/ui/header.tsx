@@ -6,7 +6,8 @@ import type { Action } from './button';
 import { cn } from './cn';
 import { IconButton } from './icon-button';
 import { BesideListContext } from './split-view';
-import { pinnedTextScale, Text } from './text';
+import { pinnedTextScale } from './text';
+import { TitleBlock } from './title-block';
 
 export interface HeaderProps {
   title: string;
@@ -32,21 +33,13 @@ export function Header({ title, subtitle, onBack, actions, add, className }: Hea
     <View className="border-b border-border">
       <View className={cn('min-h-16 w-full flex-row items-center gap-1 self-center py-2 pl-5 pr-3.5', className)}>
         {onBack && !besideList && <IconButton icon="arrow-back" label={t('back')} onPress={onBack} className="-ml-3" />}
-        <View className="flex-1">
-          <Text
-            variant={onBack ? subpageTitle : 'title'}
-            level={besideList ? 2 : 1}
-            numberOfLines={lines}
-            maxFontSizeMultiplier={pinnedTextScale}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={pinnedTextScale}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
+        <TitleBlock
+          title={title}
+          subtitle={subtitle}
+          variant={onBack ? subpageTitle : 'title'}
+          level={besideList ? 2 : 1}
+          numberOfLines={lines}
+        />
         {actions}
         {add && <IconButton variant="solid" {...add} icon={add.icon ?? 'add'} />}
         {onBack && besideList && <IconButton icon="close" tone="muted" label={t('close')} onPress={onBack} />}

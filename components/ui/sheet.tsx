@@ -11,8 +11,8 @@ import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { ReadyOverlay } from './ready-overlay';
 import type { SheetSize } from './sliding-panel';
-import { pinnedTextScale, Text } from './text';
 import { useScheme } from './theme-scope';
+import { TitleBlock } from './title-block';
 import { useLateParts } from './use-late-parts';
 import { withKeyboard } from './with-keyboard';
 
@@ -60,16 +60,7 @@ const Panel = memo(function Panel(props: PanelProps) {
         <View
           className={cn('flex-row items-center gap-2 border-b border-border pb-1 pl-5 pr-2 pt-0.5', centred && 'py-2')}
         >
-          <View className="flex-1">
-            <Text variant="heading" level={2} numberOfLines={2} maxFontSizeMultiplier={pinnedTextScale}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={pinnedTextScale}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <TitleBlock title={title} subtitle={subtitle} variant="heading" level={2} numberOfLines={2} />
           <IconButton icon="close" tone="muted" label={t('close')} onPress={close} />
         </View>
       )}
