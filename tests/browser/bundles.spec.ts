@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { build } from 'esbuild';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { exportDirectory, metroUrl } from './support/web-app';
+import { metroUrl, scriptsDirectory } from './support/web-app';
 
 const isTooling = (source) => /^\/?(dev|tests|bench|scripts)\//.test(source);
 const isNotForApp = (source) => isTooling(source) || /^\/?(server|drizzle)\//.test(source);
@@ -16,11 +16,10 @@ test('the production server holds nothing from dev/, the tests or the benchmarks
 
 test('the exported app holds nothing from those, nor from the server', () => {
   test.skip(Boolean(metroUrl), 'Nothing is exported.');
-  const folder = join(exportDirectory, '_expo/static/js/web');
-  const maps = readdirSync(folder).filter((name) => name.endsWith('.js.map'));
+  const maps = readdirSync(scriptsDirectory).filter((name) => name.endsWith('.js.map'));
   test.skip(Boolean(process.env.WEB_EXPORT_DIR) && maps.length === 0, 'This export was made without source maps.');
 
-  const sources = maps.flatMap((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')).sources);
+  const sources = maps.flatMap((name) => JSON.parse(readFileSync(join(scriptsDirectory, name), 'utf8')).sources);
   expect(sources).toEqual(expect.arrayContaining(['/app/root.tsx', '/app/later-screens.ts']));
   expect(sources.filter(isNotForApp)).toEqual([]);
 });

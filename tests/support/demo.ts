@@ -9,12 +9,12 @@ import { join } from 'node:path';
 import { createTestDatabase } from './test-database';
 
 /** What `npm run dev` starts on a machine with no espeak-ng or ffmpeg, on a database of its own. */
-export async function startTestDemo(webApp = (_request, _response, next) => next()) {
+export async function startTestDemo({ speech = standInSpeech, webApp = (_request, _response, next) => next() } = {}) {
   const database = await createTestDatabase();
   const audioDir = await mkdtemp(join(tmpdir(), 'luuri-demo-'));
   const demo = await startDemo(
     { databaseUrl: database.url, host: '127.0.0.1', port: 0, authSecret: randomUUID(), audioDir },
-    { log: createLogger('error'), speech: standInSpeech, converter: standInConverter, webApp },
+    { log: createLogger('error'), speech, converter: standInConverter, webApp },
   );
   return {
     ...demo,

@@ -1,10 +1,7 @@
-import { metroProxy } from '@/dev/metro-proxy';
-import { staticWebApp } from '@/server/http/web-app';
 import { createFirm } from '@/tests/support/firm';
 import { startTestServer } from '@/tests/support/test-server';
 import { test as base, expect } from '@playwright/test';
-import { resolve } from 'node:path';
-import { exportDirectory, metroUrl, storeSignInOnce } from './web-app';
+import { metroUrl, serveWebApp, storeSignInOnce } from './web-app';
 
 export { expect };
 
@@ -20,8 +17,7 @@ export const test = base.extend({
   server: [
     // Playwright reads what a fixture needs from its first parameter, which has to be a pattern.
     async ({ browserName: _ }, provide) => {
-      const webApp = metroUrl ? metroProxy(metroUrl) : staticWebApp(resolve(exportDirectory));
-      const server = await startTestServer({ webApp });
+      const server = await startTestServer({ webApp: serveWebApp() });
       await provide(server);
       await server.stop();
     },
