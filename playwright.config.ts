@@ -12,6 +12,11 @@ export default defineConfig({
   use: {
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: systemChromium('--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'),
+    launchOptions: systemChromium(
+      '--use-fake-device-for-media-stream',
+      '--autoplay-policy=no-user-gesture-required',
+      // No page lives long enough to repay the optimising compilers' work.
+      '--js-flags=--no-opt --no-maglev',
+    ),
   },
 });
