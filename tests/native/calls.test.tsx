@@ -2,7 +2,7 @@ import { loadDevice } from '@/lib/device/load-device';
 import { expect, jest, test } from '@jest/globals';
 import { contactEndpoints } from '@shared/contracts/contacts';
 import { callEndpoints } from '@shared/contracts/live-calls';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { openSettings, openURL } from 'expo-linking';
 import { Vibration } from 'react-native';
@@ -95,6 +95,30 @@ test('a device contact reaches the server only when it is shared', async () => {
   expect(server.requestsTo(contactEndpoints.create)).toEqual([]);
   await press('Save');
   await waitFor(() => expect(server.records.contacts).toMatchObject([{ name: 'Äiti', source: 'device' }]));
+});
+
+test('an administrator finds one of the phone’s contacts and shares only that', async () => {
+  phone.contacts = [mother, { id: '2', fullName: 'Putki Oy', company: null, phones: [{ number: '09 123 456' }] }];
+  await openAt('admin/contacts');
+  await press(/from this phone/i);
+  await screen.findByText('Äiti');
+  fireEvent.changeText(screen.getAllByLabelText('Search name or number').at(-1), 'putki');
+  await waitFor(() => expect(screen.queryByText('Äiti')).toBeNull());
+  await press(/Putki Oy/);
+  await press('Save');
+  await waitFor(() => expect(server.records.contacts).toMatchObject([{ name: 'Putki Oy', source: 'device' }]));
+});
+
+test('with contacts denied, sharing from the phone lists none and leads to its settings', async () => {
+  phone.contacts = [mother];
+  phone.permissions.contacts = 'undetermined';
+  phone.answers.contacts = 'denied';
+  await openAt('admin/contacts');
+  await press(/from this phone/i);
+  await press('Allow contacts');
+  await press('Open settings');
+  await waitFor(() => expect(openSettings).toHaveBeenCalled());
+  expect(screen.queryByText('Äiti')).toBeNull();
 });
 
 test('with the microphone denied, an emergency number still opens the phone’s dialler', async () => {
