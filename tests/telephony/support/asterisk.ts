@@ -8,7 +8,6 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { appendFile, mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { z } from 'zod';
@@ -61,7 +60,8 @@ export interface AsteriskOptions {
 
 /** A real Asterisk on loopback, running the generated configuration. */
 export async function startAsterisk({ env: given, append = {}, realSounds }: AsteriskOptions) {
-  const directory = await mkdtemp(join(tmpdir(), 'luuri-asterisk-'));
+  // Not TMPDIR, which may hold a dot: Asterisk would take it for a cached sound's extension, and play nothing.
+  const directory = await mkdtemp('/tmp/luuri-asterisk-');
   const env = {
     ARI_URL: `http://luuri:${randomUUID()}@127.0.0.1:${await reservePort()}`,
     SIP_LISTEN: `127.0.0.1:${await reservePort()}`,
